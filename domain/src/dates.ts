@@ -1,0 +1,37 @@
+import { TZDate } from '@date-fns/tz';
+import { addMonths } from 'date-fns/addMonths';
+import { lightFormat } from 'date-fns/lightFormat';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** The zone of a record that belongs to no site. */
+export const DEFAULT_TIME_ZONE = 'Australia/Sydney';
+
+/** Returns the calendar date, `YYYY-MM-DD`, of an instant in a time zone. */
+export function getLocalDate(instant: Date | string, timeZone: string): string {
+  return lightFormat(new TZDate(new Date(instant), timeZone), 'yyyy-MM-dd');
+}
+
+function splitDate(date: string): [year: number, monthIndex: number, day: number] {
+  return [Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8, 10))];
+}
+
+/** Returns the first instant of a calendar date in a time zone. */
+export function getStartOfDate(date: string, timeZone: string): Date {
+  return new Date(new TZDate(...splitDate(date), timeZone).getTime());
+}
+
+export function addDaysToDate(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Clamps to the last day of a shorter month. */
+export function addMonthsToDate(date: string, monthCount: number): string {
+  return lightFormat(addMonths(new Date(...splitDate(date), 12), monthCount), 'yyyy-MM-dd');
+}
+
+export function countDaysBetween(fromDate: string, toDate: string): number {
+  return (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS;
+}

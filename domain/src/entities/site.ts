@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { documentSchema, idSchema, timestampSchema } from '../fields';
+
+export const siteSchema = documentSchema.extend({
+  orgId: idSchema,
+  name: z.string(),
+  timeZone: z.string(),
+  codeRotatedAt: timestampSchema,
+  archived: z.boolean(),
+});
+
+/** The id is the code. A voided code keeps its document, so that it is never issued again. */
+export const siteCodeSchema = documentSchema.extend({
+  orgId: idSchema,
+  siteId: idSchema,
+  isActive: z.boolean(),
+  createdAt: timestampSchema,
+});
+
+export type Site = z.infer<typeof siteSchema>;
+export type SiteCode = z.infer<typeof siteCodeSchema>;

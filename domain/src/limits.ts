@@ -1,0 +1,22 @@
+const KB = 1024;
+const MB = 1024 * KB;
+
+export const LIMITS = {
+  nameLength: 100,
+  document: { sizeBytes: 25 * MB, pageCount: 40, unzippedSizeBytes: 200 * MB, pixelCount: 50_000_000 },
+  module: {
+    stepCount: 60,
+    questionCount: 10,
+    minOptionCount: 2,
+    maxOptionCount: 4,
+    languageCount: 30,
+    stepBodyLength: 300,
+    minPassMark: 50,
+    defaultPassMark: 80,
+    sizeBytes: MB,
+  },
+  videoSizeBytes: 100 * MB,
+  narrationSizeBytes: 5 * MB,
+  signatureSizeBytes: 8 * KB,
+  reportRowCount: { csv: 50_000, pdf: 10_000, archive: 10_000, pdfWithSignatures: 1_000 },
+} as const;
