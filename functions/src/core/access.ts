@@ -1,0 +1,50 @@
+import { ApiError } from '@lanyard/domain/api/callable';
+import {
+  canManageSite,
+  getMembershipId,
+  type Membership,
+  type Role,
+} from '@lanyard/domain/entities/membership';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { UserContext } from './context';
+import { findDocument } from './documents';
+
+/** Returns the caller's active membership, if it has one of `roles`. */
+export async function requireRole(
+  context: UserContext,
+  orgId: string,
+  roles: Role[],
+  transaction?: Transaction,
+): Promise<Membership> {
+  const reference = context.collections.memberships.doc(getMembershipId(orgId, context.userId));
+  const membership = await findDocument(reference, transaction);
+  if (membership?.status !== 'active' || !roles.includes(membership.role)) {
+    throw new ApiError(
+      'permission-denied',
+      `caller is not an active ${roles.join(' or ')} of orgId "${orgId}"`,
+    );
+  }
+  return membership;
+}
+
+export function requireAdmin(context: UserContext, orgId: string, transaction?: Transaction) {
+  return requireRole(context, orgId, ['admin'], transaction);
+}
+
+export function requireMember(context: UserContext, orgId: string, transaction?: Transaction) {
+  return requireRole(context, orgId, ['admin', 'supervisor', 'worker'], transaction);
+}
+
+/** Admits an admin, or a supervisor of `siteId`. The caller still checks that the site is in `orgId`. */
+export async function requireSiteManager(
+  context: UserContext,
+  orgId: string,
+  siteId: string,
+  transaction?: Transaction,
+): Promise<Membership> {
+  const membership = await requireRole(context, orgId, ['admin', 'supervisor'], transaction);
+  if (!canManageSite(membership, siteId)) {
+    throw new ApiError('permission-denied', `caller does not supervise siteId "${siteId}"`);
+  }
+  return membership;
+}
