@@ -1,0 +1,1 @@
+export function buildPdfViewer(outputDirectory: string): Promise<void>;
