@@ -24,7 +24,16 @@ function restrictImports(workspace, forbiddenWorkspaces) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.data', '**/.expo', 'app/android', 'app/ios', 'screenshots', 'test-results']),
+  globalIgnores([
+    '**/dist',
+    '**/.data',
+    '**/.expo',
+    'app/android',
+    'app/ios',
+    'dev/public',
+    'screenshots',
+    'test-results',
+  ]),
   expoConfig,
   {
     // TypeScript checks imports, and these rules parse every imported module a second time.

@@ -6,7 +6,7 @@ import path from 'node:path';
 import { LOOPBACK_HOST, PROJECT_ID } from './constants';
 import { NO_METADATA_ENVIRONMENT } from './environment';
 import { DATA_DIRECTORY, ROOT_DIRECTORY } from './paths';
-import type { Ports } from './ports';
+import type { Ports } from './derivePorts';
 import { assertEmulatorPrerequisites, assertPortsFree, SetupError } from './prerequisites';
 import { waitUntil } from './waitUntil';
 

@@ -1,5 +1,7 @@
 import { LOOPBACK_HOST } from './constants';
-import type { Ports } from './ports';
+import type { Ports } from './derivePorts';
+
+export type Environment = Record<string, string | undefined>;
 
 /** Stops Google's client libraries from looking for the cloud metadata server. */
 export const NO_METADATA_ENVIRONMENT = {

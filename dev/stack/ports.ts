@@ -1,37 +1,18 @@
+import { derivePorts, type Ports } from './derivePorts';
+
 const DEFAULT_PORT_BASE = 8100;
 
 /** Each stack has its own range, so tests can run beside `npm run dev`. */
 const STACK_OFFSETS = { dev: 0, vitest: 30, e2e: 60 } as const;
 
-const SERVICE_NAMES = [
-  'preview',
-  'functions',
-  'control',
-  'auth',
-  'firestore',
-  'firestoreWebsocket',
-  'emulatorHub',
-  'emulatorLogging',
-  'mail',
-  'objectStore',
-  'ai',
-  'identityProvider',
-  'dns',
-  'functionsEmulator',
-  'eventarcEmulator',
-  'tasksEmulator',
-] as const;
-
 export type StackName = keyof typeof STACK_OFFSETS;
-export type Ports = Record<(typeof SERVICE_NAMES)[number], number>;
 
 export function getPorts(stackName: StackName): Ports {
   const portBase = Number(process.env.PORT_BASE || DEFAULT_PORT_BASE);
   if (!Number.isInteger(portBase) || portBase < 1024 || portBase > 65_435) {
     throw new Error(`PORT_BASE "${process.env.PORT_BASE}" is not an integer from 1024 to 65435.`);
   }
-  const firstPort = portBase + STACK_OFFSETS[stackName];
-  return Object.fromEntries(SERVICE_NAMES.map((name, index) => [name, firstPort + index])) as Ports;
+  return derivePorts(portBase + STACK_OFFSETS[stackName]);
 }
 
 /** With USE_DEV_STACK=1, test runners connect to the running `npm run dev` and start nothing. */

@@ -1,0 +1,88 @@
+import { LINK_PATHS } from '@lanyard/domain/links';
+import type { ExpoConfig } from 'expo/config';
+
+import { withAsyncStorageSize } from './withAsyncStorageSize';
+import { withoutMlKitTelemetry } from './withoutMlKitTelemetry';
+
+const BRAND_COLOR = '#FF6B35';
+
+const PERMISSION_TEXTS = {
+  cameraPermission:
+    'Lanyard uses the camera to scan site QR codes, and to take photos and videos for training.',
+  microphonePermission: 'Lanyard uses the microphone when you record narration or a video for training.',
+  photosPermission: 'Lanyard opens your photos when you choose a picture or video for training.',
+  location: 'Lanyard adds your location to your record when you sign. You can sign without it.',
+};
+
+interface AppConfigOptions {
+  applicationId: string;
+  /** The path of app/assets/ from the Expo project's root. */
+  assetDirectory: string;
+  /** The host whose https links open the app. Without it the app has no app links. */
+  linkHost?: string;
+  scheme?: string;
+}
+
+export function createAppConfig(options: AppConfigOptions): ExpoConfig {
+  const { applicationId, assetDirectory, linkHost, scheme = 'lanyard' } = options;
+  const { cameraPermission, microphonePermission, photosPermission, location } = PERMISSION_TEXTS;
+
+  const config: ExpoConfig = {
+    name: 'Lanyard',
+    slug: 'lanyard',
+    version: '1.0.0',
+    scheme,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'light',
+    icon: `${assetDirectory}/icon.png`,
+    ios: {
+      bundleIdentifier: applicationId,
+      associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+      // The app uses only the operating system's encryption.
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: applicationId,
+      adaptiveIcon: { foregroundImage: `${assetDirectory}/adaptive-icon.png`, backgroundColor: BRAND_COLOR },
+      allowBackup: false,
+      // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it to open the camera before Android 10.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+      intentFilters: linkHost ? [createAppLinkFilter(linkHost)] : [],
+    },
+    plugins: [
+      [
+        'expo-splash-screen',
+        { image: `${assetDirectory}/splash-icon.png`, imageWidth: 200, backgroundColor: BRAND_COLOR },
+      ],
+      ['expo-camera', { cameraPermission, microphonePermission }],
+      ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
+      ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: location,
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+      'expo-localization',
+    ],
+  };
+  return withAsyncStorageSize(withoutMlKitTelemetry(config));
+}
+
+/** The verification view and the privacy notice stay in the browser. */
+function createAppLinkFilter(host: string) {
+  return {
+    action: 'VIEW',
+    autoVerify: true,
+    category: ['BROWSABLE', 'DEFAULT'],
+    data: [LINK_PATHS.signIn, LINK_PATHS.join].map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+  };
+}

@@ -1,0 +1,30 @@
+import type { Dependencies } from '@lanyard/functions/src/core/context';
+import { parseSettings } from '@lanyard/functions/src/core/settings';
+import type { App } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { LOOPBACK_HOST } from '../stack/constants';
+import type { Environment } from '../stack/environment';
+
+/** Builds the handlers' dependencies from `environment`, which holds the result of `getLocalSettings`. */
+export function createLocalDependencies(
+  app: App,
+  environment: Environment,
+  getNow = () => new Date(),
+): Dependencies {
+  return {
+    firestore: getFirestore(app),
+    auth: getAuth(app),
+    settings: parseSettings(environment),
+    getSecret: (name) => environment[name] ?? '',
+    getNow,
+    resolveTxt: async () => [],
+    async fetchPublicUrl(input, init) {
+      const request = new Request(input, init);
+      const { hostname } = new URL(request.url);
+      if (hostname !== LOOPBACK_HOST) throw new Error(`host "${hostname}" is not a local server`);
+      return fetch(request);
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import type { ResultPromise } from 'execa';
+
+export type Shutdown = ReturnType<typeof createShutdown>;
+
+/** Stops everything added to it, in reverse order, on a signal or when an added process exits. */
+export function createShutdown() {
+  const stopFunctions: (() => Promise<unknown>)[] = [];
+  let isStopping = false;
+
+  async function stopAll(exitCode: number) {
+    if (isStopping) return;
+    isStopping = true;
+    console.log('\nStopping…');
+    for (const stop of stopFunctions.reverse()) await stop();
+    process.exit(exitCode);
+  }
+
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopAll(0));
+
+  return {
+    add(resource: { stop(): Promise<unknown> }) {
+      stopFunctions.push(resource.stop);
+    },
+    addProcess(subprocess: ResultPromise) {
+      const exited = subprocess.catch(() => undefined);
+      void exited.then(() => stopAll(1));
+      stopFunctions.push(() => {
+        subprocess.kill();
+        return exited;
+      });
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { appendFileSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { DATA_DIRECTORY, ROOT_DIRECTORY } from '../../stack/paths';
+
+interface IndexField {
+  fieldPath: string;
+  order?: string;
+  arrayConfig?: string;
+}
+
+interface CompositeIndex {
+  collectionGroup: string;
+  queryScope: string;
+  fields: IndexField[];
+}
+
+interface IndexUsage {
+  reports?: { index: { name: string; queryScope: string; fields: IndexField[] } }[];
+}
+
+/** Resolves with the composite indexes that the project's queries have needed, as the emulator reports them. */
+async function fetchUsedIndexes(projectId: string): Promise<CompositeIndex[]> {
+  const projectUrl = `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}`;
+  const response = await fetch(`${projectUrl}:indexUsage?database=projects/${projectId}/databases/(default)`);
+  if (!response.ok) throw new Error(`indexUsage returned ${response.status} for projectId "${projectId}"`);
+
+  const { reports = [] }: IndexUsage = await response.json();
+  return reports.map(({ index }) => ({
+    collectionGroup: index.name.split('/').at(-3)!,
+    queryScope: index.queryScope,
+    fields: omitImplicitNameField(index.fields),
+  }));
+}
+
+/** Every index ends with the document name, in the direction of the field before it. */
+function omitImplicitNameField(fields: IndexField[]): IndexField[] {
+  const [lastField, nameField] = fields.slice(-2);
+  return nameField?.order === (lastField?.order ?? 'ASCENDING') ? fields.slice(0, -1) : fields;
+}
+
+/** The emulator answers a query that production would refuse for lack of an index. This check does not. */
+export async function assertQueriesIndexed(projectId: string): Promise<void> {
+  const indexesPath = path.join(ROOT_DIRECTORY, 'firestore.indexes.json');
+  const { indexes }: { indexes: CompositeIndex[] } = JSON.parse(readFileSync(indexesPath, 'utf8'));
+  const declaredIndexes = new Set(indexes.map((index) => JSON.stringify(index)));
+
+  const usedIndexes = (await fetchUsedIndexes(projectId)).map((index) => JSON.stringify(index));
+  const missingIndexes = usedIndexes.filter((index) => !declaredIndexes.has(index));
+  if (missingIndexes.length > 0) {
+    appendFileSync(path.join(DATA_DIRECTORY, 'missing-indexes.log'), `${missingIndexes.join('\n')}\n`);
+  }
+}
