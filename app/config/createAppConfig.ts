@@ -72,6 +72,7 @@ export function createAppConfig(options: AppConfigOptions): ExpoConfig {
       ],
       ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       'expo-localization',
+      require.resolve('../plugins/withPdfViewer'),
     ],
   };
   return withAsyncStorageSize(withoutMlKitTelemetry(config));

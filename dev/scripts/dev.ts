@@ -3,6 +3,7 @@ import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { writeBrowserAssets } from '../services/writeBrowserAssets';
 import { LOOPBACK_HOST } from '../stack/constants';
 import type { Ports } from '../stack/derivePorts';
 import { DATA_DIRECTORY, DEV_DIRECTORY, ROOT_DIRECTORY } from '../stack/paths';
@@ -34,6 +35,7 @@ await runScript(async () => {
   await assertPortsFree(bindHost, Object.values(ports));
   if (flags.reset) await rm(dataDirectory, { recursive: true, force: true });
 
+  await writeBrowserAssets();
   const shutdown = createShutdown();
   if (!flags['no-preview']) {
     const cliArguments = [

@@ -3,6 +3,7 @@ import path from 'node:path';
 import express from 'express';
 
 import { startHttpServer } from '../servers/localServer';
+import { writeBrowserAssets } from '../services/writeBrowserAssets';
 import { LOOPBACK_HOST } from '../stack/constants';
 import { DATA_DIRECTORY, DEV_DIRECTORY } from '../stack/paths';
 import { getPorts } from '../stack/ports';
@@ -22,6 +23,7 @@ await runScript(async () => {
   await assertPortsFree(LOOPBACK_HOST, Object.values(ports));
   await rm(dataDirectory, { recursive: true, force: true });
 
+  await writeBrowserAssets();
   const shutdown = createShutdown();
   await Promise.all([
     startBackend({
