@@ -1,0 +1,56 @@
+import { getTextDirection } from '@lanyard/domain/languages';
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { colors, type ColorName } from '../theme/colors';
+import { getTextStyle, MAX_FONT_SCALE, type TextVariant } from '../theme/typography';
+import { useDirection } from './DirectionProvider';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'start' | 'center';
+  /** The language of this block when it can differ from the interface language. */
+  language?: string;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  language,
+  style,
+  children,
+  ...textProps
+}: AppTextProps) {
+  const layoutDirection = useDirection();
+  const direction = language ? getTextDirection(language) : layoutDirection;
+
+  return (
+    <Text
+      accessibilityLanguage={language}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        styles.text,
+        getTextStyle(variant, getPlainText(children)),
+        // Android aligns text by `direction`, iOS by `writingDirection`.
+        { color: colors[color], direction, writingDirection: direction },
+        align === 'center' && styles.centered,
+        style,
+      ]}
+    >
+      {children}
+    </Text>
+  );
+}
+
+function getPlainText(children: ReactNode): string {
+  return Children.toArray(children)
+    .filter((child) => typeof child === 'string')
+    .join('');
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+});

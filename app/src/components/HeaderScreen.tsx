@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../theme/colors';
+import { radii } from '../theme/radii';
+import { spacing } from '../theme/spacing';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
+import { Stack } from './Stack';
+
+interface HeaderScreenProps extends ScreenBodyProps {
+  title?: string;
+  eyebrow?: string;
+  onBack?: () => void;
+  trailing?: ReactNode;
+  /** Rendered on the orange header, under the title. `children` go on the sheet. */
+  headerContent?: ReactNode;
+}
+
+export function HeaderScreen({
+  title,
+  eyebrow,
+  onBack,
+  trailing,
+  headerContent,
+  ...bodyProps
+}: HeaderScreenProps) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.overscrollFill} />
+      <Stack style={styles.headerContent}>
+        {Boolean(title ?? onBack ?? trailing) && (
+          <Row gap="sm">
+            {onBack && (
+              <IconButton
+                icon="arrow-left"
+                variant="surface"
+                accessibilityLabel={t('common.back')}
+                onPress={onBack}
+              />
+            )}
+            <Stack gap="none" fill>
+              {eyebrow ? <AppText numberOfLines={1}>{eyebrow}</AppText> : null}
+              {title ? (
+                <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+                  {title}
+                </AppText>
+              ) : null}
+            </Stack>
+            {trailing}
+          </Row>
+        )}
+        {headerContent}
+      </Stack>
+      <View style={styles.sheetEdgeClip}>
+        <View style={styles.sheetEdge} />
+      </View>
+    </View>
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.header, { height: top }]} />
+      <ScreenBody {...bodyProps} header={header} />
+    </KeyboardAvoidingView>
+  );
+}
+
+const OVERSCROLL_HEIGHT = 600;
+const SHEET_EDGE_HEIGHT = 20;
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { backgroundColor: colors.header },
+  // Keeps the header orange while iOS bounces past the top.
+  overscrollFill: {
+    position: 'absolute',
+    top: -OVERSCROLL_HEIGHT,
+    width: '100%',
+    height: OVERSCROLL_HEIGHT,
+    backgroundColor: colors.header,
+  },
+  headerContent: { paddingHorizontal: spacing.screen, paddingVertical: spacing.lg },
+  sheetEdgeClip: { height: SHEET_EDGE_HEIGHT, overflow: 'hidden' },
+  sheetEdge: { height: radii.sheet * 2, borderRadius: radii.sheet, backgroundColor: colors.background },
+});

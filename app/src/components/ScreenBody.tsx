@@ -1,0 +1,80 @@
+import type { ReactNode, Ref } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { colors } from '../theme/colors';
+import { spacing } from '../theme/spacing';
+import { useBottomInset } from './useBottomInset';
+
+export interface ScreenBodyProps {
+  children?: ReactNode;
+  /** Pass false when a child such as FlashList does the scrolling. */
+  scrollable?: boolean;
+  /** Pass false for content that runs to the screen's edges. */
+  padded?: boolean;
+  /** Stays above the keyboard, the tab bar and the home indicator. Holds the primary action. */
+  footer?: ReactNode;
+  onRefresh?: () => void;
+  refreshing?: boolean;
+  scrollRef?: Ref<ScrollView>;
+}
+
+/** The content area and footer that `Screen` and `HeaderScreen` share. */
+export function ScreenBody({
+  children,
+  scrollable = true,
+  padded = true,
+  footer,
+  onRefresh,
+  refreshing = false,
+  scrollRef,
+  header,
+}: ScreenBodyProps & { header?: ReactNode }) {
+  const bottomInset = useBottomInset();
+  const contentInset = footer ? 0 : bottomInset;
+  const contentStyle = [styles.content, padded && styles.padded];
+
+  return (
+    <>
+      {scrollable ? (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrollContent}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl
+                refreshing={refreshing}
+                onRefresh={onRefresh}
+                colors={[colors.primaryText]}
+                tintColor={colors.text}
+              />
+            )
+          }
+        >
+          {header}
+          <View style={[contentStyle, { paddingBottom: contentInset + spacing.lg }]}>{children}</View>
+        </ScrollView>
+      ) : (
+        <>
+          {header}
+          <View style={[contentStyle, styles.fixed, { paddingBottom: contentInset }]}>{children}</View>
+        </>
+      )}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: spacing.md, backgroundColor: colors.background },
+  fixed: { flex: 1 },
+  padded: { paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.md,
+    backgroundColor: colors.background,
+  },
+});
