@@ -1,0 +1,99 @@
+import {
+  MAX_SOURCE_DOCUMENT_COUNT,
+  type DraftContent,
+  type DraftOption,
+  type DraftQuestion,
+  type DraftStep,
+} from '../entities/moduleDraft';
+import type { Module } from '../entities/module';
+import { normaliseLine } from '../fields';
+import { LIMITS } from '../limits';
+
+/** The longest source text of each kind that can be published. */
+export const TEXT_LIMITS = {
+  moduleTitle: LIMITS.nameLength,
+  stepTitle: LIMITS.nameLength,
+  stepBody: LIMITS.module.stepBodyLength,
+  prompt: 200,
+  option: 120,
+} as const;
+
+export type GeneratedContent = Pick<DraftContent, 'title' | 'steps' | 'questions'>;
+export type ModuleSummary = Pick<Module, 'title' | 'pictureId' | 'languageCount'>;
+
+export function createEmptyContent(sourceLanguage: string): DraftContent {
+  return {
+    title: '',
+    pictureId: null,
+    sourceLanguage,
+    sourceDocIds: [],
+    steps: [],
+    questions: [],
+    passMark: LIMITS.module.defaultPassMark,
+    translations: {},
+  };
+}
+
+export function createEmptyStep(id: string): DraftStep {
+  return { id, title: '', body: '', media: null, pictureId: null, narrationKeys: {}, source: null };
+}
+
+export function createEmptyOption(id: string): DraftOption {
+  return { id, text: '', imageKey: null, pictureId: null };
+}
+
+export function createEmptyQuestion(createId: () => string): DraftQuestion {
+  return {
+    id: createId(),
+    prompt: '',
+    options: Array.from({ length: LIMITS.module.minOptionCount }, () => createEmptyOption(createId())),
+    correctOptionId: null,
+    stepId: null,
+    narrationKeys: {},
+  };
+}
+
+/** Returns whether replacing the steps and questions would discard any work. */
+export function hasWrittenContent({ steps, questions }: DraftContent): boolean {
+  return (
+    steps.some((step) => step.title || step.body || step.media) ||
+    questions.some((question) => question.prompt || question.options.some((option) => option.text))
+  );
+}
+
+export function canAppendGeneratedContent(content: DraftContent, generated: GeneratedContent): boolean {
+  return (
+    content.steps.length + generated.steps.length <= LIMITS.module.stepCount &&
+    content.questions.length + generated.questions.length <= LIMITS.module.questionCount
+  );
+}
+
+/** Keeps a title that the admin typed. `append` needs `canAppendGeneratedContent`. */
+export function mergeGeneratedContent(
+  content: DraftContent,
+  generated: GeneratedContent,
+  { sourceDocId, mode }: { sourceDocId: string; mode: 'replace' | 'append' },
+): DraftContent {
+  const kept = mode === 'append' ? content : createEmptyContent(content.sourceLanguage);
+  return {
+    ...content,
+    title: content.title.trim() || generated.title,
+    sourceDocIds: [...new Set([...kept.sourceDocIds, sourceDocId])].slice(-MAX_SOURCE_DOCUMENT_COUNT),
+    steps: [...kept.steps, ...generated.steps],
+    questions: [...kept.questions, ...generated.questions],
+  };
+}
+
+/** Returns the source language, then the translated languages by code. */
+export function listLanguages({ sourceLanguage, translations }: DraftContent): string[] {
+  const translatedLanguages = Object.keys(translations).filter((language) => language !== sourceLanguage);
+  return [sourceLanguage, ...translatedLanguages.sort()];
+}
+
+export function summariseDraft(content: DraftContent): ModuleSummary {
+  return {
+    title: normaliseLine(content.title).slice(0, TEXT_LIMITS.moduleTitle),
+    pictureId: content.pictureId ?? content.steps.find((step) => step.pictureId)?.pictureId ?? null,
+    languageCount: listLanguages(content).length,
+  };
+}
