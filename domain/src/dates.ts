@@ -9,16 +9,25 @@ export const DAY_MS = 24 * HOUR_MS;
 /** The zone of a record that belongs to no site. */
 export const DEFAULT_TIME_ZONE = 'Australia/Sydney';
 
+const dateFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
 /** Returns the calendar date, `YYYY-MM-DD`, of an instant in a time zone. */
 export function getLocalDate(instant: Date | string, timeZone: string): string {
-  return lightFormat(new TZDate(new Date(instant), timeZone), 'yyyy-MM-dd');
+  // `TZDate` needs the `longOffset` zone name, which Hermes lacks. Building a format is slow, so each is kept.
+  let format = dateFormatsByTimeZone.get(timeZone);
+  if (!format) {
+    format = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    dateFormatsByTimeZone.set(timeZone, format);
+  }
+  const [month, day, year] = format.format(new Date(instant)).split('/');
+  return `${year}-${month}-${day}`;
 }
 
 function splitDate(date: string): [year: number, monthIndex: number, day: number] {
   return [Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8, 10))];
 }
 
-/** Returns the first instant of a calendar date in a time zone. */
+/** Returns the first instant of a calendar date in a time zone. For the server: Hermes cannot run `TZDate`. */
 export function getStartOfDate(date: string, timeZone: string): Date {
   return new Date(new TZDate(...splitDate(date), timeZone).getTime());
 }

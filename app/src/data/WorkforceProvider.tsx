@@ -1,0 +1,52 @@
+import type { Membership } from '@lanyard/domain/entities/membership';
+import { createContext, useContext, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import type { QueryFilter } from '../services/database/Database';
+import { useServices } from '../services/ServicesContext';
+import { useManagedOrganisation } from '../session/SessionContext';
+import { OFFLINE_ERROR, type QueryResult } from './queryResult';
+import { useIsOnline } from './useIsOnline';
+import { startWorkforceListener, type WorkforceState } from './workforceListener';
+
+type Workforce = QueryResult<Membership[]> & { isLive: boolean };
+
+const WorkforceContext = createContext<Workforce | null>(null);
+
+/** Holds the admin app's one listener on the memberships in scope. */
+export function WorkforceProvider({ children }: { children: ReactNode }) {
+  const { database } = useServices();
+  const { orgId, isAdmin, membership } = useManagedOrganisation();
+  const { supervisedSiteIds } = membership;
+  const isOnline = useIsOnline();
+  const hasScope = isAdmin || supervisedSiteIds.length > 0;
+  const [state, setState] = useState<WorkforceState>({ members: undefined, isLive: false, error: null });
+  const listenerRef = useRef<ReturnType<typeof startWorkforceListener>>(null);
+
+  useEffect(() => {
+    if (!hasScope) return;
+    const where: QueryFilter[] = [['orgId', '==', orgId]];
+    if (!isAdmin) where.push(['siteIds', 'array-contains-any', supervisedSiteIds]);
+    const listener = startWorkforceListener(database, { collection: 'memberships', where }, (change) =>
+      setState((current) => ({ ...current, ...change })),
+    );
+    listenerRef.current = listener;
+    return listener.stop;
+  }, [database, orgId, isAdmin, supervisedSiteIds, hasScope]);
+
+  const workforce = useMemo((): Workforce => {
+    const refetch = async () => listenerRef.current?.poll();
+    const error = isOnline ? state.error : OFFLINE_ERROR;
+    const isLive = isOnline && (state.isLive || !hasScope);
+    const data = hasScope ? state.members : [];
+    if (data) return { status: 'success', data, error, isLive, refetch };
+    return { status: error ? 'error' : 'loading', data, error, isLive, refetch };
+  }, [state, isOnline, hasScope]);
+
+  return <WorkforceContext value={workforce}>{children}</WorkforceContext>;
+}
+
+/** Returns every membership in scope, removed ones too. An unchanged membership keeps its identity. */
+export function useWorkforce(): Workforce {
+  const workforce = useContext(WorkforceContext);
+  if (!workforce) throw new Error('useWorkforce was called outside a WorkforceProvider');
+  return workforce;
+}

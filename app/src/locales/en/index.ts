@@ -1,0 +1,25 @@
+import assignments from './assignments.json';
+import auth from './auth.json';
+import common from './common.json';
+import dashboard from './dashboard.json';
+import documents from './documents.json';
+import errors from './errors.json';
+import media from './media.json';
+import modules from './modules.json';
+import onboarding from './onboarding.json';
+import organisation from './organisation.json';
+import passport from './passport.json';
+import people from './people.json';
+import player from './player.json';
+import profile from './profile.json';
+import records from './records.json';
+import reminders from './reminders.json';
+import reports from './reports.json';
+import scan from './scan.json';
+import sso from './sso.json';
+import tabs from './tabs.json';
+import time from './time.json';
+import training from './training.json';
+import validation from './validation.json';
+
+export const en = { assignments, auth, common, dashboard, documents, errors, media, modules, onboarding, organisation, passport, people, player, profile, records, reminders, reports, scan, sso, tabs, time, training, validation };
