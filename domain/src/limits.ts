@@ -3,7 +3,13 @@ const MB = 1024 * KB;
 
 export const LIMITS = {
   nameLength: 100,
-  document: { sizeBytes: 25 * MB, pageCount: 40, unzippedSizeBytes: 200 * MB, pixelCount: 50_000_000 },
+  document: {
+    sizeBytes: 25 * MB,
+    pageCount: 40,
+    unzippedSizeBytes: 200 * MB,
+    pixelCount: 50_000_000,
+    characterCount: 400_000,
+  },
   module: {
     stepCount: 60,
     questionCount: 10,
@@ -15,6 +21,7 @@ export const LIMITS = {
     defaultPassMark: 80,
     sizeBytes: MB,
   },
+  photoSizeBytes: 25 * MB,
   videoSizeBytes: 100 * MB,
   narrationSizeBytes: 5 * MB,
   signatureSizeBytes: 8 * KB,

@@ -1,3 +1,4 @@
 import type { Feature } from '../core/feature';
+import { extractDocumentTextHandler } from './extractDocumentText';
 
-export const documentsFeature: Feature = { callables: [] };
+export const documentsFeature: Feature = { callables: [extractDocumentTextHandler] };

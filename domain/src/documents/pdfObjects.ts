@@ -1,0 +1,65 @@
+import { unzlibSync } from 'fflate';
+import { decodeLatin1 } from './fileFormat';
+
+/** Object streams hold dictionaries only, so a larger one is not worth inflating on a phone. */
+const MAX_OBJECT_STREAM_BYTES = 256 * 1024;
+
+export function readInteger(dictionary: string, key: string): number | undefined {
+  const match = new RegExp(`/${key}\\s+(-?\\d+)`).exec(dictionary);
+  return match ? Number(match[1]) : undefined;
+}
+
+/** Returns the object number of the last `/key N G R` in `source`; an incremental update comes last. */
+export function readReference(source: string, key: string): number | undefined {
+  const match = [...source.matchAll(new RegExp(`/${key}\\s+(\\d+)\\s+\\d+\\s+R`, 'g'))].at(-1);
+  return match ? Number(match[1]) : undefined;
+}
+
+function readObjectStream(dictionary: string, data: Uint8Array): [number, string][] {
+  const content = decodeLatin1(dictionary.includes('/FlateDecode') ? unzlibSync(data) : data);
+  const firstOffset = readInteger(dictionary, 'First') ?? 0;
+  const entries = [...content.slice(0, firstOffset).matchAll(/(\d+)\s+(\d+)/g)];
+  return entries.map((entry, index) => {
+    const nextOffset = Number(entries[index + 1]?.[2] ?? content.length);
+    return [Number(entry[1]), content.slice(firstOffset + Number(entry[2]), firstOffset + nextOffset)];
+  });
+}
+
+export interface PdfObjects {
+  /** The source of each object, without its stream data, by object number. */
+  objects: Map<number, string>;
+  /** False if an encrypted, oversize or invalid object stream was skipped. */
+  isComplete: boolean;
+}
+
+/**
+ * Indexes a PDF's objects in file order, where a later definition replaces an earlier one. It exists
+ * because every PDF library adds about a megabyte to the phone bundle; the server uses PDF.js.
+ */
+export function indexPdfObjects(bytes: Uint8Array, source: string): PdfObjects {
+  const result: PdfObjects = { objects: new Map(), isComplete: true };
+  const objectStart = /(\d{1,10})\s{1,4}\d{1,5}\s{1,4}obj/g;
+  const bodyEnd = /endobj|stream\r?\n/g;
+
+  for (let start = objectStart.exec(source); start; start = objectStart.exec(source)) {
+    bodyEnd.lastIndex = objectStart.lastIndex;
+    const end = bodyEnd.exec(source);
+    if (!end) break;
+    const body = source.slice(objectStart.lastIndex, end.index);
+    result.objects.set(Number(start[1]), body);
+
+    objectStart.lastIndex = end[0] === 'endobj' ? end.index : source.indexOf('endstream', end.index);
+    if (objectStart.lastIndex < 0) break;
+    if (!/\/Type\s*\/ObjStm/.test(body)) continue;
+
+    const data = bytes.subarray(bodyEnd.lastIndex, objectStart.lastIndex);
+    try {
+      if (data.length > MAX_OBJECT_STREAM_BYTES)
+        throw new RangeError(`object stream of ${data.length} bytes`);
+      for (const [number, object] of readObjectStream(body, data)) result.objects.set(number, object);
+    } catch {
+      result.isComplete = false;
+    }
+  }
+  return result;
+}

@@ -1,0 +1,58 @@
+import { getBounds, type TextRun } from './geometry';
+import { groupIntoLines, joinRuns, LIST_MARKER, needsSpaceBetween } from './lines';
+
+const SHORT_WORDS = new Set(
+  'a all an and any are as at be by can do for has if in is it may no not of off on or out per set the to up use via'.split(
+    ' ',
+  ),
+);
+
+/** Estimates whether the first word of `line` would have fitted at the end of `previous`. */
+function hasRoomForFirstWord(previous: TextRun, line: TextRun, rightEdge: number): boolean {
+  const firstWordLength = needsSpaceBetween(previous.text, line.text) ? line.text.search(/ |$/) : 1;
+  const characterWidth = (line.right - line.left) / line.text.length;
+  return previous.right + (firstWordLength + 3) * characterWidth < rightEdge;
+}
+
+function startsParagraph(previous: TextRun, line: TextRun, rightEdge: number): boolean {
+  if (LIST_MARKER.test(line.text)) return true;
+  if (line.top - previous.bottom > line.fontSize * 1.2) return true;
+  if (/^\p{Ll}/u.test(line.text)) return false;
+  if (Math.abs(line.fontSize - previous.fontSize) > line.fontSize * 0.15) return true;
+  return /[.:!?。]$/.test(previous.text) || hasRoomForFirstWord(previous, line, rightEdge);
+}
+
+/** A cell narrower than a word wraps it without a hyphen, as in "specificatio" and "ns". */
+function isWordWrapped(previousText: string, text: string): boolean {
+  const remainder = /^\p{Ll}{1,3}(?!\p{L})/u.exec(text)?.[0];
+  return /^\p{L}{9,}$/u.test(previousText) && remainder !== undefined && !SHORT_WORDS.has(remainder);
+}
+
+function getSeparator(previousText: string, text: string): string {
+  const isHyphenated = /\p{L}-$/u.test(previousText);
+  return isHyphenated || isWordWrapped(previousText, text) || !needsSpaceBetween(previousText, text)
+    ? ''
+    : ' ';
+}
+
+/** Joins the wrapped lines of one column or cell into paragraphs. */
+export function joinIntoParagraphs(runs: TextRun[], rightEdge = getBounds(runs).right): TextRun[] {
+  const lines = groupIntoLines(runs)
+    .map(joinRuns)
+    .filter((line) => line.text !== '');
+  const isStackedLabel = lines.length > 2 && lines.every((line) => line.text.length === 1);
+  const paragraphs: TextRun[] = [];
+  lines.forEach((line, index) => {
+    const previous = lines[index - 1];
+    const paragraph = paragraphs.at(-1);
+    if (!previous || !paragraph) paragraphs.push({ ...line });
+    else if (isStackedLabel) paragraph.text += line.text;
+    else if (startsParagraph(previous, line, rightEdge)) paragraphs.push({ ...line });
+    else paragraph.text += getSeparator(previous.text, line.text) + line.text;
+  });
+  return paragraphs;
+}
+
+export function readCellParagraphs(runs: TextRun[], rightEdge?: number): string[] {
+  return joinIntoParagraphs(runs, rightEdge).map((paragraph) => paragraph.text);
+}
