@@ -44,6 +44,7 @@ export async function buildFunctions(outputDirectory: string): Promise<Metafile>
     private: true,
     type: 'module',
     main: 'index.cjs',
+    engines: { node: '24' },
     dependencies,
   };
   await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest, null, 2));

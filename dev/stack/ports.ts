@@ -3,7 +3,7 @@ import { derivePorts, type Ports } from './derivePorts';
 const DEFAULT_PORT_BASE = 8100;
 
 /** Each stack has its own range, so tests can run beside `npm run dev`. */
-const STACK_OFFSETS = { dev: 0, vitest: 30, e2e: 60 } as const;
+const STACK_OFFSETS = { dev: 0, vitest: 25, smoke: 50, e2e: 75 } as const;
 
 export type StackName = keyof typeof STACK_OFFSETS;
 
