@@ -7,6 +7,38 @@ type CatalogEntry = [label: string, tint: PictureTint, commaSeparatedKeywords: s
  * After adding an entry, run `npx tsx dev/scripts/generateArtwork.ts`.
  */
 export const pictureCatalog = {
+  // Safety signs and site equipment
+  'hard-hat': ['Hard hat', 'blue', 'hard hat, helmet, head protection'],
+  harness: ['Harness', 'blue', 'harness, fall arrest, anchor point, lanyard'],
+  'hearing-protection': [
+    'Hearing protection',
+    'blue',
+    'hearing, earmuff, ear muff, earplug, ear plug, noise',
+  ],
+  respirator: ['Respirator', 'blue', 'respirator, mask, p2, silica, fit test'],
+  'eye-protection': ['Eye protection', 'blue', 'eye protection, glasses'],
+  'face-shield': ['Face shield', 'blue', 'face shield, visor'],
+  'hair-net': ['Hair net', 'blue', 'hair net, hairnet, hair'],
+  'wash-hands': ['Wash hands', 'blue', 'wash, hands'],
+  'safe-lifting': ['Safe lifting', 'blue', 'manual handling, lift, bend your knees, carry, heavy'],
+  lockout: ['Lock out', 'blue', 'lockout, lock out, tag out, isolate, isolation'],
+  'assembly-point': ['Assembly point', 'green', 'assembly point, assembly area, muster, evacuation'],
+  exit: ['Emergency exit', 'green', 'exit, emergency exit, evacuate, escape'],
+  'first-aid': ['First aid', 'green', 'first aid, first aid kit'],
+  defibrillator: ['Defibrillator', 'green', 'defibrillator, aed, cpr'],
+  forklift: ['Forklift', 'yellow', 'forklift, fork lift'],
+  'confined-space': ['Confined space', 'yellow', 'confined space, tank, manhole'],
+  falling: ['Fall risk', 'yellow', 'fall, open edge, roof, void'],
+  slippery: ['Slippery floor', 'yellow', 'slip, slippery, wet floor, trip'],
+  'falling-objects': ['Falling objects', 'yellow', 'falling object, dropped object, overhead'],
+  'suspended-load': ['Suspended load', 'yellow', 'suspended load, under a load'],
+  'hot-surface': ['Hot surface', 'yellow', 'hot surface, scald, steam'],
+  corrosive: ['Corrosive', 'yellow', 'corrosive, caustic'],
+  scaffold: ['Scaffold', 'blue', 'scaffold, platform'],
+  'scissor-lift': ['Scissor lift', 'orange', 'scissor lift, ewp, elevating work platform, boom lift'],
+  'traffic-cone': ['Traffic cone', 'orange', 'cone, traffic control, traffic management'],
+  'gas-cylinder': ['Gas cylinder', 'green', 'cylinder, gas bottle, lpg, oxygen'],
+
   // Protective equipment and clothing
   'safety-vest': [
     'Hi-vis vest',
