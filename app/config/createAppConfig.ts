@@ -4,7 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 import { withAsyncStorageSize } from './withAsyncStorageSize';
 import { withoutMlKitTelemetry } from './withoutMlKitTelemetry';
 
-const BRAND_COLOR = '#FF6B35';
+const BRAND_COLOR = '#FF8A37';
 
 const PERMISSION_TEXTS = {
   cameraPermission:
