@@ -1,0 +1,38 @@
+import type { Services } from '@lanyard/app/src/services/Services';
+
+import { FakeMediaStore } from '../../services/FakeMediaStore';
+import { createMemoryFiles } from './createMemoryFiles';
+import { FakeApiClient } from './FakeApiClient';
+import { FakeAuth } from './FakeAuth';
+import { FakeDatabase } from './FakeDatabase';
+import { FakeNetwork } from './FakeNetwork';
+import { FakePdfView } from './FakePdfView';
+import { FakePickers } from './FakePickers';
+import { FakeScanner } from './FakeScanner';
+import { FakeShareSheet } from './FakeShareSheet';
+import { FakeSpeech } from './FakeSpeech';
+import { FakeStorage } from './FakeStorage';
+
+export type TestServices = ReturnType<typeof createTestServices>;
+
+/** In-memory services: signed out, on Wi-Fi, with no documents. */
+export function createTestServices() {
+  const auth = new FakeAuth();
+  const network = new FakeNetwork();
+  const files = createMemoryFiles(network);
+  return {
+    settings: { publicOrigin: 'https://lanyard.example', appScheme: 'lanyard' },
+    auth,
+    network,
+    files,
+    api: new FakeApiClient({ auth, network }),
+    database: new FakeDatabase(network),
+    storage: new FakeStorage(),
+    mediaStore: new FakeMediaStore(files),
+    shareSheet: new FakeShareSheet(files),
+    pickers: new FakePickers(files),
+    scanner: new FakeScanner(),
+    speech: new FakeSpeech(),
+    PdfView: FakePdfView,
+  } satisfies Services;
+}
