@@ -1,6 +1,7 @@
 import type { AuditEvent, PersonReference } from '@lanyard/domain/entities/auditEvent';
 import { SCHEMA_VERSION } from '@lanyard/domain/fields';
 import { hashJson } from '@lanyard/domain/hash';
+import { getRecordEventId, hashPerson, isRecordEventType } from '@lanyard/domain/records/recordHashes';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { Context } from '../core/context';
 import { createId, createToken } from '../core/random';
@@ -30,12 +31,12 @@ interface AuditWriter {
 
 function createPersonReference({ userId, displayName }: Person): PersonReference {
   const fields = { userId, displayName, salt: createToken() };
-  return { ...fields, hash: hashJson(fields) };
+  return { ...fields, hash: hashPerson(fields) };
 }
 
 export function writeAuditEvent(context: Context, writer: AuditWriter, input: AuditEventInput): void {
   const { orgId, type, entityId, actor, subject, siteIds = [], details = {} } = input;
-  const id = createId();
+  const id = isRecordEventType(type) ? getRecordEventId(type, entityId) : createId();
   writer.create(context.collections.auditEvents.doc(id), {
     id,
     schemaVersion: SCHEMA_VERSION,
