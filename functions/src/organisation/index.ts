@@ -1,3 +1,25 @@
 import type { Feature } from '../core/feature';
+import { createCrewHandler, renameCrewHandler } from './crews';
+import { createJobRoleHandler, renameJobRoleHandler } from './jobRoles';
+import { joinSiteHandler } from './joinSite';
+import { lookUpSiteCodeHandler } from './lookUpSiteCode';
+import { createOrganisationHandler, updateOrganisationHandler } from './organisations';
+import { setArchivedHandler } from './setArchived';
+import { createSiteHandler, regenerateSiteCodeHandler, updateSiteHandler } from './sites';
 
-export const organisationFeature: Feature = { callables: [] };
+export const organisationFeature: Feature = {
+  callables: [
+    createOrganisationHandler,
+    updateOrganisationHandler,
+    createSiteHandler,
+    updateSiteHandler,
+    regenerateSiteCodeHandler,
+    createCrewHandler,
+    renameCrewHandler,
+    createJobRoleHandler,
+    renameJobRoleHandler,
+    setArchivedHandler,
+    lookUpSiteCodeHandler,
+    joinSiteHandler,
+  ],
+};
