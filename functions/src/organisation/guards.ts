@@ -54,3 +54,15 @@ export async function getActiveCrew(
     throw new ApiError('not-found', `crewId "${crewId}" not found in siteId "${site.id}"`);
   return crew;
 }
+
+/** Ignores repeats in `siteIds`. */
+export function getActiveSites(
+  context: Context,
+  orgId: string,
+  siteIds: string[],
+  transaction: Transaction,
+): Promise<Site[]> {
+  return Promise.all(
+    [...new Set(siteIds)].map((id) => getActiveGroup(context.collections.sites.doc(id), orgId, transaction)),
+  );
+}

@@ -1,3 +1,19 @@
 import type { Feature } from '../core/feature';
+import { acceptInvitationsHandler } from './acceptInvitations';
+import { deleteExpiredInvitationsSchedule, withdrawInvitationHandler } from './invitations';
+import { invitePeopleHandler } from './invitePeople';
+import { changeMemberRoleHandler, reinstateMemberHandler, removeMemberHandler } from './memberAccess';
+import { updateMembersHandler } from './updateMembers';
 
-export const peopleFeature: Feature = { callables: [] };
+export const peopleFeature: Feature = {
+  callables: [
+    updateMembersHandler,
+    changeMemberRoleHandler,
+    removeMemberHandler,
+    reinstateMemberHandler,
+    invitePeopleHandler,
+    withdrawInvitationHandler,
+    acceptInvitationsHandler,
+  ],
+  schedules: [deleteExpiredInvitationsSchedule],
+};
