@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     maxHeight: 864,
     overflow: 'hidden',
     borderWidth: 10,
-    borderRadius: 32,
+    borderRadius: 28,
     borderColor: panelColors.text,
     backgroundColor: panelColors.surface,
   },

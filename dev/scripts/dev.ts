@@ -2,6 +2,7 @@ import { rm } from 'node:fs/promises';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { stop as stopEsbuild } from 'esbuild';
 
 import { writeBrowserAssets } from '../services/writeBrowserAssets';
 import { LOOPBACK_HOST } from '../stack/constants';
@@ -36,6 +37,8 @@ await runScript(async () => {
   if (flags.reset) await rm(dataDirectory, { recursive: true, force: true });
 
   await writeBrowserAssets();
+  // esbuild's process would otherwise hold about 700 MB until the stack stops.
+  await stopEsbuild();
   const shutdown = createShutdown();
   if (!flags['no-preview']) {
     const cliArguments = [
