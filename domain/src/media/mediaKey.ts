@@ -1,3 +1,4 @@
+import { ApiError } from '../api/callable';
 import { hashText } from '../hash';
 import { LIMITS } from '../limits';
 
@@ -5,7 +6,7 @@ const SOURCE_DOCUMENT_PREFIX = 'document-';
 
 export type MediaKind = 'document' | 'photo' | 'video' | 'narration';
 
-export const MAX_SIZE_BYTES_BY_KIND: Record<MediaKind, number> = {
+const MAX_SIZE_BYTES_BY_KIND: Record<MediaKind, number> = {
   document: LIMITS.document.sizeBytes,
   photo: LIMITS.photoSizeBytes,
   video: LIMITS.videoSizeBytes,
@@ -39,4 +40,13 @@ export function getDeclaredKind(key: string, mime: string): MediaKind {
   if (isSourceDocumentKey(key)) return 'document';
   if (mime.startsWith('image/')) return 'photo';
   return mime.startsWith('audio/') ? 'narration' : 'video';
+}
+
+export function checkMediaSize(kind: MediaKind, sizeBytes: number): void {
+  const maxSizeBytes = MAX_SIZE_BYTES_BY_KIND[kind];
+  if (sizeBytes <= maxSizeBytes) return;
+  throw new ApiError('media-too-large', `${kind} sizeBytes ${sizeBytes} exceeds ${maxSizeBytes}`, {
+    sizeBytes,
+    maxSizeBytes,
+  });
 }

@@ -1,10 +1,10 @@
 import { createMediaUpload, SIGNED_URL_LIFETIME_SECONDS } from '@lanyard/domain/api/media';
-import { getDeclaredKind, getKeyOrgId } from '@lanyard/domain/media/mediaKey';
+import { checkMediaSize, getDeclaredKind, getKeyOrgId } from '@lanyard/domain/media/mediaKey';
 import { requireAdmin } from '../core/access';
 import { findDocument } from '../core/documents';
 import { createRefusal, defineHandler } from '../core/feature';
 import { getObjectStore } from '../core/objectStore';
-import { checkMediaSize, getMediaFileReference, getStagingKey } from './mediaFiles';
+import { getMediaFileReference, getStagingKey } from './mediaFiles';
 
 export const createMediaUploadHandler = defineHandler(
   createMediaUpload,

@@ -1,7 +1,12 @@
 import { finaliseMediaUpload } from '@lanyard/domain/api/media';
 import type { MediaFile } from '@lanyard/domain/entities/mediaFile';
 import { SCHEMA_VERSION } from '@lanyard/domain/fields';
-import { getKeyOrgId, getMediaFileId, isSourceDocumentKey } from '@lanyard/domain/media/mediaKey';
+import {
+  checkMediaSize,
+  getKeyOrgId,
+  getMediaFileId,
+  isSourceDocumentKey,
+} from '@lanyard/domain/media/mediaKey';
 import { createHash } from 'node:crypto';
 import { writeAuditEvent, type Person } from '../audit/writeAuditEvent';
 import { requireAdmin } from '../core/access';
@@ -9,7 +14,7 @@ import type { Context } from '../core/context';
 import { findDocument, getDocument } from '../core/documents';
 import { createRefusal, defineHandler } from '../core/feature';
 import { getObjectStore, type ObjectStore } from '../core/objectStore';
-import { checkMediaSize, getMediaFileReference, getStagingKey, toMediaReference } from './mediaFiles';
+import { getMediaFileReference, getStagingKey, toMediaReference } from './mediaFiles';
 import { processUpload } from './processUpload';
 
 /** A signed URL cannot limit the size of an upload, so the size is checked before the download. */

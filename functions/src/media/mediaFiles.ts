@@ -1,7 +1,6 @@
-import { ApiError } from '@lanyard/domain/api/callable';
 import type { MediaFile } from '@lanyard/domain/entities/mediaFile';
 import type { MediaReference } from '@lanyard/domain/entities/moduleVersion';
-import { getMediaFileId, MAX_SIZE_BYTES_BY_KIND, type MediaKind } from '@lanyard/domain/media/mediaKey';
+import { getMediaFileId } from '@lanyard/domain/media/mediaKey';
 import type { Transaction } from 'firebase-admin/firestore';
 import { getCollection } from '../core/collections';
 import type { Context } from '../core/context';
@@ -13,15 +12,6 @@ export function getMediaFileReference(context: Context, key: string) {
 /** Clients can write only here. No media key has three segments, so the two never collide. */
 export function getStagingKey(key: string): string {
   return `staging/${key}`;
-}
-
-export function checkMediaSize(kind: MediaKind, sizeBytes: number): void {
-  const maxSizeBytes = MAX_SIZE_BYTES_BY_KIND[kind];
-  if (sizeBytes <= maxSizeBytes) return;
-  throw new ApiError('media-too-large', `${kind} sizeBytes ${sizeBytes} exceeds ${maxSizeBytes}`, {
-    sizeBytes,
-    maxSizeBytes,
-  });
 }
 
 export function toMediaReference({ key, mime, sizeBytes, sha256, md5 }: MediaFile): MediaReference {

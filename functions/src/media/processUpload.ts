@@ -3,8 +3,7 @@ import { checkDocument, DOCUMENT_MIME_TYPES } from '@lanyard/domain/documents/ch
 import { detectFileFormat } from '@lanyard/domain/documents/fileFormat';
 import { readImageSize } from '@lanyard/domain/documents/imageSize';
 import { LIMITS } from '@lanyard/domain/limits';
-import { isSourceDocumentKey, type MediaKind } from '@lanyard/domain/media/mediaKey';
-import { checkMediaSize } from './mediaFiles';
+import { checkMediaSize, isSourceDocumentKey, type MediaKind } from '@lanyard/domain/media/mediaKey';
 import { eraseMp4Metadata, readMp4Tracks } from './mp4';
 
 /** Baseline, Main and High: the 8-bit profiles that iOS and Android both decode. */

@@ -15,6 +15,7 @@ export function cleanText(text: string): string {
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/[\ue000-\uf8ff]/g, (glyph) => SYMBOL_GLYPHS[glyph] ?? '•')
     .replace(/^[●○■▪◦·]/, '•')
+    .replace(/^✓+/, '✓')
     .replace(/ {2,}/g, ' ')
     .trim();
 }

@@ -35,9 +35,14 @@ export function getBounds(boxes: Box[]): Box {
   );
 }
 
+/** Returns the font size of the median character. */
 export function getMedianFontSize(runs: TextRun[]): number {
-  const sizes = runs.map((run) => run.fontSize).sort((a, b) => a - b);
-  return sizes[Math.floor(sizes.length / 2)] ?? 0;
+  let remainingLength = runs.reduce((sum, run) => sum + run.text.length, 0) / 2;
+  for (const run of [...runs].sort((a, b) => a.fontSize - b.fontSize)) {
+    remainingLength -= run.text.length;
+    if (remainingLength <= 0) return run.fontSize;
+  }
+  return 0;
 }
 
 /** Partitions `boxes` wherever their projection on `axis` has a gap wider than `minGap`. */

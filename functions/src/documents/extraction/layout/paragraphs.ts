@@ -11,13 +11,13 @@ const SHORT_WORDS = new Set(
 function hasRoomForFirstWord(previous: TextRun, line: TextRun, rightEdge: number): boolean {
   const firstWordLength = needsSpaceBetween(previous.text, line.text) ? line.text.search(/ |$/) : 1;
   const characterWidth = (line.right - line.left) / line.text.length;
-  return previous.right + (firstWordLength + 3) * characterWidth < rightEdge;
+  return previous.right + (firstWordLength + 1.5) * characterWidth < rightEdge;
 }
 
-function startsParagraph(previous: TextRun, line: TextRun, rightEdge: number): boolean {
+function startsParagraph(previous: TextRun, line: TextRun, rightEdge: number, lineGap: number): boolean {
   if (LIST_MARKER.test(line.text)) return true;
-  if (line.top - previous.bottom > line.fontSize * 1.2) return true;
-  if (/^\p{Ll}/u.test(line.text)) return false;
+  if (line.top - previous.bottom > Math.min(lineGap + line.fontSize * 0.3, line.fontSize * 1.2)) return true;
+  if (/^\p{Ll}/u.test(line.text)) return previous.text.endsWith(':');
   if (Math.abs(line.fontSize - previous.fontSize) > line.fontSize * 0.15) return true;
   return /[.:!?。]$/.test(previous.text) || hasRoomForFirstWord(previous, line, rightEdge);
 }
@@ -25,7 +25,7 @@ function startsParagraph(previous: TextRun, line: TextRun, rightEdge: number): b
 /** A cell narrower than a word wraps it without a hyphen, as in "specificatio" and "ns". */
 function isWordWrapped(previousText: string, text: string): boolean {
   const remainder = /^\p{Ll}{1,3}(?!\p{L})/u.exec(text)?.[0];
-  return /^\p{L}{9,}$/u.test(previousText) && remainder !== undefined && !SHORT_WORDS.has(remainder);
+  return /^\p{L}{8,}$/u.test(previousText) && remainder !== undefined && !SHORT_WORDS.has(remainder);
 }
 
 function getSeparator(previousText: string, text: string): string {
@@ -41,13 +41,15 @@ export function joinIntoParagraphs(runs: TextRun[], rightEdge = getBounds(runs).
     .map(joinRuns)
     .filter((line) => line.text !== '');
   const isStackedLabel = lines.length > 2 && lines.every((line) => line.text.length === 1);
+  const gaps = lines.slice(1).map((line, index) => line.top - lines[index]!.bottom);
+  const lineGap = gaps.sort((a, b) => a - b)[Math.floor((gaps.length - 1) / 2)] ?? 0;
   const paragraphs: TextRun[] = [];
   lines.forEach((line, index) => {
     const previous = lines[index - 1];
     const paragraph = paragraphs.at(-1);
     if (!previous || !paragraph) paragraphs.push({ ...line });
     else if (isStackedLabel) paragraph.text += line.text;
-    else if (startsParagraph(previous, line, rightEdge)) paragraphs.push({ ...line });
+    else if (startsParagraph(previous, line, rightEdge, lineGap)) paragraphs.push({ ...line });
     else paragraph.text += getSeparator(previous.text, line.text) + line.text;
   });
   return paragraphs;

@@ -11,6 +11,7 @@ const MIN_ROW_GAP = 0.6;
 const MIN_SECTION_GAP = 2.5;
 const MIN_HEADING_SIZE = 1.18;
 
+const MAX_FIRST_CELL_LINE_COUNT = 4;
 const MAX_HEADING_LENGTH = 100;
 /** A column whose lines are shorter than this on average holds labels, not prose. */
 const MAX_LABEL_LENGTH = 16;
@@ -43,9 +44,10 @@ function findUnruledRows(columns: TextRun[][], fontSize: number): TextRun[][] | 
     const { top } = getBounds(row);
     return row.filter((segment) => segment.top - top < fontSize / 2).length > 1;
   });
-  if (alignedRows.length >= 3 && alignedRows.length >= spacedRows.length * 0.8) return spacedRows;
-
   const labels = columns[0] ?? [];
+  const areRowsAligned = alignedRows.length >= 3 && alignedRows.length >= spacedRows.length * 0.8;
+  if (areRowsAligned && labels.length <= spacedRows.length * MAX_FIRST_CELL_LINE_COUNT) return spacedRows;
+
   const labelLength = labels.reduce((sum, label) => sum + label.text.length, 0) / labels.length;
   const lines = splitAtGaps(segments, 'y', 0);
   if (lines.length > 1 && (labels.length < 2 || labelLength > MAX_LABEL_LENGTH)) return undefined;
@@ -59,7 +61,8 @@ function findUnruledRows(columns: TextRun[][], fontSize: number): TextRun[][] | 
 
 function readProse(segments: TextRun[], fontSize: number): TextBlock[] {
   return joinIntoParagraphs(segments).map(({ text, fontSize: size }) => {
-    const isHeading = size >= fontSize * MIN_HEADING_SIZE && text.length <= MAX_HEADING_LENGTH;
+    const isTitleLike = text.length <= MAX_HEADING_LENGTH && /\p{L}/u.test(text) && !text.endsWith('.');
+    const isHeading = isTitleLike && size >= fontSize * MIN_HEADING_SIZE;
     return { type: isHeading ? 'heading' : 'paragraph', text };
   });
 }

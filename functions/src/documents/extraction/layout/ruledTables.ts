@@ -4,6 +4,7 @@ import { readCellParagraphs } from './paragraphs';
 
 /** Rules closer than this, in points, are one border. */
 const TOLERANCE = 3;
+const MIN_RULE_LENGTH = 7;
 const CELL_PADDING = 4;
 
 export interface RuledRow extends Box {
@@ -26,7 +27,7 @@ function mergeRules(rules: Rule[]): Rule[] {
       if (last && rule.start - last.end <= TOLERANCE) last.end = Math.max(last.end, rule.end);
       else merged.push(rule);
     }
-    return merged;
+    return merged.filter((rule) => rule.end - rule.start >= MIN_RULE_LENGTH);
   });
 }
 

@@ -5,7 +5,6 @@ import type { PdfPage } from './openPdf';
 
 /** In points. */
 const MAX_RULE_THICKNESS = 3;
-const MIN_RULE_LENGTH = 4;
 
 /** PDF.js encodes a path as commands, each followed by its coordinates. */
 const PATH_COMMAND = { moveTo: 0, lineTo: 1, closePath: 4 };
@@ -36,9 +35,9 @@ function readSubpaths(path: ArrayLike<number>, matrix: Matrix): Box[][] {
 
 function addRule(rules: PageRules, { left, top, right, bottom }: Box): void {
   const [width, height] = [right - left, bottom - top];
-  if (height <= MAX_RULE_THICKNESS && width >= MIN_RULE_LENGTH) {
+  if (height <= MAX_RULE_THICKNESS && width > height) {
     rules.horizontal.push({ position: (top + bottom) / 2, start: left, end: right });
-  } else if (width <= MAX_RULE_THICKNESS && height >= MIN_RULE_LENGTH) {
+  } else if (width <= MAX_RULE_THICKNESS && height > width) {
     rules.vertical.push({ position: (left + right) / 2, start: top, end: bottom });
   }
 }
