@@ -1,5 +1,6 @@
 import type { Feature } from '../core/feature';
 import { createCrewHandler, renameCrewHandler } from './crews';
+import { createSitePosterHandler } from './createSitePoster';
 import { createJobRoleHandler, renameJobRoleHandler } from './jobRoles';
 import { joinSiteHandler } from './joinSite';
 import { lookUpSiteCodeHandler } from './lookUpSiteCode';
@@ -14,6 +15,7 @@ export const organisationFeature: Feature = {
     createSiteHandler,
     updateSiteHandler,
     regenerateSiteCodeHandler,
+    createSitePosterHandler,
     createCrewHandler,
     renameCrewHandler,
     createJobRoleHandler,
