@@ -1,3 +1,4 @@
+import { getLocale } from '@lanyard/domain/format';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 export function useCalendarFormat() {
   const { language } = useTranslation().i18n;
   return useMemo(() => {
-    const locale = language === 'en' ? 'en-AU' : language;
+    const locale = getLocale(language);
     const createFormat = (options: Intl.DateTimeFormatOptions) =>
       new Intl.DateTimeFormat(locale, { calendar: 'gregory', ...options });
     return {

@@ -207,7 +207,7 @@ export const signBodies: Partial<Record<PictureId, string>> = {
   ].join(''),
   'gas-cylinder': [
     drawLine('M50 24V9M42 9h16M50 17h10', 5, STEEL),
-    drawShape('M31 42c0-27 38-27 38 0v46q0 6-6 6H37q-6 0-6-6z', '#DC2626'),
+    drawShape('M31 42c0-27 38-27 38 0v46q0 6-6 6H37q-6 0-6-6z', '#0F766E'),
     drawShape('M31 42c0-27 38-27 38 0z', '#CBD5E1'),
     drawShape('M50 53l12 12l-12 12l-12-12z', WHITE),
     drawLine('M50 60v5M50 70v0.1', 3, BLACK),
