@@ -31,7 +31,7 @@ export const duplicateModule = defineCallable({
   errorCodes: ['module-too-large', 'draft-invalid'],
 });
 
-/** Copies a never-published draft's title, picture and language count to the module's list entry. */
+/** Updates the module's list entry after its draft was saved. */
 export const refreshModuleSummary = defineCallable({
   name: 'refreshModuleSummary',
   request: moduleRequestSchema,

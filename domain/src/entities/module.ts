@@ -10,6 +10,8 @@ export const moduleSchema = documentSchema.extend({
   /** 0 until the first version is published. */
   currentVersion: z.int(),
   languageCount: z.int(),
+  /** Set once the draft of a published module has been edited. */
+  hasUnpublishedChanges: z.boolean().optional(),
   sourceDocIds: z.array(idSchema),
   updatedAt: timestampSchema,
 });

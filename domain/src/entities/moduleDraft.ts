@@ -12,7 +12,7 @@ import { LIMITS } from '../limits';
 
 /** A draft keeps text that is too long to publish, so that a long paste can be trimmed and is not cut. */
 export const MAX_DRAFT_TEXT_LENGTH = 2000;
-export const MAX_SOURCE_DOCUMENT_COUNT = 20;
+const MAX_SOURCE_DOCUMENT_COUNT = 20;
 
 const draftTextSchema = z.string().max(MAX_DRAFT_TEXT_LENGTH);
 const pictureIdSchema = z.string().max(64).nullable();
@@ -93,4 +93,8 @@ export type ModuleDraft = z.infer<typeof moduleDraftSchema>;
 
 export function calculateDraftHash(content: DraftContent): string {
   return hashJson(content);
+}
+
+export function hasUnpublishedChanges({ content, publishedDraftHash }: ModuleDraft): boolean {
+  return calculateDraftHash(content) !== publishedDraftHash;
 }

@@ -1,5 +1,4 @@
 import {
-  MAX_SOURCE_DOCUMENT_COUNT,
   type DraftContent,
   type DraftOption,
   type DraftQuestion,
@@ -18,7 +17,6 @@ export const TEXT_LIMITS = {
   option: 120,
 } as const;
 
-export type GeneratedContent = Pick<DraftContent, 'title' | 'steps' | 'questions'>;
 export type ModuleSummary = Pick<Module, 'title' | 'pictureId' | 'languageCount'>;
 
 export function createEmptyContent(sourceLanguage: string): DraftContent {
@@ -59,29 +57,6 @@ export function hasWrittenContent({ steps, questions }: DraftContent): boolean {
     steps.some((step) => step.title || step.body || step.media) ||
     questions.some((question) => question.prompt || question.options.some((option) => option.text))
   );
-}
-
-export function canAppendGeneratedContent(content: DraftContent, generated: GeneratedContent): boolean {
-  return (
-    content.steps.length + generated.steps.length <= LIMITS.module.stepCount &&
-    content.questions.length + generated.questions.length <= LIMITS.module.questionCount
-  );
-}
-
-/** Keeps a title that the admin typed. `append` needs `canAppendGeneratedContent`. */
-export function mergeGeneratedContent(
-  content: DraftContent,
-  generated: GeneratedContent,
-  { sourceDocId, mode }: { sourceDocId: string; mode: 'replace' | 'append' },
-): DraftContent {
-  const kept = mode === 'append' ? content : createEmptyContent(content.sourceLanguage);
-  return {
-    ...content,
-    title: content.title.trim() || generated.title,
-    sourceDocIds: [...new Set([...kept.sourceDocIds, sourceDocId])].slice(-MAX_SOURCE_DOCUMENT_COUNT),
-    steps: [...kept.steps, ...generated.steps],
-    questions: [...kept.questions, ...generated.questions],
-  };
 }
 
 /** Returns the source language, then the translated languages by code. */

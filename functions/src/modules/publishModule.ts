@@ -115,6 +115,7 @@ export const publishModuleHandler = defineHandler(publishModule, (request, conte
     transaction.update(reference, {
       ...summary,
       status: 'published',
+      hasUnpublishedChanges: false,
       currentVersion: version.version,
       sourceDocIds: version.sourceDocuments.map(({ id }) => id),
       updatedAt: version.publishedAt,
