@@ -1,7 +1,7 @@
 import { getDocument } from 'unpdf/pdfjs';
 
-/** Wide enough to keep a landscape table legible when zoomed in. */
-const CANVAS_WIDTH_PX = 2000;
+/** Twice the screen resolution keeps a table legible when zoomed in; the maximum bounds memory use. */
+const CANVAS_WIDTH_PX = Math.min(2000, window.screen.width * window.devicePixelRatio * 2);
 
 /** `fetch` cannot read a file URL. */
 function readFile(uri) {
