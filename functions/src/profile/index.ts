@@ -1,3 +1,4 @@
 import type { Feature } from '../core/feature';
+import { updateProfileHandler } from './updateProfile';
 
-export const profileFeature: Feature = { callables: [] };
+export const profileFeature: Feature = { callables: [updateProfileHandler] };

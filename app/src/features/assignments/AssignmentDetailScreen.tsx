@@ -1,0 +1,3 @@
+export function AssignmentDetailScreen() {
+  return null;
+}

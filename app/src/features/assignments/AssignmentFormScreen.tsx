@@ -1,0 +1,3 @@
+export function AssignmentFormScreen() {
+  return null;
+}

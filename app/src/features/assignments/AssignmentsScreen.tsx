@@ -1,0 +1,3 @@
+export function AssignmentsScreen() {
+  return null;
+}

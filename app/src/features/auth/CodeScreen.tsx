@@ -1,0 +1,81 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { signInCodeSchema } from '@lanyard/domain/api/auth';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
+import { z } from 'zod';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { FormTextField } from '../../components/FormTextField';
+import { HeaderScreen } from '../../components/HeaderScreen';
+import { Row } from '../../components/Row';
+import { showToast } from '../../components/showToast';
+import { BrandHeader } from '../onboarding/BrandHeader';
+import { SignInBanner } from './SignInBanner';
+import type { SignIn } from './useSignIn';
+
+const formSchema = z.object({ code: signInCodeSchema });
+
+export function CodeScreen({ signIn, request }: { signIn: SignIn; request: NonNullable<SignIn['request']> }) {
+  const { t } = useTranslation();
+  const { redeem, sendEmail, cancelRequest } = signIn;
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { code: '' } });
+  const submit = form.handleSubmit(({ code }) => redeem.mutate({ requestToken: request.requestToken, code }));
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      cancelRequest();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [cancelRequest]);
+
+  function resendEmail(): void {
+    sendEmail.mutate(request.email, { onSuccess: () => showToast(t('auth.resent')) });
+  }
+
+  return (
+    <HeaderScreen
+      headerContent={<BrandHeader pictureId="envelope" />}
+      footer={
+        <Button
+          label={t('auth.signIn')}
+          icon="arrow-right"
+          loading={redeem.isPending}
+          onPress={() => void submit()}
+        />
+      }
+    >
+      <AppText role="heading" variant="title">
+        {t('auth.checkTitle')}
+      </AppText>
+      <AppText variant="bodyLarge" color="textSecondary">
+        {t('auth.checkBody', { email: request.email })}
+      </AppText>
+      <FormTextField
+        control={form.control}
+        name="code"
+        label={t('auth.code')}
+        hint={t('auth.codeHint')}
+        language="en"
+        autoCapitalize="characters"
+        autoComplete="one-time-code"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={() => void submit()}
+      />
+      <SignInBanner error={signIn.error} />
+      <Row gap="none" justify="space-around" wrap>
+        <Button
+          variant="text"
+          compact
+          label={t('auth.resend')}
+          loading={sendEmail.isPending}
+          onPress={resendEmail}
+        />
+        <Button variant="text" compact label={t('auth.useAnotherAccount')} onPress={cancelRequest} />
+      </Row>
+    </HeaderScreen>
+  );
+}

@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { emailSchema } from '@lanyard/domain/fields';
+import { getLanguage } from '@lanyard/domain/languages';
+import { LINK_PATHS } from '@lanyard/domain/links';
+import { openBrowserAsync } from 'expo-web-browser';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ChoiceChip } from '../../components/ChoiceChip';
+import { FormTextField } from '../../components/FormTextField';
+import { HeaderScreen } from '../../components/HeaderScreen';
+import { LanguageSheet } from '../../i18n/LanguageSheet';
+import { usePendingLinks } from '../../navigation/PendingLinkProvider';
+import { useServices } from '../../services/ServicesContext';
+import { BrandHeader } from '../onboarding/BrandHeader';
+import { SignInBanner } from './SignInBanner';
+import type { SignIn } from './useSignIn';
+
+const formSchema = z.object({ email: emailSchema });
+
+interface EmailScreenProps {
+  signIn: SignIn;
+  language: string;
+  onChangeLanguage: (language: string) => void;
+}
+
+export function EmailScreen({ signIn, language, onChangeLanguage }: EmailScreenProps) {
+  const { t } = useTranslation();
+  const { settings } = useServices();
+  const { joinCode } = usePendingLinks();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { email: '' } });
+  const submit = form.handleSubmit(({ email }) => signIn.sendEmail.mutate(email));
+  const { nativeName } = getLanguage(language);
+
+  const languageChip = (
+    <ChoiceChip
+      icon="translate"
+      label={nativeName}
+      accessibilityLabel={t('onboarding.changeLanguage', { language: nativeName })}
+      onPress={() => setIsSheetOpen(true)}
+    />
+  );
+
+  return (
+    <HeaderScreen
+      headerContent={<BrandHeader trailing={languageChip} />}
+      footer={
+        <Button
+          label={t('auth.sendLink')}
+          icon="email-outline"
+          loading={signIn.sendEmail.isPending}
+          onPress={() => void submit()}
+        />
+      }
+    >
+      <AppText role="heading" variant="title">
+        {t('auth.title')}
+      </AppText>
+      <AppText variant="bodyLarge" color="textSecondary">
+        {t('auth.intro')}
+      </AppText>
+      {joinCode !== null && <Banner tone="info" icon="qrcode-scan" message={t('auth.pendingJoin')} />}
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t('auth.email')}
+        language="en"
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={() => void submit()}
+      />
+      <SignInBanner error={signIn.error} />
+      <Button
+        variant="text"
+        label={t('auth.privacy')}
+        onPress={() => void openBrowserAsync(settings.publicOrigin + LINK_PATHS.privacy)}
+      />
+      {isSheetOpen && (
+        <LanguageSheet
+          language={language}
+          onSelect={onChangeLanguage}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </HeaderScreen>
+  );
+}

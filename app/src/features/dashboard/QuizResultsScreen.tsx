@@ -1,0 +1,3 @@
+export function QuizResultsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NewModuleFromDocumentScreen() {
+  return null;
+}

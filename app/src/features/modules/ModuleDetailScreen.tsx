@@ -1,0 +1,3 @@
+export function ModuleDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VerifyPassportScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function InvitePeopleScreen() {
+  return null;
+}

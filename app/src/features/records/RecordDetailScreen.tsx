@@ -1,0 +1,3 @@
+export function RecordDetailScreen() {
+  return null;
+}

@@ -1,0 +1,13 @@
+import type { Screens } from '../../navigation/types';
+import { AuditLogScreen } from './AuditLogScreen';
+import { RecordDetailScreen } from './RecordDetailScreen';
+
+export type RecordsRoutes = {
+  RecordDetail: { completionId: string };
+  AuditLog: undefined;
+};
+
+export const recordsScreens: Screens<RecordsRoutes> = {
+  RecordDetail: RecordDetailScreen,
+  AuditLog: AuditLogScreen,
+};

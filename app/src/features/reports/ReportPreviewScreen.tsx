@@ -1,0 +1,3 @@
+export function ReportPreviewScreen() {
+  return null;
+}

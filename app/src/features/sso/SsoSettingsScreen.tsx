@@ -1,0 +1,3 @@
+export function SsoSettingsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PendingItemsScreen() {
+  return null;
+}
