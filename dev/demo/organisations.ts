@@ -1,5 +1,4 @@
-import type { RequestOf } from '@lanyard/domain/api/callable';
-import type { createSite } from '@lanyard/domain/api/organisation';
+import type { SiteTimeZone } from '@lanyard/domain/organisation/timeZones';
 
 export interface DemoPerson {
   name: string;
@@ -8,18 +7,18 @@ export interface DemoPerson {
 
 export interface DemoOrganisation {
   name: string;
-  abn: string;
+
   emailDomain: string;
   admin: DemoPerson;
   /** Supervises the first site. */
   supervisor: DemoPerson;
-  sites: { name: string; timeZone: RequestOf<typeof createSite>['timeZone']; crewNames: string[] }[];
+  sites: { name: string; timeZone: SiteTimeZone; crewNames: string[] }[];
   jobRoleNames: string[];
 }
 
 export const BUILDER: DemoOrganisation = {
   name: 'Southbank Constructions',
-  abn: '',
+
   emailDomain: 'southbank.example',
   admin: { name: 'Alex Carter', language: 'en' },
   supervisor: { name: 'Sam Okafor', language: 'en' },
@@ -37,7 +36,7 @@ export const BUILDER: DemoOrganisation = {
 
 export const LOGISTICS_COMPANY: DemoOrganisation = {
   name: 'Redgum Logistics',
-  abn: '',
+
   emailDomain: 'redgum.example',
   admin: { name: 'Jordan Blake', language: 'en' },
   supervisor: { name: 'Tash Williams', language: 'en' },

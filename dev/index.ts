@@ -1,0 +1,39 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { PixelRatio, Platform } from 'react-native';
+
+import { DesktopPreview } from './preview/DesktopPreview';
+import { DevApp } from './preview/DevApp';
+import { reportFontScaleInDimensions, setFontScale } from './preview/fontScale';
+import { host, ports, publicOrigin } from './preview/stackAddress';
+import { createDevServices } from './services/createDevServices';
+import { createDevSwitches } from './services/devSwitches';
+import { APP_SCHEME, PROJECT_ID } from './stack/constants';
+import { createTestToken } from './stack/testToken';
+
+const MIN_DESKTOP_WIDTH = 800;
+
+function startApp() {
+  const switches = createDevSwitches();
+  const services = createDevServices({
+    projectId: PROJECT_ID,
+    appScheme: APP_SCHEME,
+    host,
+    ports,
+    publicOrigin,
+    switches,
+  });
+  globalThis.devTools = {
+    signInAs: (userId) => services.auth.signInWithCustomToken(createTestToken(userId)),
+    signOut: () => services.auth.signOut(),
+    getSwitches: () => ({ isOffline: switches.getState().isOffline, fontScale: PixelRatio.getFontScale() }),
+    setOffline: (isOffline) => switches.setState({ isOffline }),
+    setFontScale,
+  };
+  if (Platform.OS === 'web') reportFontScaleInDimensions();
+  registerRootComponent(() => createElement(DevApp, { services }));
+}
+
+if (Platform.OS === 'web' && window.innerWidth >= MIN_DESKTOP_WIDTH) registerRootComponent(DesktopPreview);
+else startApp();
