@@ -4,6 +4,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Context } from '../core/context';
 import { listDocuments } from '../core/documents';
 import { createId } from '../core/random';
+import { acceptPendingInvitations } from '../people/acceptInvitations';
 
 export async function findUserByEmail(
   context: Context,
@@ -39,5 +40,6 @@ export function createUser(
 
 /** Call it only after the person has proved that they hold the user's address. */
 export async function createSession(context: Context, user: User): Promise<{ customToken: string }> {
+  await acceptPendingInvitations(context, user.id);
   return { customToken: await context.auth.createCustomToken(user.id) };
 }
