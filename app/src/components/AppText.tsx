@@ -39,9 +39,17 @@ export function AppText({
         style,
       ]}
     >
-      {children}
+      {direction === 'rtl' ? isolateLeftToRightText(children) : children}
     </Text>
   );
+}
+
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+
+/** Without Unicode isolates, "2 Harbour St." reads ".Harbour St 2" in a right-to-left layout. */
+function isolateLeftToRightText(children: ReactNode): ReactNode {
+  if (typeof children !== 'string' || RIGHT_TO_LEFT_PATTERN.test(children)) return children;
+  return children.replace(/.+/g, '\u2066$&\u2069');
 }
 
 function getPlainText(children: ReactNode): string {

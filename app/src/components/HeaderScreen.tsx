@@ -33,7 +33,6 @@ export function HeaderScreen({
 
   const header = (
     <View style={styles.header}>
-      <View style={styles.overscrollFill} />
       <Stack style={styles.headerContent}>
         {Boolean(title ?? onBack ?? trailing) && (
           <Row gap="sm">
@@ -65,27 +64,20 @@ export function HeaderScreen({
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.header, { height: top }]} />
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: top }]}>
+      <View style={styles.backdrop} />
       <ScreenBody {...bodyProps} header={header} />
     </KeyboardAvoidingView>
   );
 }
 
-const OVERSCROLL_HEIGHT = 600;
 const SHEET_EDGE_HEIGHT = 20;
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { backgroundColor: colors.header },
-  // Keeps the header orange while iOS bounces past the top.
-  overscrollFill: {
-    position: 'absolute',
-    top: -OVERSCROLL_HEIGHT,
-    width: '100%',
-    height: OVERSCROLL_HEIGHT,
-    backgroundColor: colors.header,
-  },
+  // Shows behind the status bar, and behind the refresh control while iOS bounces past the top.
+  backdrop: { position: 'absolute', top: 0, width: '100%', height: 320, backgroundColor: colors.header },
   headerContent: { paddingHorizontal: spacing.screen, paddingVertical: spacing.lg },
   sheetEdgeClip: { height: SHEET_EDGE_HEIGHT, overflow: 'hidden' },
   sheetEdge: { height: radii.sheet * 2, borderRadius: radii.sheet, backgroundColor: colors.background },

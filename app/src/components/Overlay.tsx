@@ -13,6 +13,7 @@ import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { colors } from '../theme/colors';
+import { radii } from '../theme/radii';
 import { spacing } from '../theme/spacing';
 import { useAnimatedNumber } from './useAnimatedNumber';
 
@@ -78,6 +79,7 @@ function OverlayPanel({
           onDismiss={onClose}
           overlayAccessibilityLabel={t('common.dismiss')}
           style={styles[position]}
+          contentContainerStyle={styles.surface}
         >
           <Animated.View
             role="dialog"
@@ -97,7 +99,9 @@ function OverlayPanel({
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, overflow: 'hidden' },
+  // Rounds the shadow that Paper draws around the panel.
+  surface: { borderRadius: radii.sheet },
   bottom: { justifyContent: 'flex-end', marginBottom: 0 },
   center: { padding: spacing.screen },
   panel: { overflow: 'hidden', backgroundColor: colors.surface },

@@ -104,6 +104,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 112, lineHeight: 22, textAlignVertical: 'top' },
+  multiline: { minHeight: 96, lineHeight: 22, textAlignVertical: 'top' },
   counter: { alignItems: 'flex-end', paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
 });

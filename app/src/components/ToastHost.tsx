@@ -49,16 +49,26 @@ export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
   const duration = useReducedMotion() ? 0 : 200;
   return (
-    <Toast
-      config={{ notice: renderNotice }}
-      position="bottom"
-      bottomOffset={bottom + BOTTOM_OFFSET}
-      animationConfig={{ type: 'timing', duration }}
-    />
+    <View style={styles.host}>
+      <Toast
+        config={{ notice: renderNotice }}
+        position="bottom"
+        bottomOffset={bottom + BOTTOM_OFFSET}
+        animationConfig={{ type: 'timing', duration }}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Clips the hidden toast, which rests below the screen's edge.
+  host: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   toast: {
     width: '90%',
     flexDirection: 'row',
