@@ -3,6 +3,7 @@ import { createStore, del, get, keys, set } from 'idb-keyval';
 import { StorageFullError } from '@lanyard/app/src/services/storage/StorageFullError';
 
 import type { FileBackend } from '../createFakeFiles';
+import { convertToWav } from './convertToWav';
 import { transferBlob } from './transferBlob';
 
 /** Files survive a reload, and their blob URLs load with no connection. */
@@ -13,7 +14,12 @@ export function createIndexedDbBackend(): FileBackend {
   return {
     getBlob: (path) => get<Blob>(path, store),
     listPaths: () => keys<string>(store),
-    fetchBlob: transferBlob,
+
+    async fetchBlob(url, options) {
+      const blob = await transferBlob(url, options);
+      // A phone records AAC. Chromium records WebM, which the server refuses.
+      return blob.type.startsWith('audio/webm') ? convertToWav(blob) : blob;
+    },
 
     async setBlob(path, blob) {
       try {

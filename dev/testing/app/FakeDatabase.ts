@@ -31,6 +31,10 @@ export class FakeDatabase implements Database {
     this.notifyListeners();
   }
 
+  hasDocument(collection: string, id: string) {
+    return this.getCollection(collection).has(id);
+  }
+
   deleteDocument(collection: string, id: string) {
     this.getCollection(collection).delete(id);
     this.notifyListeners();
