@@ -1,7 +1,7 @@
 import type { Ports } from '../stack/derivePorts';
+import { startFakeAiServer } from './ai/startFakeAiServer';
 import type { Faults, ServerName } from './control/controlClient';
 import type { FaultMode } from './faultMode';
-import { startHttpServer } from './localServer';
 import { startMailServer } from './mail/startMailServer';
 import { startObjectStore } from './objectStore/startObjectStore';
 
@@ -20,7 +20,7 @@ export async function startLocalServers({ host, ports, objectDirectory }: LocalS
   const servers = {
     mail: await startMailServer(getListenOptions('mail')),
     objectStore: await startObjectStore({ ...getListenOptions('objectStore'), directory: objectDirectory }),
-    ai: await startHttpServer(getListenOptions('ai'), (_request, response) => response.writeHead(404).end()),
+    ai: await startFakeAiServer(getListenOptions('ai')),
   };
   const serverNames = Object.keys(servers) as (keyof typeof servers)[];
   const faults: Faults = {};

@@ -12,7 +12,7 @@ const PARAGRAPH_SEPARATOR = ' • ';
 
 function formatCell(paragraphs: string[]): string {
   return paragraphs
-    .map((paragraph) => paragraph.replace(/^[•–-]\s+|^•/, '').replaceAll('|', '¦'))
+    .map((paragraph) => paragraph.replace(/^(?:•\s*|[–-]\s+|-(?=\p{L}))/u, '').replaceAll('|', '¦'))
     .filter(Boolean)
     .join(PARAGRAPH_SEPARATOR);
 }

@@ -17,12 +17,14 @@ function appendCell(paragraphs: string[], [first, ...rest]: string[]): string[] 
   return [...paragraphs.slice(0, -1), `${paragraphs.at(-1)} ${first}`, ...rest];
 }
 
+/** A risk rating or a row number. It is too short to have overflowed from the previous page. */
+function isCode(cell: string[]): boolean {
+  return cell.length === 1 && /^[A-Z\d]{1,2}$/.test(cell.join(''));
+}
+
 function isContinuation(row: Row, previous: Row): boolean {
-  return (
-    row.cells.length === previous.cells.length &&
-    row.cells[0]?.length === 0 &&
-    previous.cells[0]?.length !== 0
-  );
+  const lacksFirstCell = row.cells[0]?.length === 0 && previous.cells[0]?.length !== 0;
+  return row.cells.length === previous.cells.length && lacksFirstCell && !row.cells.some(isCode);
 }
 
 /**

@@ -1,11 +1,8 @@
 import { getBounds, type TextRun } from './geometry';
 import { groupIntoLines, joinRuns, LIST_MARKER, needsSpaceBetween } from './lines';
 
-const SHORT_WORDS = new Set(
-  'a all an and any are as at be by can do for has if in is it may no not of off on or out per set the to up use via'.split(
-    ' ',
-  ),
-);
+/** English word endings that are not words themselves. */
+const WORD_ENDING = /^(?:[b-z]|ce|ed|er|es|ly|ng|ns|nt|ss|ts|ent|ing|ion|ons)(?![\p{L}.)])/u;
 
 /** Estimates whether the first word of `line` would have fitted at the end of `previous`. */
 function hasRoomForFirstWord(previous: TextRun, line: TextRun, rightEdge: number): boolean {
@@ -24,8 +21,8 @@ function startsParagraph(previous: TextRun, line: TextRun, rightEdge: number, li
 
 /** A cell narrower than a word wraps it without a hyphen, as in "specificatio" and "ns". */
 function isWordWrapped(previousText: string, text: string): boolean {
-  const remainder = /^\p{Ll}{1,3}(?!\p{L})/u.exec(text)?.[0];
-  return /^\p{L}{8,}$/u.test(previousText) && remainder !== undefined && !SHORT_WORDS.has(remainder);
+  const isEnding = WORD_ENDING.test(text.replace(/\.$/, '')) || (previousText.endsWith('ti') && text.startsWith('on'));
+  return isEnding && /^\(?\p{L}{7,}$/u.test(previousText);
 }
 
 function getSeparator(previousText: string, text: string): string {
