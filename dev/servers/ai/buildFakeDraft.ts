@@ -5,7 +5,7 @@ import { findProseTopics, findTableTopics, readBlocks, type PageBlock, type Topi
 
 const MAX_STEP_COUNT = 12;
 const MAX_QUESTION_COUNT = 5;
-const MAX_TITLE_LENGTH = 60;
+const MAX_TITLE_LENGTH = 70;
 const MAX_HAZARD_LENGTH = 120;
 const MAX_INSTRUCTION_COUNT = 3;
 
@@ -21,7 +21,9 @@ const WRONG_OPTIONS = [
 function shorten(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   const head = text.slice(0, maxLength + 1);
-  const clause = /^(.{15,})(?:,| (?:\(|and |or |with |using |while |when |to |for |from |by |due ))/.exec(head)?.[1];
+  const clause = /^(.{15,})(?:,| (?:\(|and |or |with |using |while |when |to |for |from |by |due ))/.exec(
+    head,
+  )?.[1];
   return (clause ?? /^(.+) /.exec(head)?.[1] ?? head.slice(0, -1)).replace(/[ ,;:–—-]+$/, '');
 }
 
@@ -56,9 +58,9 @@ function removeRepeats(topics: Topic[]): Topic[] {
 }
 
 function buildStep({ pageNumber, heading, hazard, instructions }: Topic): DraftOutput['steps'][number] {
-  const shortHazard = hazard === null ? [] : [getShortHazard(hazard)];
-  let body = shortHazard.map((text) => `Danger: ${toSentence(text)}`).join('');
-  const quotations = [...shortHazard];
+  const quotations = hazard === null ? [] : [getShortHazard(hazard)];
+  const isHazardInTitle = quotations[0] === heading && heading.length <= MAX_TITLE_LENGTH;
+  let body = quotations[0] && !isHazardInTitle ? `Danger: ${toSentence(quotations[0])}` : '';
   for (const [index, instruction] of instructions.slice(0, MAX_INSTRUCTION_COUNT).entries()) {
     const room = TEXT_LIMITS.stepBody - body.length - 2;
     if (index > 0 && instruction.length > room) break;
@@ -66,26 +68,39 @@ function buildStep({ pageNumber, heading, hazard, instructions }: Topic): DraftO
     body = `${body} ${toSentence(shorten(instruction, room))}`.trim();
   }
   const title = toTitle(heading || body);
-  return { title, body, pageNumber, passage: quotations.join(' … '), pictureId: suggestPictureId(`${title} ${body}`) };
+  // "Danger" would select the warning sign for every step.
+  const subject = `${title} ${hazard ?? ''}`.replace(/danger|risk/gi, '');
+  const pictureId = suggestPictureId(subject) ?? suggestPictureId(instructions.join(' '));
+  return { title, body, pageNumber, passage: quotations.join(' … '), pictureId };
 }
 
-function buildQuestion(topic: Topic, stepIndex: number, questionIndex: number): DraftOutput['questions'][number] {
+function buildQuestion(
+  topic: Topic,
+  stepIndex: number,
+  questionIndex: number,
+): DraftOutput['questions'][number] {
   const texts = [0, 2].map((offset) => WRONG_OPTIONS[(questionIndex + offset) % WRONG_OPTIONS.length]!);
   const correctOptionIndex = questionIndex % 3;
   texts.splice(correctOptionIndex, 0, toSentence(shorten(topic.instructions[0]!, TEXT_LIMITS.option - 1)));
   const prompt =
     topic.hazard === null
-      ? `${toSentence(buildStep(topic).title)} Which of these is right?`
-      : `${toSentence(getShortHazard(topic.hazard))} What controls this danger?`;
+      ? `Which of these is right for "${buildStep(topic).title}"?`
+      : `Danger: ${toSentence(getShortHazard(topic.hazard))} What keeps you safe?`;
   return { prompt, stepIndex, correctOptionIndex, options: texts.map((text) => ({ text, pictureId: null })) };
 }
 
 function findTitle(blocks: PageBlock[]): string {
   const firstPageBlocks = blocks.filter((block) => block.pageNumber === blocks[0]?.pageNumber);
   const headings = firstPageBlocks.flatMap((block) => (block.type === 'heading' ? [block.text] : []));
-  const texts = firstPageBlocks.flatMap((block) => (block.type === 'row' ? block.cells.flat() : [block.text]));
-  const isSpecific = (text: string) => !/safe work method statement|^fact sheet|pty ltd|^safework/i.test(text);
-  return toTitle([...headings, ...texts].find((text) => isSpecific(text) && !text.includes(':') && text.length > 12) ?? 'Safety induction');
+  const texts = firstPageBlocks.flatMap((block) =>
+    block.type === 'row' ? block.cells.flat() : [block.text],
+  );
+  const isSpecific = (text: string) =>
+    !/safe work method statement|^fact sheet|pty ltd|^safework/i.test(text);
+  return toTitle(
+    [...headings, ...texts].find((text) => isSpecific(text) && !text.includes(':') && text.length > 12) ??
+      'Safety induction',
+  );
 }
 
 /** Builds a draft from quotations of the document. It simplifies no wording and translates nothing. */
@@ -94,12 +109,22 @@ export function buildFakeDraft({ pages }: DraftInput): DraftOutput {
   const tableTopics = findTableTopics(blocks);
   const found = removeRepeats(tableTopics.length > 0 ? tableTopics : findProseTopics(blocks));
   const [{ pageNumber, text }] = pages as [DraftInput['pages'][number]];
-  const firstLine: Topic = { pageNumber, heading: '', hazard: null, instructions: [text.split('\n')[0] ?? text] };
+  const firstLine: Topic = {
+    pageNumber,
+    heading: '',
+    hazard: null,
+    instructions: [text.split('\n')[0] ?? text],
+  };
 
-  const topics = selectEvenly(found.length > 0 ? found : [firstLine], MAX_STEP_COUNT).map((topic, index, all) =>
-    // Several hazards of one task would otherwise share a title.
-    topic.hazard !== null && all[index - 1]?.heading === topic.heading ? { ...topic, heading: getShortHazard(topic.hazard) } : topic,
+  const topics = selectEvenly(found.length > 0 ? found : [firstLine], MAX_STEP_COUNT).map(
+    (topic, index, all) =>
+      // Several hazards of one task would otherwise share a title.
+      topic.hazard !== null && all[index - 1]?.heading === topic.heading
+        ? { ...topic, heading: getShortHazard(topic.hazard) }
+        : topic,
   );
-  const questions = selectEvenly([...topics.entries()], MAX_QUESTION_COUNT).map(([stepIndex, topic], index) => buildQuestion(topic, stepIndex, index));
+  const questions = selectEvenly([...topics.entries()], MAX_QUESTION_COUNT).map(([stepIndex, topic], index) =>
+    buildQuestion(topic, stepIndex, index),
+  );
   return { title: findTitle(blocks), steps: topics.map(buildStep), questions };
 }

@@ -14,17 +14,22 @@ export type PageBlock = TextBlock & { pageNumber: number };
 const INSTRUCTION_WORDS =
   /\b(must|shall|always|never|ensure|do not|don’t|don't|required|should)\b|^(use|wear|keep|check|stop|report|avoid|inspect|tell|stay|get|call|dispose|set|face|plan|secure|isolate)\b/i;
 /** Administration, and controls that a SWMS repeats in every row. */
-const BOILERPLATE = /authority and empowerment|site rules and procedures|mandatory ppe|copyright|www\.|\{\{|…|[:;]$/i;
+const BOILERPLATE =
+  /authority and empowerment|site rules and procedures|mandatory ppe|copyright|www\.|\{\{|…|[:;]$/i;
 const MIN_SENTENCE_LENGTH = 15;
 const MAX_SENTENCE_LENGTH = 220;
 
 export function readBlocks(pages: DraftInput['pages']): PageBlock[] {
-  return pages.flatMap(({ pageNumber, text }) => parsePageText(text).map((block) => ({ ...block, pageNumber })));
+  return pages.flatMap(({ pageNumber, text }) =>
+    parsePageText(text).map((block) => ({ ...block, pageNumber })),
+  );
 }
 
 function splitSentences(paragraphs: string[]): string[] {
   return paragraphs
-    .flatMap((paragraph) => paragraph.replace(/^[•✓☑-]\s*/, '').split(/(?<=[a-z)][.!?])\s+(?=[A-Z])|(?<=。)/))
+    .flatMap((paragraph) =>
+      paragraph.replace(/^[•✓☑-]\s*/, '').split(/(?<=.{30}[a-z)][.!?])\s+(?=[A-Z])|(?<=。)/),
+    )
     .filter((sentence) => sentence.length >= MIN_SENTENCE_LENGTH && sentence.length <= MAX_SENTENCE_LENGTH)
     .filter((sentence) => !BOILERPLATE.test(sentence));
 }
@@ -33,7 +38,9 @@ function findHeaderColumns(cells: string[][]) {
   const labels = cells.map((cell) => cell.join(' ')).map((label) => (label.length < 90 ? label : ''));
   const control = labels.findIndex((label) => /control measures?|controls\b/i.test(label));
   const hazard = labels.findIndex((label, index) => index < control && /hazard/i.test(label));
-  const task = labels.findIndex((label, index) => index < hazard && /task|step|activity/i.test(label) && !label.includes('#'));
+  const task = labels.findIndex(
+    (label, index) => index < hazard && /task|step|activity/i.test(label) && !label.includes('#'),
+  );
   return hazard < 0 ? null : { task, hazard, control, count: cells.length };
 }
 
@@ -50,7 +57,14 @@ export function findTableTopics(blocks: PageBlock[]): Topic[] {
     const hazard = hazards.find((text) => !/^personal injury\W*$|[:;]$/i.test(text));
     const instructions = splitSentences(block.cells[columns.control] ?? []);
     if (!hazard || instructions.length === 0) return [];
-    return [{ pageNumber: block.pageNumber, heading: block.cells[columns.task]?.[0] ?? hazard, hazard, instructions }];
+    return [
+      {
+        pageNumber: block.pageNumber,
+        heading: block.cells[columns.task]?.[0] ?? hazard,
+        hazard,
+        instructions,
+      },
+    ];
   });
 }
 
@@ -59,15 +73,24 @@ export function findProseTopics(blocks: PageBlock[]): Topic[] {
   const sections: Topic[] = [];
   for (const block of blocks) {
     const texts = block.type === 'row' ? block.cells.flat() : [block.text];
-    const isHeading = block.type === 'heading' || (block.type === 'paragraph' && /^[A-Z][^.:]{5,60}\?$/.test(block.text));
+    const isHeading =
+      block.type === 'heading' || (block.type === 'paragraph' && /^[A-Z][^.:]{5,60}\?$/.test(block.text));
     if (isHeading || sections.at(-1)?.pageNumber !== block.pageNumber) {
-      sections.push({ pageNumber: block.pageNumber, heading: isHeading ? texts.join(' ') : '', hazard: null, instructions: [] });
+      sections.push({
+        pageNumber: block.pageNumber,
+        heading: isHeading ? texts.join(' ') : '',
+        hazard: null,
+        instructions: [],
+      });
     }
     if (!isHeading) sections.at(-1)?.instructions.push(...splitSentences(texts));
   }
 
   const instructive = sections
-    .map((section) => ({ ...section, instructions: section.instructions.filter((text) => INSTRUCTION_WORDS.test(text)) }))
+    .map((section) => ({
+      ...section,
+      instructions: section.instructions.filter((text) => INSTRUCTION_WORDS.test(text)),
+    }))
     .filter((section) => section.instructions.length > 0);
   return instructive.length > 0 ? instructive : sections.filter((section) => section.instructions.length > 0);
 }

@@ -2,7 +2,7 @@ import { cleanText } from '../cleanText';
 import { getBounds, getMedianFontSize, type TextRun } from './geometry';
 
 export const LIST_MARKER =
-  /^(?:[•●○■▪◦·☐☑☒□✓✔\ue000-\uf8ff]|(?:[–o-]|\(?(?:\d{1,2}|[a-z]|[IVX]{1,4})[.)])(?=\s|$))/;
+  /^(?:[•●○■▪◦·☐☑☒□✓✔\ue000-\uf8ff]|-(?=[A-Z])|(?:[–o-]|\(?(?:\d{1,2}|[a-z]|[IVX]{1,4})[.)])(?=\s|$))/;
 const UNSPACED_CHARACTER =
   /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Thai}，。、；：（）]/u;
 const RIGHT_TO_LEFT_CHARACTER = /[\p{Script=Arabic}\p{Script=Hebrew}]/gu;

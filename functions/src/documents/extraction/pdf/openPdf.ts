@@ -1,5 +1,10 @@
 import { DocumentRefusedError } from '@lanyard/domain/documents/documentRefusal';
+import path from 'node:path';
 import { getDocumentProxy } from 'unpdf';
+import { getPackageFilePath } from '../../../assets';
+
+/** unpdf leaves out the character maps of CJK fonts and the JBIG2 and JPEG 2000 decoders of scans. */
+const DATA_DIRECTORY = path.dirname(getPackageFilePath('pdfjs-dist/package.json'));
 
 export type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
 export type PdfPage = Awaited<ReturnType<PdfDocument['getPage']>>;
@@ -25,6 +30,9 @@ export async function openPdf(bytes: Uint8Array, maxImagePixels: number): Promis
       maxImageSize: maxImagePixels,
       disableFontFace: true,
       verbosity: 0,
+      cMapUrl: `${DATA_DIRECTORY}/cmaps/`,
+      wasmUrl: `${DATA_DIRECTORY}/wasm/`,
+      standardFontDataUrl: `${DATA_DIRECTORY}/standard_fonts/`,
     });
   } catch (error) {
     const needsPassword = error instanceof Error && error.name === 'PasswordException';
