@@ -5,6 +5,7 @@ import { execa } from 'execa';
 
 import { startControlServer } from '../servers/control/startControlServer';
 import { startLocalServers } from '../servers/startLocalServers';
+import { createHttpCaller } from './callFunction';
 import { LOOPBACK_HOST } from './constants';
 import type { Ports } from './derivePorts';
 import { startEmulators } from './emulators';
@@ -13,6 +14,7 @@ import { getLocalSettings } from './localSettings';
 import { DEV_DIRECTORY } from './paths';
 import type { Shutdown } from './shutdown';
 import { loadSigningKey } from './signingKey';
+import { signUp } from './signUp';
 import { isResponding, waitUntil } from './waitUntil';
 
 interface BackendOptions {
@@ -49,7 +51,7 @@ export async function startBackend(options: BackendOptions) {
       servers,
       listTestLogins: async () =>
         existsSync(loginsPath) ? JSON.parse(await readFile(loginsPath, 'utf8')) : [],
-      createAccount: async () => ({ userId: 'new' }),
+      createAccount: () => signUp(createHttpCaller(ports), servers.inbox, `new-${Date.now()}@example.com`),
     }),
   );
 
