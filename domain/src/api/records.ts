@@ -1,8 +1,12 @@
 import { z } from 'zod';
+import { attemptSchema } from '../entities/attempt';
+import { checkpointSchema } from '../entities/checkpoint';
 import { completionSchema, locationSchema } from '../entities/completion';
+import { moduleVersionSchema } from '../entities/moduleVersion';
 import { signatureContentSchema } from '../entities/signature';
 import { idSchema, languageCodeSchema, normaliseLine, sha256Schema, timestampSchema } from '../fields';
 import { LIMITS } from '../limits';
+import { findingSchema } from '../records/findings';
 import { answerSchema } from '../training/scoring';
 import { defineCallable } from './callable';
 
@@ -75,4 +79,64 @@ export const revokeCompletion = defineCallable({
   request: z.object({ orgId: idSchema, completionId: idSchema, reason: revocationReasonSchema }),
   response: z.object({ completion: completionSchema }),
   errorCodes: ['record-pseudonymised'],
+});
+
+const checkpointSummarySchema = checkpointSchema.pick({ sequence: true, createdAt: true, hash: true });
+
+export const recordDetailSchema = z.object({
+  completion: completionSchema,
+  /** Null when the version's document is missing, which `findings` reports. */
+  version: moduleVersionSchema
+    .pick({ sourceLanguage: true, passMark: true, questions: true, sourceDocuments: true, publishedAt: true })
+    .nullable(),
+  /** The worker's attempts at the version, oldest first. Empty for a supervisor. */
+  attempts: z.array(attemptSchema),
+  /** Null for a supervisor, and after pseudonymisation. */
+  signature: signatureContentSchema.nullable(),
+  revokedByName: z.string().nullable(),
+  /** The checkpoint that covers the signing. Null until the next one is created. */
+  checkpoint: checkpointSummarySchema.nullable(),
+  findings: z.array(findingSchema),
+});
+
+export type CheckpointSummary = z.infer<typeof checkpointSummarySchema>;
+export type RecordDetail = z.infer<typeof recordDetailSchema>;
+
+export const getRecordDetail = defineCallable({
+  name: 'getRecordDetail',
+  request: z.object({ orgId: idSchema, completionId: idSchema }),
+  response: recordDetailSchema,
+});
+
+const INTEGRITY_TIMEOUT_MS = 120_000;
+
+export const INTEGRITY_PHASES = ['log', 'completions', 'attempts', 'moduleVersions'] as const;
+
+const integrityCursorSchema = z.object({ phase: z.enum(INTEGRITY_PHASES), afterId: idSchema.nullable() });
+
+export type IntegrityPhase = (typeof INTEGRITY_PHASES)[number];
+export type IntegrityCursor = z.infer<typeof integrityCursorSchema>;
+
+/** Covers the newest events with a checkpoint, and counts the records that the check will read. */
+export const startIntegrityCheck = defineCallable({
+  name: 'startIntegrityCheck',
+  request: z.object({ orgId: idSchema }),
+  response: z.object({
+    totalCount: z.int(),
+    latestCheckpoint: checkpointSummarySchema.nullable(),
+    cursor: integrityCursorSchema,
+  }),
+  timeoutMs: INTEGRITY_TIMEOUT_MS,
+});
+
+/** Checks one page. Call it with each returned `cursor` until that is null. */
+export const continueIntegrityCheck = defineCallable({
+  name: 'continueIntegrityCheck',
+  request: z.object({ orgId: idSchema, cursor: integrityCursorSchema }),
+  response: z.object({
+    checkedCount: z.int(),
+    findings: z.array(findingSchema),
+    cursor: integrityCursorSchema.nullable(),
+  }),
+  timeoutMs: INTEGRITY_TIMEOUT_MS,
 });

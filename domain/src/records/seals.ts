@@ -3,6 +3,9 @@ import { z } from 'zod';
 
 // jose needs Web Crypto, which Hermes lacks: the phone must not import this module.
 
+/** The path of the deployment's JWK set. */
+export const PUBLIC_KEYS_PATH = '/.well-known/jwks.json';
+
 const ALGORITHM = 'EdDSA';
 const SEAL_SCHEMA_VERSION = 1;
 

@@ -3,6 +3,7 @@ import type {
   DocumentReference,
   DocumentSnapshot,
   Firestore,
+  Query,
   Transaction,
 } from 'firebase-admin/firestore';
 
@@ -13,7 +14,7 @@ type DocumentsOf<References> = {
 };
 
 /** Takes `id` from the path, so that a record copied under another id fails verification. */
-export function toRecord<T extends DocumentData>(snapshot: DocumentSnapshot<T>): T | undefined {
+function toRecord<T extends DocumentData>(snapshot: DocumentSnapshot<T>): T | undefined {
   const data = snapshot.data();
   return data && { ...data, id: snapshot.id };
 }
@@ -29,4 +30,9 @@ export async function readDocuments<const References extends readonly (DocumentR
   return references.map((reference) =>
     reference ? documentsByPath.get(reference.path) : undefined,
   ) as DocumentsOf<References>;
+}
+
+export async function listRecords<T extends DocumentData>(query: Query<T, T>): Promise<T[]> {
+  const snapshot = await query.get();
+  return snapshot.docs.map((document) => ({ ...document.data(), id: document.id }));
 }

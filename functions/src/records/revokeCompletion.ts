@@ -40,7 +40,7 @@ export const revokeCompletionHandler = defineHandler(
       const changes = { status: 'revoked', revocation: { revokedAt, reason } } as const;
       const completion: Completion = { ...stored, ...changes };
       transaction.update(completions.doc(completionId), changes);
-      transaction.update(membershipReference, { completionSummary, updatedAt: revokedAt });
+      transaction.set(membershipReference, { ...membership, completionSummary, updatedAt: revokedAt });
       writeAuditEvent(context, transaction, {
         orgId,
         type: 'completion.revoked',

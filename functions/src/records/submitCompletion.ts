@@ -54,7 +54,8 @@ function writeCompletion(
     userId: context.userId,
     content: signature,
   });
-  transaction.update(context.collections.memberships.doc(membership.id), {
+  transaction.set(context.collections.memberships.doc(membership.id), {
+    ...membership,
     completionSummary: addToSummary(membership.completionSummary, completion),
     updatedAt: completion.receivedAt,
   });
