@@ -32,6 +32,7 @@ export async function buildFunctions(outputDirectory: string): Promise<Metafile>
     metafile: true,
   });
   await cp(path.join(ROOT_DIRECTORY, 'functions/assets'), path.join(outputDirectory, 'assets'), {
+    dereference: true,
     recursive: true,
   });
 

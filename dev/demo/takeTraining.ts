@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { submitAttempt, submitCompletion, type AttemptSubmission } from '@lanyard/domain/api/records';
+import {
+  submitAttempt,
+  submitCompletion,
+  type AttemptSubmission,
+  type CompletionSubmission,
+} from '@lanyard/domain/api/records';
 import { MINUTE_MS } from '@lanyard/domain/dates';
 import type { ModuleVersion } from '@lanyard/domain/entities/moduleVersion';
 import type { SignatureContent } from '@lanyard/domain/entities/signature';
@@ -20,7 +25,7 @@ interface TrainingSession {
 
 /** Passes the quiz and signs. Resolves with the verified completion. */
 export async function takeTraining(api: DemoApi, session: TrainingSession) {
-  const { userId, siteId, version, signedAt } = session;
+  const { userId, version, signedAt } = session;
 
   if (session.hasFailedAttempt) {
     const failedAt = new Date(signedAt.getTime() - ATTEMPT_DURATION_MS);
@@ -28,7 +33,17 @@ export async function takeTraining(api: DemoApi, session: TrainingSession) {
     await api.createCallerAt(failedAt)(userId, submitAttempt, buildAttempt(session, failedAt, correctCount));
   }
 
-  const { completion } = await api.createCallerAt(signedAt)(userId, submitCompletion, {
+  const { completion } = await api.createCallerAt(signedAt)(
+    userId,
+    submitCompletion,
+    buildSubmission(session),
+  );
+  return completion;
+}
+
+export function buildSubmission(session: TrainingSession): CompletionSubmission {
+  const { userId, siteId, version, signedAt } = session;
+  return {
     id: randomUUID(),
     attempt: buildAttempt(session, signedAt, version.questions.length),
     siteId,
@@ -36,8 +51,7 @@ export async function takeTraining(api: DemoApi, session: TrainingSession) {
     signature: drawSignature(userId),
     signedAt: signedAt.toISOString(),
     location: null,
-  });
-  return completion;
+  };
 }
 
 function buildAttempt(
