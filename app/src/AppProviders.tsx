@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useQueryManagers } from './data/useQueryManagers';
 import { ErrorBoundary } from './ErrorBoundary';
+import { UploadQueueProvider } from './features/media/UploadQueueProvider';
 import { i18n } from './i18n/i18n';
 import { PendingLinkProvider } from './navigation/PendingLinkProvider';
 import type { Services } from './services/Services';
@@ -11,6 +12,7 @@ import { SignedOutScope } from './session/SignedOutScope';
 import { useAuthUserId } from './session/useAuthUserId';
 import { UserScope } from './session/UserScope';
 import { WorkspaceScope } from './session/WorkspaceScope';
+import { SyncProvider } from './sync/SyncProvider';
 
 interface AppProvidersProps {
   services: Services;
@@ -33,7 +35,11 @@ export function AppProviders({ services, signedOut, children }: AppProvidersProp
             {userId && (
               <UserScope key={userId} userId={userId}>
                 <SessionProvider>
-                  <WorkspaceScope>{children}</WorkspaceScope>
+                  <SyncProvider>
+                    <UploadQueueProvider>
+                      <WorkspaceScope>{children}</WorkspaceScope>
+                    </UploadQueueProvider>
+                  </SyncProvider>
                 </SessionProvider>
               </UserScope>
             )}

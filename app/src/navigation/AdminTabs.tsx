@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { AssignmentsScreen } from '../features/assignments/AssignmentsScreen';
 import { DashboardScreen } from '../features/dashboard/DashboardScreen';
+import { useDraftSync } from '../features/modules/draft/useDraftSync';
 import { ModulesScreen } from '../features/modules/ModulesScreen';
 import { OrganisationScreen } from '../features/organisation/OrganisationScreen';
 import { ReportsScreen } from '../features/reports/ReportsScreen';
@@ -15,6 +16,7 @@ const Tab = createBottomTabNavigator<AdminTabParamList>();
 export function AdminTabs() {
   const { t } = useTranslation();
   const { isAdmin } = useManagedOrganisation();
+  useDraftSync();
   return (
     <Tab.Navigator tabBar={renderTabBar}>
       <Tab.Screen
