@@ -1,3 +1,4 @@
 import type { Feature } from '../core/feature';
+import { remindWorkersHandler } from './remindWorkers';
 
-export const remindersFeature: Feature = { callables: [] };
+export const remindersFeature: Feature = { callables: [remindWorkersHandler] };

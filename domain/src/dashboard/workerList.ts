@@ -1,0 +1,58 @@
+import { DAY_MS, getLocalDate } from '../dates';
+import type { Membership } from '../entities/membership';
+import {
+  getScopeKey,
+  type Clearance,
+  type Scope,
+  type ScopeStatus,
+  type TrainingPlan,
+  type WorkerStatus,
+} from './workerStatus';
+
+export type WorkerFilter = Clearance | 'notCleared' | 'all';
+
+export interface ListedWorker extends ScopeStatus {
+  member: Membership;
+  hasJoinedToday: boolean;
+}
+
+const CLEARANCE_ORDER: Clearance[] = ['overdue', 'toDo', 'cleared'];
+
+const nameCollator = new Intl.Collator('en');
+
+export function matchesFilter(clearance: Clearance, filter: WorkerFilter): boolean {
+  return filter === 'all' || filter === clearance || (filter === 'notCleared' && clearance !== 'cleared');
+}
+
+function hasJoinedToday(member: Membership, sites: TrainingPlan['sites']): boolean {
+  return sites.some(({ site, today }) => {
+    const joinedAt = member.siteJoinedAt[site.id];
+    // Comparing instants first spares a time zone conversion for all but recent joiners.
+    if (joinedAt === undefined || Date.parse(joinedAt) < Date.parse(today) - DAY_MS) return false;
+    return getLocalDate(joinedAt, site.timeZone) === today;
+  });
+}
+
+/** Lists the workers whom a figure counts: today's joiners first, then the most urgent, then by name. */
+export function listWorkers(
+  workers: WorkerStatus[],
+  plan: TrainingPlan,
+  scope: Scope,
+  filter: WorkerFilter,
+): ListedWorker[] {
+  const scopeKey = getScopeKey(scope);
+  const sites = scope.type === 'site' ? plan.sites.filter(({ site }) => site.id === scope.id) : plan.sites;
+
+  return workers
+    .flatMap(({ member, statusesByScopeKey }) => {
+      const status = statusesByScopeKey.get(scopeKey);
+      if (!status || !matchesFilter(status.clearance, filter)) return [];
+      return { ...status, member, hasJoinedToday: hasJoinedToday(member, sites) };
+    })
+    .sort(
+      (first, second) =>
+        Number(second.hasJoinedToday) - Number(first.hasJoinedToday) ||
+        CLEARANCE_ORDER.indexOf(first.clearance) - CLEARANCE_ORDER.indexOf(second.clearance) ||
+        nameCollator.compare(first.member.displayName, second.member.displayName),
+    );
+}
