@@ -3,6 +3,7 @@ import {
   type DraftOption,
   type DraftQuestion,
   type DraftStep,
+  type Translation,
 } from '../entities/moduleDraft';
 import type { Module } from '../entities/module';
 import { normaliseLine } from '../fields';
@@ -17,7 +18,10 @@ export const TEXT_LIMITS = {
   option: 120,
 } as const;
 
+export type GeneratedContent = Pick<DraftContent, 'title' | 'steps' | 'questions'>;
 export type ModuleSummary = Pick<Module, 'title' | 'pictureId' | 'languageCount'>;
+
+export const EMPTY_TRANSLATION: Translation = { isReviewed: false, texts: {} };
 
 export function createEmptyContent(sourceLanguage: string): DraftContent {
   return {
@@ -57,6 +61,23 @@ export function hasWrittenContent({ steps, questions }: DraftContent): boolean {
     steps.some((step) => step.title || step.body || step.media) ||
     questions.some((question) => question.prompt || question.options.some((option) => option.text))
   );
+}
+
+/** Replaces the steps and questions. The admin's title, picture, pass mark and list of languages stay. */
+export function mergeGeneratedContent(
+  content: DraftContent,
+  generated: GeneratedContent,
+  sourceDocumentId: string | null,
+): DraftContent {
+  return {
+    ...content,
+    ...generated,
+    title: content.title.trim() || generated.title,
+    sourceDocIds: sourceDocumentId === null ? [] : [sourceDocumentId],
+    translations: Object.fromEntries(
+      Object.keys(content.translations).map((language) => [language, EMPTY_TRANSLATION]),
+    ),
+  };
 }
 
 /** Returns the source language, then the translated languages by code. */

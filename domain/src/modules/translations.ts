@@ -1,5 +1,5 @@
 import type { DraftContent, Translation } from '../entities/moduleDraft';
-import { listLanguages } from './draftContent';
+import { EMPTY_TRANSLATION, listLanguages } from './draftContent';
 import { findChangedNumbers } from './numbers';
 import { hashSourceText, isBlank, listSourceTexts, type SourceText } from './sourceTexts';
 
@@ -14,8 +14,6 @@ export interface TranslationProgress {
   textCount: number;
   changedNumberCount: number;
 }
-
-const EMPTY_TRANSLATION: Translation = { isReviewed: false, texts: {} };
 
 export function getTextStatus(
   entry: Translation['texts'][string] | undefined,

@@ -1,15 +1,17 @@
-import type { GeneratedDraft } from '@lanyard/domain/api/ai';
 import { createModule } from '@lanyard/domain/api/modules';
 import type { DraftContent } from '@lanyard/domain/entities/moduleDraft';
-import { createEmptyContent, hasWrittenContent } from '@lanyard/domain/modules/draftContent';
-import { mergeGeneratedDraft } from '@lanyard/domain/modules/mergeGeneratedDraft';
+import {
+  createEmptyContent,
+  hasWrittenContent,
+  mergeGeneratedContent,
+  type GeneratedContent,
+} from '@lanyard/domain/modules/draftContent';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useOrganisation } from '../../../data/organisationQueries';
 import { useServices } from '../../../services/ServicesContext';
 import { useManagedOrganisation } from '../../../session/SessionContext';
-import { createShortId } from './createShortId';
 import { useDraftSessionGetter } from './useDraftSession';
 
 /** The draft that a generated result goes into: that of `moduleId`, or else a new module's. */
@@ -28,11 +30,11 @@ export function useGeneratedDraftTarget(moduleId?: string) {
 
   /** Resolves with the module's id. A null `generated` leaves the draft as it is. */
   async function applyGeneratedDraft(
-    generated: GeneratedDraft | null,
+    generated: GeneratedContent | null,
     sourceDocumentId: string | null,
   ): Promise<string> {
     const merge = (current: DraftContent) =>
-      generated ? mergeGeneratedDraft(current, generated, sourceDocumentId, createShortId) : current;
+      generated ? mergeGeneratedContent(current, generated, sourceDocumentId) : current;
 
     if (moduleId === undefined) {
       await api.call(createModule, {
