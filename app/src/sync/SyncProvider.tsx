@@ -1,28 +1,21 @@
-import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { ErrorState } from '../components/ErrorState';
-import { Screen } from '../components/Screen';
 import { useServices } from '../services/ServicesContext';
+import { SessionPendingScreen } from '../session/SessionPendingScreen';
 import { useUserId } from '../session/UserScope';
 import { createSync } from './createSync';
 import { SyncContext } from './SyncContext';
 import { MyTrainingProvider } from './training/MyTrainingProvider';
+import { useLocalFirstQuery } from './useLocalFirstQuery';
 
 /** Runs the signed-in user's outbox and downloads. Mount it inside the session, once for each user. */
 export function SyncProvider({ children }: { children: ReactNode }) {
   const services = useServices();
   const userId = useUserId();
   const [sync] = useState(() => createSync(userId, services));
-  const loading = useQuery({
-    queryKey: ['sync', userId],
-    queryFn: () => sync.load().then(() => true),
-    staleTime: 'static',
-    gcTime: 0,
-    networkMode: 'always',
-  });
-  const isLoaded = loading.isSuccess;
+  const loading = useLocalFirstQuery(['sync'], () => sync.load().then(() => true));
+  const isLoaded = loading.status === 'success';
 
   useEffect(() => {
     if (!isLoaded) return;
@@ -36,13 +29,7 @@ export function SyncProvider({ children }: { children: ReactNode }) {
     };
   }, [sync, isLoaded]);
 
-  if (loading.isError) {
-    return (
-      <Screen>
-        <ErrorState onRetry={() => void loading.refetch()} />
-      </Screen>
-    );
-  }
+  if (loading.status === 'error') return <SessionPendingScreen result={loading} />;
   if (!isLoaded) return null;
   return (
     <SyncContext value={sync}>

@@ -1,6 +1,7 @@
 import type { Services } from '../services/Services';
 import { CACHE_PREFIX, createUserStorage, getUserPrefix } from '../storage/jsonStorage';
 import { Downloader } from './downloads/Downloader';
+import type { DownloadSnapshot } from './downloads/downloadState';
 import { MediaLibrary } from './downloads/MediaLibrary';
 import { VersionLibrary } from './downloads/VersionLibrary';
 import { Outbox } from './outbox/Outbox';
@@ -61,7 +62,35 @@ export function createSync(userId: string, services: SyncServices, getNow = () =
     };
   }
 
-  return { outbox, progress, versions, media, downloader, load, start, resume };
+  function getDownloadSnapshot(): DownloadSnapshot {
+    return {
+      ...downloader.store.getState(),
+      ...versions.store.getState(),
+      ...media.store.getState(),
+      userId,
+      network: network.getState(),
+    };
+  }
+
+  function subscribeToDownloads(listener: () => void): () => void {
+    const unsubscribeFunctions = [downloader.store, versions.store, media.store, network].map((source) =>
+      source.subscribe(listener),
+    );
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  return {
+    outbox,
+    progress,
+    versions,
+    media,
+    downloader,
+    load,
+    start,
+    resume,
+    getDownloadSnapshot,
+    subscribeToDownloads,
+  };
 }
 
 export type Sync = ReturnType<typeof createSync>;

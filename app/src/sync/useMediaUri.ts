@@ -19,7 +19,7 @@ export function useMediaUriResolver(version: VersionMedia): (mediaKey: string) =
 /** The URI is stable while mounted, so a playing video never restarts. A null key gives null data. */
 export function useMediaUri(version: VersionMedia, mediaKey: string | null): QueryResult<string | null> {
   const resolveUri = useMediaUriResolver(version);
-  return useLocalFirstQuery(['mediaUri', mediaKey], async () =>
+  return useLocalFirstQuery(['versionMediaUri', mediaKey], async () =>
     mediaKey === null ? null : resolveUri(mediaKey),
   );
 }

@@ -1,3 +1,51 @@
-export function PendingItemsScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { showToast } from '../../components/showToast';
+import { useIsOnline } from '../../data/useIsOnline';
+import type { RootScreenProps } from '../../navigation/types';
+import { useOutbox } from '../../sync/useOutbox';
+import { PendingItemCard } from './PendingItemCard';
+
+export function PendingItemsScreen({ navigation }: RootScreenProps<'PendingItems'>) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { items, pendingCount, unreadableCount, sendingKey, retry } = useOutbox();
+
+  function retryNow() {
+    if (isOnline) void retry();
+    else showToast(t('training.pending.stillOffline'), { tone: 'info' });
+  }
+
+  return (
+    <Screen
+      title={t('training.pending.title')}
+      onBack={navigation.goBack}
+      footer={
+        items.length > 0 && (
+          <Button label={t('common.retry')} icon="refresh" loading={sendingKey !== null} onPress={retryNow} />
+        )
+      }
+    >
+      {pendingCount === 0 && (
+        <EmptyState
+          pictureId="tick"
+          title={t('training.pending.emptyTitle')}
+          message={t('training.pending.emptyMessage')}
+          action={{ label: t('common.done'), onPress: navigation.goBack }}
+        />
+      )}
+      {items.length > 0 && <AppText color="textSecondary">{t('training.pending.explanation')}</AppText>}
+      {items.map((item) => (
+        <PendingItemCard key={item.key} item={item} isSending={item.key === sendingKey} />
+      ))}
+      {unreadableCount > 0 && (
+        <Banner tone="danger" message={t('training.pending.unreadable', { count: unreadableCount })} />
+      )}
+    </Screen>
+  );
 }

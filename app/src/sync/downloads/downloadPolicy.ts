@@ -5,10 +5,10 @@ import type { MediaReference } from '@lanyard/domain/entities/moduleVersion';
 import type { NetworkState } from '../../services/network/Network';
 import { isVideo } from './versionSummary';
 
-/** `requested` also allows video on mobile data. A version without a preference is automatic. */
+/** `enabled` and `declined` are the toggle; `requested` also allows video on mobile data. */
 export const storedPreferenceSchema = z.object({
   schemaVersion: z.literal(1),
-  preference: z.enum(['requested', 'declined']),
+  preference: z.enum(['enabled', 'requested', 'declined']),
 });
 
 export type StoredPreference = z.infer<typeof storedPreferenceSchema>;
@@ -28,7 +28,7 @@ export function isDownloadEnabled(
   target: DownloadTarget,
   preference: DownloadPreference | undefined,
 ): boolean {
-  return preference ? preference === 'requested' : target.isAssigned;
+  return preference ? preference !== 'declined' : target.isAssigned;
 }
 
 export function canDownloadFile(

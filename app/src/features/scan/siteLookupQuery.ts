@@ -1,0 +1,23 @@
+import { queryOptions } from '@tanstack/react-query';
+
+import type { ResponseOf } from '@lanyard/domain/api/callable';
+import { lookUpSiteCode } from '@lanyard/domain/api/organisation';
+
+import type { ApiClient } from '../../services/api/ApiClient';
+
+/** Long enough to hand Scan's result to the Join screen, and no longer: a code can be voided at any time. */
+const HANDOVER_TIME_MS = 3000;
+
+export type SiteLookup = ResponseOf<typeof lookUpSiteCode>;
+
+export function getSiteLookupQuery(api: ApiClient, code: string) {
+  return queryOptions({
+    queryKey: ['siteLookup', code],
+    queryFn: () => api.call(lookUpSiteCode, { code }),
+    networkMode: 'always',
+    // Wrong codes are rate limited, so a refusal is not repeated.
+    retry: false,
+    staleTime: 'static',
+    gcTime: HANDOVER_TIME_MS,
+  });
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import { ApiError } from '@lanyard/domain/api/callable';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import type { IconName } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { StatusChip } from '../../components/StatusChip';
+import { useErrorMessage } from '../../data/useErrorMessage';
+import { useIsOnline } from '../../data/useIsOnline';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { OutboxItem } from '../../sync/outbox/outboxItem';
+import type { Tone } from '../../theme/colors';
+import { useModuleText } from './useModuleText';
+
+const STATE_STYLES = {
+  sending: { tone: 'info', icon: 'cloud-upload-outline' },
+  queued: { tone: 'warning', icon: 'clock-outline' },
+  waitingForSignal: { tone: 'warning', icon: 'wifi-off' },
+  retrying: { tone: 'warning', icon: 'autorenew' },
+  refused: { tone: 'danger', icon: 'alert-circle-outline' },
+} satisfies Record<string, { tone: Tone; icon: IconName }>;
+
+function getItemState(item: OutboxItem, isSending: boolean, isOnline: boolean): keyof typeof STATE_STYLES {
+  if (item.isRefused) return 'refused';
+  if (!isOnline) return 'waitingForSignal';
+  if (isSending) return 'sending';
+  return item.errorCode === null ? 'queued' : 'retrying';
+}
+
+export function PendingItemCard({ item, isSending }: { item: OutboxItem; isSending: boolean }) {
+  const { t } = useTranslation();
+  const { formatInstant } = useFormatters();
+  const { getTitle } = useModuleText();
+  const getErrorMessage = useErrorMessage('training.pending');
+  const state = getItemState(item, isSending, useIsOnline());
+  const cause =
+    item.errorCode && getErrorMessage(new ApiError(item.errorCode, `outbox item "${item.key}" failed`));
+
+  return (
+    <Card padding="list">
+      <ListRow
+        {...getTitle(item.moduleVersion)}
+        pictureId={item.moduleVersion.pictureId}
+        subtitle={t(`training.pending.${item.kind}`, { time: formatInstant(item.queuedAt, 'dateTime') })}
+      >
+        <StatusChip {...STATE_STYLES[state]} label={t(`training.pending.state.${state}`)} />
+        {state === 'retrying' && (
+          <AppText variant="caption" color="textSecondary">
+            {cause}
+          </AppText>
+        )}
+        {state === 'refused' && (
+          <AppText variant="caption" color="dangerText">
+            {`${cause} ${t('training.pending.refusedAdvice')}`}
+          </AppText>
+        )}
+      </ListRow>
+    </Card>
+  );
+}

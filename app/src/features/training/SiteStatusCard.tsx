@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ProgressRing } from '../../components/ProgressRing';
+import { Row } from '../../components/Row';
+import { Stack } from '../../components/Stack';
+import { StatusChip } from '../../components/StatusChip';
+import type { SiteTraining } from '../../sync/training/myTraining';
+import { IconTile } from '../../components/IconTile';
+
+const RING_SIZE = 56;
+
+function ClearanceChip({ remainingCount, hasPendingSync }: SiteTraining) {
+  const { t } = useTranslation();
+  if (remainingCount > 0) {
+    const label = t('training.site.remaining', { count: remainingCount });
+    return <StatusChip tone="primary" icon="timer-sand" label={label} />;
+  }
+  return hasPendingSync ? (
+    <StatusChip tone="warning" icon="cloud-upload-outline" label={t('training.site.clearedPending')} />
+  ) : (
+    <StatusChip tone="success" icon="check-circle" label={t('training.site.cleared')} />
+  );
+}
+
+export function SiteStatusCard({ training }: { training: SiteTraining }) {
+  const { t } = useTranslation();
+  const { site, organisationName, crewName, jobRoleName, requiredCount, remainingCount } = training;
+  const completedCount = requiredCount - remainingCount;
+
+  return (
+    <Card>
+      <Row>
+        {requiredCount === 0 ? (
+          <IconTile icon="check-bold" tone="success" size={RING_SIZE} />
+        ) : (
+          <ProgressRing
+            size={RING_SIZE}
+            progress={completedCount / requiredCount}
+            label={`${completedCount}/${requiredCount}`}
+            accessibilityLabel={t('training.site.progress', {
+              completed: completedCount,
+              total: requiredCount,
+            })}
+          />
+        )}
+        <Row fill wrap gap="xs" justify="space-between">
+          <Stack gap="none" style={styles.names}>
+            <AppText variant="bodyStrong">{site.name}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {[crewName, jobRoleName].filter(Boolean).join(' · ') || organisationName}
+            </AppText>
+          </Stack>
+          <ClearanceChip {...training} />
+        </Row>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ names: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });

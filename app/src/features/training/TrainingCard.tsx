@@ -1,0 +1,112 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { PictureTile } from '../../components/PictureTile';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Row } from '../../components/Row';
+import { Stack } from '../../components/Stack';
+import { Toggle } from '../../components/Toggle';
+import { Touchable } from '../../components/Touchable';
+import type { TrainingItem } from '../../sync/training/myTraining';
+import { useModuleDownload } from '../../sync/useModuleDownload';
+import { spacing } from '../../theme/spacing';
+import { DownloadNotice } from './DownloadNotice';
+import { TrainingStatusChips } from './TrainingStatusChips';
+import { countFinishedPages, useCardText } from './useCardText';
+
+interface TrainingCardProps {
+  item: TrainingItem;
+  /** The next required module has the screen's primary button. */
+  isNext: boolean;
+  /** Given when the worker has several sites. */
+  siteNames?: string;
+  onOpen: () => void;
+}
+
+export function TrainingCard({ item, isNext, siteNames, onOpen }: TrainingCardProps) {
+  const { t } = useTranslation();
+  const { summary, download, requestDownload, setEnabled, retryDownload } = useModuleDownload(item);
+  const { title, language, details, actionLabel } = useCardText(item, summary, download.sizeBytes);
+  const isDownloadIncomplete = download.status !== 'off' && download.status !== 'available';
+  const toggleText = isDownloadIncomplete
+    ? t('training.download.pendingToggle')
+    : t('training.download.toggle');
+
+  return (
+    <Card gap="sm" style={!isNext && !isDownloadIncomplete && styles.endsWithToggle}>
+      <Touchable
+        aria-label={t('training.card.actionLabel', { action: actionLabel, title })}
+        accessibilityHint={details}
+        onPress={() => onOpen()}
+        style={styles.heading}
+      >
+        <PictureTile pictureId={summary?.pictureId ?? null} />
+        <Stack gap="none" fill>
+          <AppText variant="cardTitle" language={language}>
+            {title}
+          </AppText>
+          {[details, siteNames].filter(Boolean).map((line) => (
+            <AppText key={line} variant="caption" color="textMuted">
+              {line}
+            </AppText>
+          ))}
+          {item.isCompleted && (
+            <AppText variant="captionStrong" color="primaryText">
+              {actionLabel}
+            </AppText>
+          )}
+        </Stack>
+        {!isNext && <Icon name="chevron-right" color="textMuted" />}
+      </Touchable>
+
+      {item.progress && summary && (
+        <Stack style={styles.progress}>
+          <ProgressBar
+            progress={
+              countFinishedPages(item.progress, summary) / (summary.stepCount + summary.questionCount)
+            }
+            accessibilityLabel={t('training.card.progress', { title })}
+          />
+        </Stack>
+      )}
+      {item.status === 'revoked' && <Banner tone="danger" message={t('training.card.revoked')} />}
+      {item.isRefused && <Banner tone="danger" message={t('training.card.refused')} />}
+
+      <Row wrap justify="space-between" style={styles.statusRow}>
+        <Row wrap gap="sm" style={styles.chips}>
+          <TrainingStatusChips item={item} />
+        </Row>
+        <Toggle
+          compact
+          label={toggleText}
+          accessibilityLabel={t('training.card.actionLabel', { action: toggleText, title })}
+          value={download.status !== 'off'}
+          onChange={setEnabled}
+        />
+      </Row>
+      <DownloadNotice
+        download={download}
+        title={title}
+        onDownloadNow={requestDownload}
+        onRetry={retryDownload}
+      />
+
+      {isNext && (
+        <Button label={actionLabel} icon={item.status === 'readyToSign' ? 'draw' : 'play'} onPress={onOpen} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  endsWithToggle: { paddingBottom: spacing.xs },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  progress: { marginTop: spacing.xs },
+  statusRow: { rowGap: 0 },
+  chips: { flexShrink: 1, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { SectionTitle } from '../../components/SectionTitle';
+import type { MyTraining, TrainingItem } from '../../sync/training/myTraining';
+import { TrainingCard } from './TrainingCard';
+
+/** Completed modules accumulate for years, and must not slow the start. */
+const COMPLETED_PAGE_SIZE = 5;
+
+export function TrainingList({ training }: { training: MyTraining }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [visibleCompletedCount, setVisibleCompletedCount] = useState(COMPLETED_PAGE_SIZE);
+  const { items, sites, nextItem } = training;
+  const openItems = items.filter((item) => item.status !== 'verified');
+  const verifiedItems = items.filter((item) => item.status === 'verified');
+
+  function renderCard(item: TrainingItem) {
+    const siteNames = sites.filter(({ site }) => item.siteIds.includes(site.id)).map(({ site }) => site.name);
+    return (
+      <TrainingCard
+        key={item.moduleId}
+        item={item}
+        isNext={item === nextItem}
+        siteNames={sites.length > 1 ? siteNames.join(' · ') : undefined}
+        onOpen={() =>
+          navigation.navigate('Player', {
+            moduleVersionId: item.versionId,
+            siteId: item.siteIds[0],
+            isReview: item.isCompleted,
+          })
+        }
+      />
+    );
+  }
+
+  if (items.length === 0 && sites.length === 0) {
+    return (
+      <EmptyState
+        pictureId="crane"
+        title={t('training.empty.title')}
+        message={t('training.empty.message')}
+        action={{
+          label: t('training.empty.action'),
+          icon: 'qrcode-scan',
+          onPress: () => navigation.navigate('WorkerTabs', { screen: 'Scan' }),
+        }}
+      />
+    );
+  }
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        pictureId="clipboard"
+        title={t('training.empty.noTrainingTitle')}
+        message={t('training.empty.noTrainingMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      {openItems.map(renderCard)}
+      {verifiedItems.length > 0 && <SectionTitle title={t('training.completedSection')} />}
+      {verifiedItems.slice(0, visibleCompletedCount).map(renderCard)}
+      {verifiedItems.length > visibleCompletedCount && (
+        <Button
+          variant="text"
+          label={t('common.showMore')}
+          onPress={() => setVisibleCompletedCount(visibleCompletedCount + 2 * COMPLETED_PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}
