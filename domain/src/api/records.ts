@@ -67,7 +67,7 @@ export const submitCompletion = defineCallable({
   ],
 });
 
-export const revocationReasonSchema = z
+const revocationReasonSchema = z
   .string()
   .overwrite(normaliseLine)
   .min(1, 'records.revoke.reasonRequired')
@@ -117,6 +117,8 @@ const integrityCursorSchema = z.object({ phase: z.enum(INTEGRITY_PHASES), afterI
 export type IntegrityPhase = (typeof INTEGRITY_PHASES)[number];
 export type IntegrityCursor = z.infer<typeof integrityCursorSchema>;
 
+export const FIRST_INTEGRITY_CURSOR: IntegrityCursor = { phase: INTEGRITY_PHASES[0], afterId: null };
+
 /** Covers the newest events with a checkpoint, and counts the records that the check will read. */
 export const startIntegrityCheck = defineCallable({
   name: 'startIntegrityCheck',
@@ -124,7 +126,6 @@ export const startIntegrityCheck = defineCallable({
   response: z.object({
     totalCount: z.int(),
     latestCheckpoint: checkpointSummarySchema.nullable(),
-    cursor: integrityCursorSchema,
   }),
   timeoutMs: INTEGRITY_TIMEOUT_MS,
 });

@@ -1,6 +1,7 @@
 import type { AuditEvent, PersonReference } from '@lanyard/domain/entities/auditEvent';
 import { SCHEMA_VERSION } from '@lanyard/domain/fields';
 import { hashJson } from '@lanyard/domain/hash';
+import type { AuditEventType } from '@lanyard/domain/records/auditEventTypes';
 import { getRecordEventId, hashPerson, isRecordEventType } from '@lanyard/domain/records/recordHashes';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { Context } from '../core/context';
@@ -14,7 +15,7 @@ export interface Person {
 
 export interface AuditEventInput {
   orgId: string;
-  type: string;
+  type: AuditEventType;
   entityId: string;
   actor: Person | null;
   subject?: Person;

@@ -46,7 +46,6 @@ export const startIntegrityCheckHandler = defineHandler(
     return {
       totalCount: counts.reduce((total, snapshot) => total + snapshot.data().count, 0),
       latestCheckpoint: summariseCheckpoint(latestCheckpoint),
-      cursor: { phase: INTEGRITY_PHASES[0], afterId: null },
     };
   },
   { ...RUNTIME_OPTIONS, secrets: CHECKPOINT_SECRETS },
