@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { WorkforceProvider } from '../data/WorkforceProvider';
+import { TrainingFiguresProvider } from '../features/dashboard/TrainingFiguresProvider';
 import { LocalisedDesignProvider } from '../i18n/LocalisedDesignProvider';
 import { useSession } from './SessionContext';
 
@@ -17,7 +18,9 @@ export function WorkspaceScope({ children }: { children: ReactNode }) {
   const { membership, initialTab } = workspace;
   return (
     <WorkforceProvider key={`${membership.id} ${membership.role} ${initialTab}`}>
-      <LocalisedDesignProvider language="en">{children}</LocalisedDesignProvider>
+      <TrainingFiguresProvider>
+        <LocalisedDesignProvider language="en">{children}</LocalisedDesignProvider>
+      </TrainingFiguresProvider>
     </WorkforceProvider>
   );
 }

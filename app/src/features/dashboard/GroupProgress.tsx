@@ -1,0 +1,101 @@
+import {
+  getCompletionPct,
+  getCounts,
+  getWorkerCount,
+  type Counts,
+  type Figures,
+} from '@lanyard/domain/dashboard/figures';
+import { getScopeKey, type Scope } from '@lanyard/domain/dashboard/workerStatus';
+import { targetTypeSchema, type TargetType } from '@lanyard/domain/entities/assignment';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Row } from '../../components/Row';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Touchable } from '../../components/Touchable';
+import { sizes, spacing } from '../../theme/spacing';
+import { ExpandableList } from './ExpandableList';
+import { getCompletionTone } from './getCompletionTone';
+import { getGroupLabel, type Groups } from './useGroups';
+
+function GroupRow({ name, scope, counts }: { name: string; scope: Scope; counts: Counts }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const percent = getCompletionPct(counts);
+  const label = t('dashboard.groupLabel', { name, percent });
+  const openAll = () => navigation.navigate('WorkerList', { scope, filter: 'all' });
+
+  return (
+    <View style={styles.row}>
+      <Row gap="sm">
+        <Touchable aria-label={label} onPress={openAll} style={[styles.target, styles.name]}>
+          <AppText variant="bodyStrong">{name}</AppText>
+        </Touchable>
+        {counts.overdue > 0 && (
+          <Touchable
+            aria-label={t('dashboard.overdueLabel', { name, value: counts.overdue })}
+            onPress={() => navigation.navigate('WorkerList', { scope, filter: 'overdue' })}
+            style={styles.target}
+          >
+            <AppText variant="caption" color="dangerText">
+              {t('dashboard.overdueCount', { value: counts.overdue })}
+            </AppText>
+          </Touchable>
+        )}
+        <Touchable aria-hidden tabIndex={-1} onPress={openAll} style={styles.target}>
+          <AppText variant="bodyStrong">{percent}%</AppText>
+        </Touchable>
+      </Row>
+      <View style={styles.bar}>
+        <ProgressBar progress={percent / 100} tone={getCompletionTone(percent)} accessibilityLabel={label} />
+      </View>
+    </View>
+  );
+}
+
+/** Completion by site, crew or role. A group with no workers has no percentage, so it is left out. */
+export function GroupProgress({ groups, figures }: { groups: Groups; figures: Figures }) {
+  const { t } = useTranslation();
+  const [type, setType] = useState<TargetType>('site');
+
+  const namedScopes: { name: string; scope: Scope }[] = groups[type].map((group) => ({
+    name: getGroupLabel(group),
+    scope: { type, id: group.id },
+  }));
+  if (type !== 'site') namedScopes.push({ name: t(`dashboard.noGroup.${type}`), scope: { type, id: null } });
+  const rows = namedScopes
+    .map((row) => ({ ...row, counts: getCounts(figures, row.scope) }))
+    .filter(({ counts }) => getWorkerCount(counts) > 0);
+
+  return (
+    <>
+      <SegmentedControl
+        accessibilityLabel={t('dashboard.groupBy')}
+        options={targetTypeSchema.options.map((value) => ({ value, label: t(`dashboard.groups.${value}`) }))}
+        value={type}
+        onChange={setType}
+      />
+      <Card padding="list" style={styles.card}>
+        <ExpandableList
+          key={type}
+          items={rows}
+          pageSize={6}
+          renderItem={(row) => <GroupRow key={getScopeKey(row.scope)} {...row} />}
+        />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.lg },
+  row: { paddingBottom: spacing.xs },
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  name: { flex: 1 },
+  // The bar lies inside the 48 pt touch targets above it.
+  bar: { marginTop: -spacing.sm, pointerEvents: 'none' },
+});

@@ -1,0 +1,93 @@
+import { calculateFigures, figuresSchema, type Figures } from '@lanyard/domain/dashboard/figures';
+import {
+  createStatusCalculator,
+  getSiteDates,
+  type TrainingPlan,
+  type WorkerStatus,
+} from '@lanyard/domain/dashboard/workerStatus';
+import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { z } from 'zod';
+import { useAssignments, useCrews, useSites } from '../../data/organisationQueries';
+import { combineResults, withData, type QueryResult } from '../../data/queryResult';
+import { useNow } from '../../data/useNow';
+import { useWorkforce } from '../../data/WorkforceProvider';
+import { useManagedOrganisation } from '../../session/SessionContext';
+import { useUserStorage } from '../../session/UserScope';
+import { CACHE_PREFIX } from '../../storage/jsonStorage';
+import { useStoredValue } from '../../storage/useStoredValue';
+
+const savedFiguresSchema = z.object({ figures: figuresSchema, updatedAt: z.string() });
+
+interface TrainingFigures {
+  /** Held in memory only, so it needs a connection after each start. */
+  statuses: QueryResult<{ workers: WorkerStatus[]; plan: TrainingPlan }>;
+  /** Counted from `statuses`, or the last saved count until those are known. */
+  figures: QueryResult<Figures>;
+  isLive: boolean;
+  /** When the figures were last known to be live. */
+  updatedAt: string | undefined;
+}
+
+const TrainingFiguresContext = createContext<TrainingFigures | null>(null);
+
+/** Keeps its identity until an input changes or a day ends at one of the sites. */
+function useTrainingPlan(now: Date): QueryResult<TrainingPlan> {
+  const result = combineResults({ sites: useSites(), crews: useCrews(), assignments: useAssignments() });
+  const { sites, crews, assignments } = result.data ?? {};
+  const [siteDates, setSiteDates] = useState<TrainingPlan['sites']>();
+
+  const currentDates = sites && getSiteDates(sites, now);
+  const isUnchanged =
+    currentDates?.length === siteDates?.length &&
+    (currentDates ?? []).every(
+      ({ site, today }, index) => siteDates?.[index]?.site === site && siteDates[index].today === today,
+    );
+  if (!isUnchanged) setSiteDates(currentDates);
+
+  const plan = useMemo(
+    () => siteDates && crews && assignments && { sites: siteDates, crews, assignments },
+    [siteDates, crews, assignments],
+  );
+  return withData(result, plan);
+}
+
+/** Evaluates the workforce once for every admin screen, so that figures and lists always agree. */
+export function TrainingFiguresProvider({ children }: { children: ReactNode }) {
+  const { orgId } = useManagedOrganisation();
+  const now = useNow();
+  const workforce = useWorkforce();
+  const planResult = useTrainingPlan(now);
+  const { value: saved, setValue: save } = useStoredValue(
+    useUserStorage(),
+    `${CACHE_PREFIX}figures/${orgId}`,
+    savedFiguresSchema,
+  );
+  const { data: members, isLive } = workforce;
+  const plan = planResult.data;
+
+  const calculateStatus = useMemo(() => plan && createStatusCalculator(plan), [plan]);
+  const statuses = useMemo(
+    () => plan && members && calculateStatus && { plan, workers: members.map(calculateStatus) },
+    [plan, members, calculateStatus],
+  );
+  const figures = useMemo(() => statuses && calculateFigures(statuses.workers), [statuses]);
+
+  useEffect(() => {
+    if (figures && isLive) save({ figures, updatedAt: new Date().toISOString() });
+  }, [figures, isLive, now, save]);
+
+  const inputs = combineResults({ workforce, planResult });
+  const value = {
+    statuses: withData(inputs, statuses),
+    figures: withData(inputs, figures ?? saved?.figures),
+    isLive: isLive && figures !== undefined,
+    updatedAt: saved?.updatedAt,
+  };
+  return <TrainingFiguresContext value={value}>{children}</TrainingFiguresContext>;
+}
+
+export function useTrainingFigures(): TrainingFigures {
+  const value = useContext(TrainingFiguresContext);
+  if (!value) throw new Error('useTrainingFigures was called outside a TrainingFiguresProvider');
+  return value;
+}
