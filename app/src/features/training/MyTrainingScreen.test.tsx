@@ -1,0 +1,208 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import type { TestServices } from '@lanyard/dev/testing/app/createTestServices';
+import { renderScreen } from '@lanyard/dev/testing/app/renderScreen';
+import { submitCompletion } from '@lanyard/domain/api/records';
+import {
+  buildAssignment,
+  buildMembership,
+  buildModuleVersion,
+  buildOrganisation,
+  buildSite,
+} from '@lanyard/domain/testing/builders';
+import { buildCompletionSubmission } from '@lanyard/domain/testing/recordBuilders';
+
+import { StorageUsage } from '../../sync/StorageUsage';
+import {
+  acceptCompletion,
+  buildProgress,
+  createPhone,
+  startSync,
+  storeMedia,
+} from '../../sync/testing/syncFixture';
+import { MyTrainingScreen } from './MyTrainingScreen';
+import { PendingItemsScreen } from './PendingItemsScreen';
+
+const version = buildModuleVersion();
+const documents = {
+  organisations: [buildOrganisation()],
+  sites: [buildSite()],
+  memberships: [buildMembership()],
+  moduleVersions: [version],
+  assignments: [buildAssignment()],
+};
+const completedMembership = buildMembership({
+  completionSummary: {
+    module1_v1: {
+      completionId: 'completion1',
+      moduleId: 'module1',
+      version: 1,
+      completedAt: '2026-03-01T20:00:00.000Z',
+    },
+  },
+});
+
+function renderMyTraining(services = createPhone(), changedDocuments = {}) {
+  return renderScreen(MyTrainingScreen, {
+    services,
+    documents: { ...documents, ...changedDocuments },
+    screens: { PendingItems: PendingItemsScreen },
+  });
+}
+
+/** Opens My Training once with signal, closes the app and cuts the signal. */
+async function createOfflinePhone(): Promise<TestServices> {
+  const { services, unmountAsync } = await renderMyTraining();
+  await screen.findByRole('switch', { name: 'Available offline: Working at heights', checked: true });
+  await unmountAsync();
+  services.network.disconnect();
+  return services;
+}
+
+async function queueCompletion(services: TestServices) {
+  const sync = await startSync(services);
+  sync.stop();
+  const request = buildCompletionSubmission(version);
+  await sync.outbox.addAttempt(version, request.attempt);
+  await sync.outbox.addCompletion(version, request);
+}
+
+it('invites a worker without a site to scan', async () => {
+  const { requestedRoutes } = await renderMyTraining(createPhone(), { memberships: [] });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Scan QR code' }));
+
+  expect(requestedRoutes).toMatchObject([{ name: 'WorkerTabs', params: { screen: 'Scan' } }]);
+});
+
+it('opens the next required module with one tap', async () => {
+  const { requestedRoutes } = await renderMyTraining();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Start' }));
+
+  expect(requestedRoutes).toMatchObject([
+    { name: 'Player', params: { moduleVersionId: 'module1_v1', siteId: 'site1', isReview: false } },
+  ]);
+});
+
+it('shows a new assignment while it is open', async () => {
+  const { services } = await renderMyTraining(createPhone(), { assignments: [] });
+  await screen.findByText('Nothing to do yet');
+
+  await act(async () => services.database.setDocuments({ assignments: [buildAssignment()] }));
+
+  expect(await screen.findByText('Working at heights')).toBeOnTheScreen();
+});
+
+it('shows where the worker stopped', async () => {
+  const services = createPhone();
+  await (await startSync(services)).progress.save(buildProgress(version));
+
+  await renderMyTraining(services);
+
+  expect(await screen.findByText('Step 2 of 2 · 3 min left')).toBeOnTheScreen();
+});
+
+it("offers a completed module to read again, dated in the site's time zone", async () => {
+  const { requestedRoutes } = await renderMyTraining(createPhone(), { memberships: [completedMembership] });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Read again: Working at heights' }));
+
+  expect(screen.getByText('Cleared')).toBeOnTheScreen();
+  expect(screen.getByText('Signed 2 Mar 2026')).toBeOnTheScreen();
+  expect(requestedRoutes).toMatchObject([{ name: 'Player', params: { isReview: true } }]);
+});
+
+it('keeps the saved lists when it starts with no signal', async () => {
+  await renderMyTraining(await createOfflinePhone());
+
+  expect(await screen.findByText('Working at heights')).toBeOnTheScreen();
+  expect(screen.getByText('1 left')).toBeOnTheScreen();
+});
+
+it('turns a pending completion into a verified one on reconnection', async () => {
+  const services = await createOfflinePhone();
+  await queueCompletion(services);
+  await renderMyTraining(services);
+  expect(await screen.findByText('Pending sync')).toBeOnTheScreen();
+  expect(screen.getByText('1 item pending sync. It is safe on this phone.')).toBeOnTheScreen();
+
+  await act(async () => services.network.connect());
+
+  expect(await screen.findByText('Verified')).toBeOnTheScreen();
+});
+
+it('stays verified after a restart that comes before the membership update', async () => {
+  const services = await createOfflinePhone();
+  await queueCompletion(services);
+  services.network.connect();
+  const sync = await startSync(services);
+  await sync.outbox.send();
+  sync.stop();
+  services.network.disconnect();
+
+  await renderMyTraining(services);
+
+  expect(await screen.findByText('Verified')).toBeOnTheScreen();
+});
+
+it('shows the cause of a refusal, and sends the item again on Retry', async () => {
+  const services = createPhone();
+  await queueCompletion(services);
+  services.api.reject(submitCompletion, 'site-not-joined');
+  await renderMyTraining(services);
+  await screen.findByText('1 item was not accepted.');
+  await userEvent.press(screen.getByRole('button', { name: 'View' }));
+  expect(await screen.findByText(/You have not joined this site/)).toBeOnTheScreen();
+
+  services.api.respond(submitCompletion, acceptCompletion);
+  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+});
+
+it('downloads a video on mobile data when asked', async () => {
+  const services = createPhone();
+  services.network.connect({ isWifi: false });
+  const media = [await storeMedia(services, 'video', 'video/mp4')];
+  await renderMyTraining(services, { moduleVersions: [buildModuleVersion({ media })] });
+  await screen.findByText('Video waits for Wi-Fi (2 KB)');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Download now' }));
+
+  expect(
+    await screen.findByRole('switch', { name: 'Available offline: Working at heights', checked: true }),
+  ).toBeOnTheScreen();
+});
+
+it('shows a dismissed reminder again only after a newer one', async () => {
+  const { services } = await renderMyTraining(createPhone(), {
+    memberships: [buildMembership({ remindedAt: '2026-03-01T00:00:00.000Z' })],
+  });
+  await userEvent.press(await screen.findByRole('button', { name: 'Dismiss' }));
+  expect(screen.queryByText(/Reminder from/)).not.toBeOnTheScreen();
+
+  await act(async () =>
+    services.database.setDocuments({
+      memberships: [buildMembership({ remindedAt: '2026-03-03T00:00:00.000Z' })],
+    }),
+  );
+
+  expect(await screen.findByText(/Reminder from Southbank Constructions/)).toBeOnTheScreen();
+});
+
+it('frees the space that downloads use', async () => {
+  const services = createPhone();
+  const media = [await storeMedia(services, 'video', 'video/mp4', 512 * 1024)];
+  await renderScreen(StorageUsage, {
+    services,
+    documents: { ...documents, moduleVersions: [buildModuleVersion({ media })] },
+  });
+  await screen.findByText(/1 module uses 51\d KB/);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Free space' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Remove downloads' }));
+
+  expect(await screen.findByText('Nothing is downloaded')).toBeOnTheScreen();
+  await waitFor(async () => expect(await services.files.listFiles('training/user1')).toEqual([]));
+});
