@@ -1,5 +1,6 @@
 import { updateProfile } from '@lanyard/domain/api/profile';
 import { DAY_MS } from '@lanyard/domain/dates';
+import { createCollections } from '@lanyard/functions/src/core/collections';
 import { createHandlers } from '@lanyard/functions/src/createHandlers';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -42,5 +43,10 @@ export async function startDemoApi() {
     return userId;
   }
 
-  return { firestore: getFirestore(app), createCallerAt, createAccount, stop: mailServer.stop };
+  return {
+    collections: createCollections(getFirestore(app)),
+    createCallerAt,
+    createAccount,
+    stop: mailServer.stop,
+  };
 }

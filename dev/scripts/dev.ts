@@ -2,19 +2,16 @@ import { rm } from 'node:fs/promises';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { stop as stopEsbuild } from 'esbuild';
 
-import { writeBrowserAssets } from '../services/writeBrowserAssets';
 import { LOOPBACK_HOST } from '../stack/constants';
 import type { Ports } from '../stack/derivePorts';
-import { DATA_DIRECTORY, DEV_DIRECTORY, ROOT_DIRECTORY } from '../stack/paths';
+import { DATA_DIRECTORY, ROOT_DIRECTORY } from '../stack/paths';
 import { getPorts } from '../stack/ports';
 import { assertEmulatorPrerequisites, assertPortsFree, SetupError } from '../stack/prerequisites';
 import { readEnvironmentFile } from '../stack/readEnvironmentFile';
-import { runExpo } from '../stack/runExpo';
 import { createShutdown } from '../stack/shutdown';
 import { startBackend } from '../stack/startBackend';
-import { isResponding, waitUntil } from '../stack/waitUntil';
+import { startPreview } from '../stack/startPreview';
 import { runScript } from './runScript';
 
 const dataDirectory = path.join(DATA_DIRECTORY, 'dev');
@@ -36,20 +33,8 @@ await runScript(async () => {
   await assertPortsFree(bindHost, Object.values(ports));
   if (flags.reset) await rm(dataDirectory, { recursive: true, force: true });
 
-  await writeBrowserAssets();
-  // esbuild's process would otherwise hold about 700 MB until the stack stops.
-  await stopEsbuild();
   const shutdown = createShutdown();
-  if (!flags['no-preview']) {
-    const cliArguments = [
-      'start',
-      '--port',
-      String(ports.preview),
-      '--host',
-      flags.lan ? 'lan' : 'localhost',
-    ];
-    shutdown.addProcess(runExpo(DEV_DIRECTORY, cliArguments, { REACT_NATIVE_PACKAGER_HOSTNAME: publicHost }));
-  }
+  const previewReady = flags['no-preview'] ? undefined : startPreview(ports.preview, publicHost, shutdown);
 
   console.log('Starting the Firebase emulators and the local servers…');
   const backend = await startBackend({
@@ -62,11 +47,7 @@ await runScript(async () => {
     settingOverrides: readEnvironmentFile(path.join(ROOT_DIRECTORY, '.env.local')),
   });
   if (!flags['no-demo-data']) await backend.seedDemoData();
-  if (!flags['no-preview']) {
-    await waitUntil(() => isResponding(`http://${LOOPBACK_HOST}:${ports.preview}/status`), {
-      description: 'Expo',
-    });
-  }
+  await previewReady;
   printAddresses(ports, publicHost, !flags['no-preview']);
 });
 

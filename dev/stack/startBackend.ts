@@ -79,6 +79,12 @@ export async function startBackend(options: BackendOptions) {
     /** Seeds once: the seed script writes `loginsPath` as its last step. */
     async seedDemoData() {
       if (existsSync(loginsPath)) return;
+      console.log('Creating the demo data…');
+      const { failed } = await runTsx('tsx', ['demo/main.ts', loginsPath], {
+        stdio: 'inherit',
+        reject: false,
+      });
+      if (failed) console.error('The demo data is incomplete. Start again with "npm run dev -- --reset".');
     },
   };
 }
