@@ -1,4 +1,6 @@
+import type { Role } from '@lanyard/domain/entities/membership';
 import type { Screens } from '../../navigation/types';
+import { InvitationsScreen } from './InvitationsScreen';
 import { InvitePeopleScreen } from './InvitePeopleScreen';
 import { MemberDetailScreen } from './MemberDetailScreen';
 import { PeopleScreen } from './PeopleScreen';
@@ -6,11 +8,13 @@ import { PeopleScreen } from './PeopleScreen';
 export type PeopleRoutes = {
   People: { siteId?: string } | undefined;
   MemberDetail: { userId: string };
-  InvitePeople: { role?: 'admin' | 'supervisor' | 'worker' } | undefined;
+  InvitePeople: { role?: Role } | undefined;
+  Invitations: undefined;
 };
 
 export const peopleScreens: Screens<PeopleRoutes> = {
   People: PeopleScreen,
   MemberDetail: MemberDetailScreen,
   InvitePeople: InvitePeopleScreen,
+  Invitations: InvitationsScreen,
 };

@@ -1,0 +1,82 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { createCrew, createJobRole, renameCrew, renameJobRole } from '@lanyard/domain/api/organisation';
+import { nameSchema } from '@lanyard/domain/fields';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormTextField } from '../../../components/FormTextField';
+import { Sheet } from '../../../components/Sheet';
+import { useServices } from '../../../services/ServicesContext';
+import { useManagedOrganisation } from '../../../session/SessionContext';
+import { useRequestId } from '../hooks/useRequestId';
+import type { Group } from '../hooks/useRestore';
+import { SaveFooter } from './SaveFooter';
+
+/** Where a list of crews or job roles belongs. */
+export type GroupScope = { entityType: 'crew'; siteId: string } | { entityType: 'jobRole' };
+
+interface GroupNameSheetProps {
+  scope: GroupScope;
+  /** Omit to add one. */
+  group?: Group;
+  onClose: () => void;
+}
+
+const formSchema = z.object({ name: nameSchema });
+
+function useSaveName({ scope, group, onClose }: GroupNameSheetProps) {
+  const { api } = useServices();
+  const { orgId } = useManagedOrganisation();
+  const requestId = useRequestId();
+
+  function saveName(name: string): Promise<unknown> {
+    if (scope.entityType === 'crew') {
+      return group
+        ? api.call(renameCrew, { orgId, crewId: group.id, name })
+        : api.call(createCrew, { orgId, siteId: scope.siteId, name, requestId });
+    }
+    return group
+      ? api.call(renameJobRole, { orgId, jobRoleId: group.id, name })
+      : api.call(createJobRole, { orgId, name, requestId });
+  }
+  return useMutation({ mutationFn: saveName, onSuccess: onClose });
+}
+
+/** Adds or renames a crew or job role. Mount it only while it is open. */
+export function GroupNameSheet(props: GroupNameSheetProps) {
+  const { scope, group, onClose } = props;
+  const { t } = useTranslation();
+  const mutation = useSaveName(props);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { name: group?.name ?? '' },
+  });
+  const submit = () => void handleSubmit(({ name }) => mutation.mutate(name))();
+
+  return (
+    <Sheet
+      visible
+      title={t(`organisation.${scope.entityType}.${group ? 'rename' : 'add'}`)}
+      onClose={onClose}
+      footer={
+        <SaveFooter
+          label={t('common.save')}
+          mutation={mutation}
+          errorNamespace="organisation"
+          onPress={submit}
+        />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t(`organisation.${scope.entityType}.name`)}
+        placeholder={t(`organisation.${scope.entityType}.placeholder`)}
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { accessSchema } from '@lanyard/domain/api/people';
+import type { Role } from '@lanyard/domain/entities/membership';
+import type { Site } from '@lanyard/domain/entities/site';
+import type { ParseKeys } from 'i18next';
+import { useController, useForm, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { Field } from '../../../components/Field';
+import { MultiSelectField } from '../../../components/MultiSelectField';
+import { OptionRow } from '../../../components/OptionRow';
+import { Stack } from '../../../components/Stack';
+import { toOptions } from '../../organisation/components/SiteSheet';
+
+type Access = z.infer<typeof accessSchema>;
+
+interface AccessFieldsProps {
+  control: Control<Access>;
+  sites: Site[];
+  /** Also asks where a worker will work. */
+  hasWorkSites?: boolean;
+}
+
+const ROLES: Role[] = ['worker', 'supervisor', 'admin'];
+
+export function useAccessForm(defaultValues: Access) {
+  return useForm({ resolver: zodResolver(accessSchema), defaultValues });
+}
+
+export function AccessFields({ control, sites, hasWorkSites }: AccessFieldsProps) {
+  const { t } = useTranslation();
+  const { field: role } = useController({ control, name: 'role' });
+  const { field: siteIds, fieldState } = useController({ control, name: 'siteIds' });
+  const isSupervisor = role.value === 'supervisor';
+  const errorKey = fieldState.error?.message;
+
+  return (
+    <Stack gap="lg">
+      <Field label={t('people.access.role')}>
+        <Stack gap="sm" role="radiogroup" aria-label={t('people.access.role')}>
+          {ROLES.map((value) => (
+            <OptionRow
+              key={value}
+              label={t(`people.roles.${value}`)}
+              description={t(`people.roleHints.${value}`)}
+              selected={value === role.value}
+              onPress={() => role.onChange(value)}
+            />
+          ))}
+        </Stack>
+      </Field>
+      {(isSupervisor || (hasWorkSites && role.value === 'worker')) && (
+        <MultiSelectField
+          label={t(isSupervisor ? 'people.access.supervisedSites' : 'people.access.workSites')}
+          options={toOptions(sites)}
+          values={siteIds.value}
+          onChange={siteIds.onChange}
+          error={errorKey && t(errorKey as ParseKeys)}
+        />
+      )}
+    </Stack>
+  );
+}
