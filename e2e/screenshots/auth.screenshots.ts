@@ -1,0 +1,62 @@
+import { redeemMagicLink, requestMagicLink } from '@lanyard/domain/api/auth';
+import { createEmail, enterCode, enterName, requestSignIn } from '../authActions';
+import { captureScreen, expect, failRequests, goOffline, holdRequests, openApp, test } from '../support';
+
+test('first launch', async ({ page }) => {
+  await openApp(page);
+  await expect(page.getByText('Choose your language')).toBeVisible();
+  await captureScreen(page, 'auth/language', { variants: true });
+  await page.getByRole('button', { name: 'More languages' }).click();
+  await captureScreen(page, 'auth/language-list');
+  await page.getByRole('radio', { name: /^English/ }).click();
+
+  const { code } = await requestSignIn(page, createEmail());
+  await expect(page.getByText('Check your email')).toBeVisible();
+  await captureScreen(page, 'auth/code', { variants: true });
+  await enterCode(page, 'AAAAAAAA');
+  await expect(page.getByText(/That code is not right/)).toBeVisible();
+  await captureScreen(page, 'auth/code-incorrect');
+
+  await enterCode(page, code);
+  await expect(page.getByText('What is your name?')).toBeVisible();
+  await captureScreen(page, 'auth/name', { variants: true });
+  await enterName(page, 'Minh Nguyễn');
+  await expect(page.getByText('What would you like to do?')).toBeVisible();
+  await captureScreen(page, 'auth/welcome', { variants: true });
+});
+
+test('sign-in states', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await captureScreen(page, 'auth/email', { variants: true });
+
+  await failRequests(page, requestMagicLink);
+  await page.getByRole('textbox', { name: 'Email address' }).fill('minh@example.com');
+  await page.getByRole('button', { name: 'Email me a link' }).click();
+  await expect(page.getByText("Couldn't sign in, try again")).toBeVisible();
+  await captureScreen(page, 'auth/email-error');
+
+  await goOffline(page);
+  await expect(page.getByText(/No signal/)).toBeVisible();
+  await captureScreen(page, 'auth/email-offline');
+});
+
+test('link states', async ({ page }) => {
+  const release = await holdRequests(page, redeemMagicLink);
+  await openApp(page, '/sign-in#unknown');
+  await expect(page.getByText('Signing you in')).toBeVisible();
+  await captureScreen(page, 'auth/link-loading');
+
+  await release();
+  await expect(page.getByText(/expired or was already used/)).toBeVisible();
+  await captureScreen(page, 'auth/link-expired');
+});
+
+test('first launch in Arabic', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('radio', { name: /Arabic/ }).click();
+  await captureScreen(page, 'auth/language.ar');
+  await page.getByRole('button').last().click();
+  await expect(page.getByRole('textbox')).toBeVisible();
+  await captureScreen(page, 'auth/email.ar');
+});
