@@ -27,8 +27,9 @@ function startApp() {
   globalThis.devTools = {
     signInAs: (userId) => services.auth.signInWithCustomToken(createTestToken(userId)),
     signOut: () => services.auth.signOut(),
-    getSwitches: () => ({ isOffline: switches.getState().isOffline, fontScale: PixelRatio.getFontScale() }),
+    getSwitches: () => ({ ...switches.getState(), fontScale: PixelRatio.getFontScale() }),
     setOffline: (isOffline) => switches.setState({ isOffline }),
+    setMobileData: (isOnMobileData) => switches.setState({ isOnMobileData }),
     setFontScale,
   };
   if (Platform.OS === 'web') reportFontScaleInDimensions();

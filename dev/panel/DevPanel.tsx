@@ -65,6 +65,11 @@ export function DevPanel({ getDevTools, onOpenLink }: DevPanelProps) {
           isOn={switchState?.isOffline ?? false}
           onChange={(isOn) => runAction((tools) => tools.setOffline(isOn))}
         />
+        <PanelSwitch
+          label="Mobile data"
+          isOn={switchState?.isOnMobileData ?? false}
+          onChange={(isOn) => runAction((tools) => tools.setMobileData(isOn))}
+        />
         {FAULT_SWITCHES.map(({ serverName, label }) => (
           <PanelSwitch
             key={serverName}

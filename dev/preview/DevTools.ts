@@ -2,8 +2,9 @@
 export interface DevTools {
   signInAs(userId: string): Promise<void>;
   signOut(): Promise<void>;
-  getSwitches(): { isOffline: boolean; fontScale: number };
+  getSwitches(): { isOffline: boolean; isOnMobileData: boolean; fontScale: number };
   setOffline(isOffline: boolean): void;
+  setMobileData(isOnMobileData: boolean): void;
   /** Browser only: simulates the phone's text size setting, where 1 is the default size. */
   setFontScale(fontScale: number): void;
 }

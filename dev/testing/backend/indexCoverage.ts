@@ -2,18 +2,7 @@ import { appendFileSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { DATA_DIRECTORY, ROOT_DIRECTORY } from '../../stack/paths';
-
-interface IndexField {
-  fieldPath: string;
-  order?: string;
-  arrayConfig?: string;
-}
-
-interface CompositeIndex {
-  collectionGroup: string;
-  queryScope: string;
-  fields: IndexField[];
-}
+import { isIndexCovered, type CompositeIndex, type IndexField } from './isIndexCovered';
 
 interface IndexUsage {
   reports?: { index: { name: string; queryScope: string; fields: IndexField[] } }[];
@@ -43,10 +32,10 @@ function omitImplicitNameField(fields: IndexField[]): IndexField[] {
 export async function assertQueriesIndexed(projectId: string): Promise<void> {
   const indexesPath = path.join(ROOT_DIRECTORY, 'firestore.indexes.json');
   const { indexes }: { indexes: CompositeIndex[] } = JSON.parse(readFileSync(indexesPath, 'utf8'));
-  const declaredIndexes = new Set(indexes.map((index) => JSON.stringify(index)));
 
-  const usedIndexes = (await fetchUsedIndexes(projectId)).map((index) => JSON.stringify(index));
-  const missingIndexes = usedIndexes.filter((index) => !declaredIndexes.has(index));
+  const missingIndexes = (await fetchUsedIndexes(projectId))
+    .filter((index) => !isIndexCovered(index, indexes))
+    .map((index) => JSON.stringify(index));
   if (missingIndexes.length > 0) {
     appendFileSync(path.join(DATA_DIRECTORY, 'missing-indexes.log'), `${missingIndexes.join('\n')}\n`);
   }
