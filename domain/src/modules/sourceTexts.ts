@@ -28,7 +28,7 @@ export function hashSourceText(text: string): string {
   return hashText(normaliseText(text)).slice(0, 12);
 }
 
-export function getModuleTitleText({ title }: DraftContent): SourceText {
+export function getModuleTitleText({ title }: Pick<DraftContent, 'title'>): SourceText {
   return { key: MODULE_TITLE_KEY, kind: 'moduleTitle', text: title };
 }
 

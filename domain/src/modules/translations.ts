@@ -29,32 +29,41 @@ function getTranslationStatus(textStatuses: TextStatus[], isReviewed: boolean): 
   return isReviewed ? 'reviewed' : 'unreviewed';
 }
 
-export function listTranslationProgress(
-  content: DraftContent,
-  languages = listLanguages(content).slice(1),
-): TranslationProgress[] {
-  const sources = listSourceTexts(content).map((source) => ({ source, hash: hashSourceText(source.text) }));
+function hashSourceTexts(content: DraftContent) {
+  return listSourceTexts(content).map((source) => ({ source, hash: hashSourceText(source.text) }));
+}
 
-  return languages.map((language) => {
-    const { texts, isReviewed } = content.translations[language] ?? EMPTY_TRANSLATION;
-    const rows = sources.map(({ source, hash }) => ({
-      source,
-      text: texts[source.key]?.text ?? '',
-      status: getTextStatus(texts[source.key], hash),
-    }));
-    return {
-      language,
-      status: getTranslationStatus(
-        rows.map((row) => row.status),
-        isReviewed,
-      ),
-      pendingTexts: rows.filter((row) => row.status !== 'current').map((row) => row.source),
-      textCount: rows.length,
-      changedNumberCount: rows.filter(
-        (row) => row.status === 'current' && findChangedNumbers(row.source.text, row.text).length > 0,
-      ).length,
-    };
-  });
+/** Pass `sources` to hash the source texts once for several languages. */
+export function getTranslationProgress(
+  content: DraftContent,
+  language: string,
+  sources = hashSourceTexts(content),
+): TranslationProgress {
+  const { texts, isReviewed } = content.translations[language] ?? EMPTY_TRANSLATION;
+  const rows = sources.map(({ source, hash }) => ({
+    source,
+    text: texts[source.key]?.text ?? '',
+    status: getTextStatus(texts[source.key], hash),
+  }));
+  return {
+    language,
+    status: getTranslationStatus(
+      rows.map((row) => row.status),
+      isReviewed,
+    ),
+    pendingTexts: rows.filter((row) => row.status !== 'current').map((row) => row.source),
+    textCount: rows.length,
+    changedNumberCount: rows.filter(
+      (row) => row.status === 'current' && findChangedNumbers(row.source.text, row.text).length > 0,
+    ).length,
+  };
+}
+
+export function listTranslationProgress(content: DraftContent): TranslationProgress[] {
+  const sources = hashSourceTexts(content);
+  return listLanguages(content)
+    .slice(1)
+    .map((language) => getTranslationProgress(content, language, sources));
 }
 
 function setTranslation(content: DraftContent, language: string, translation: Translation): DraftContent {

@@ -1,3 +1,0 @@
-export function ModuleEditorScreen() {
-  return null;
-}

@@ -1,0 +1,3 @@
+export function ModulePreviewScreen() {
+  return null;
+}

@@ -1,0 +1,20 @@
+import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useMediaUri } from '../../media/useMediaUri';
+
+export function useNarrationPlayback(mediaKey: string | null) {
+  const uri = useMediaUri(mediaKey);
+  const player = useAudioPlayer(uri);
+  const { playing } = useAudioPlayerStatus(player);
+
+  async function playFromStart() {
+    await player.seekTo(0);
+    player.play();
+  }
+
+  return {
+    isAvailable: uri !== null,
+    isPlaying: playing,
+    play: () => void playFromStart(),
+    pause: () => player.pause(),
+  };
+}

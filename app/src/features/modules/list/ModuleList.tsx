@@ -1,0 +1,67 @@
+import type { Module } from '@lanyard/domain/entities/module';
+import { createSearchMatcher } from '@lanyard/domain/search';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { SearchField } from '../../../components/SearchField';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useDraftSessionGetter } from '../draft/useDraftSession';
+import { ModuleCard } from './ModuleCard';
+
+const FILTERS = ['active', 'draft', 'archived'] as const;
+const PAGE_SIZE = 30;
+
+type Filter = (typeof FILTERS)[number];
+
+function isInFilter({ status, hasUnpublishedChanges }: Module, filter: Filter): boolean {
+  if (status === 'archived') return filter === 'archived';
+  if (filter === 'draft') return status === 'draft' || hasUnpublishedChanges === true;
+  return filter === 'active';
+}
+
+export function ModuleList({ modules }: { modules: Module[] }) {
+  const { t } = useTranslation();
+  const getSession = useDraftSessionGetter();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<Filter>('active');
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const isMatch = createSearchMatcher(query);
+
+  function getSearchText({ id, title }: Module): string {
+    return `${title} ${getSession(id).store.getState().draft?.content.title ?? ''}`;
+  }
+
+  const matchingModules = modules
+    .filter((module) => isInFilter(module, filter) && isMatch(getSearchText(module)))
+    .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));
+
+  return (
+    <>
+      <SearchField label={t('modules.list.search')} value={query} onChangeText={setQuery} />
+      <SegmentedControl
+        accessibilityLabel={t('modules.list.filter')}
+        options={FILTERS.map((value) => ({ value, label: t(`modules.list.filters.${value}`) }))}
+        value={filter}
+        onChange={setFilter}
+      />
+      {matchingModules.slice(0, shownCount).map((module) => (
+        <ModuleCard key={module.id} module={module} />
+      ))}
+      {matchingModules.length > shownCount && (
+        <Button
+          variant="text"
+          label={t('common.showMore')}
+          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+        />
+      )}
+      {matchingModules.length === 0 && (
+        <EmptyState
+          compact
+          pictureId={query ? 'magnifier' : 'folder'}
+          title={query ? t('common.noResults') : t(`modules.list.none.${filter}`)}
+        />
+      )}
+    </>
+  );
+}

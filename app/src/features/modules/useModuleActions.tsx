@@ -1,0 +1,121 @@
+import { archiveModule, deleteModule, duplicateModule, restoreModule } from '@lanyard/domain/api/modules';
+import type { Module } from '@lanyard/domain/entities/module';
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MenuAction } from '../../components/ActionMenu';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { showToast } from '../../components/showToast';
+import { useCallable } from '../../data/useCallable';
+import { useErrorMessage } from '../../data/useErrorMessage';
+import { useDraftSessionGetter } from './draft/useDraftSession';
+
+/** `retained` answers a request to delete a published module by offering to archive it. */
+type DialogName = 'archive' | 'delete' | 'retained';
+
+/** Returns a module's menu, and the dialog that confirms its destructive actions. */
+export function useModuleActions(module: Module, title: string, onDeleted?: () => void) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const getErrorMessage = useErrorMessage('modules');
+  const session = useDraftSessionGetter()(module.id);
+  const [dialogName, setDialogName] = useState<DialogName | null>(null);
+  const duplicateId = useRef<string>(null);
+  const duplication = useCallable(duplicateModule);
+  const archiving = useCallable(archiveModule);
+  const restoration = useCallable(restoreModule);
+  const deletion = useCallable(deleteModule, { isReadOnly: true });
+  const request = { orgId: module.orgId, moduleId: module.id };
+  const isArchived = module.status === 'archived';
+
+  // The module's card can leave the list before a call returns, which drops the callbacks of `mutate`.
+  function runAction(action: () => Promise<void>) {
+    action()
+      .catch((error: unknown) => showToast(getErrorMessage(error), { tone: 'danger' }))
+      .finally(() => setDialogName(null));
+  }
+
+  async function duplicate() {
+    // The id is kept until the copy exists, so that a repeat after a lost response makes no second copy.
+    const newModuleId = (duplicateId.current ??= randomUUID());
+    if (session.store.getState().hasUnsentEdits) await session.sync();
+    await duplication.mutateAsync({
+      ...request,
+      newModuleId,
+      title: t('modules.actions.copyTitle', { title }),
+    });
+    duplicateId.current = null;
+    navigation.navigate('ModuleEditor', { moduleId: newModuleId });
+  }
+
+  async function archive() {
+    await archiving.mutateAsync(request);
+    showToast(t('modules.actions.archived'));
+  }
+
+  async function restore() {
+    await restoration.mutateAsync(request);
+    showToast(t('modules.actions.restored'));
+  }
+
+  async function deleteDraft() {
+    await deletion.mutateAsync(request);
+    onDeleted?.();
+    await session.discard();
+    showToast(t('modules.actions.deleted'));
+  }
+
+  const actions: MenuAction[] = [
+    { icon: 'content-copy', label: t('modules.actions.duplicate'), onPress: () => runAction(duplicate) },
+    isArchived
+      ? { icon: 'archive-arrow-up-outline', label: t('common.restore'), onPress: () => runAction(restore) }
+      : { icon: 'archive-outline', label: t('common.archive'), onPress: () => setDialogName('archive') },
+    {
+      icon: 'trash-can-outline',
+      label: t('common.delete'),
+      destructive: true,
+      onPress: () => setDialogName(module.currentVersion > 0 ? 'retained' : 'delete'),
+    },
+  ];
+
+  function renderDialog(name: DialogName) {
+    const closeDialog = () => setDialogName(null);
+    const texts = {
+      title: t(`modules.actions.${name}Title`, { title }),
+      message: t(`modules.actions.${name}Message`),
+    };
+    if (name === 'retained' && isArchived) {
+      return (
+        <ConfirmDialog
+          visible
+          {...texts}
+          message={t('modules.actions.retainedArchivedMessage')}
+          confirmLabel={t('common.ok')}
+          onConfirm={closeDialog}
+          onCancel={closeDialog}
+        />
+      );
+    }
+    const isDeleting = name === 'delete';
+    return (
+      <ConfirmDialog
+        visible
+        {...texts}
+        destructive={isDeleting}
+        confirmLabel={t(isDeleting ? 'common.delete' : 'common.archive')}
+        loading={archiving.isPending || deletion.isPending}
+        onConfirm={() => runAction(isDeleting ? deleteDraft : archive)}
+        onCancel={closeDialog}
+      />
+    );
+  }
+
+  return {
+    actions,
+    dialog: dialogName && renderDialog(dialogName),
+    restore: () => runAction(restore),
+    isRestoring: restoration.isPending,
+    isDuplicating: duplication.isPending,
+  };
+}
