@@ -10,7 +10,7 @@ import { createRefusal, defineHandler } from '../core/feature';
 import { getActiveCrew, getActiveGroup } from '../organisation/guards';
 import { getMembershipReference, requireNotRemoved, saveMembership } from './memberships';
 
-const EVENT_TYPES: Record<MemberChange['type'], string> = {
+const EVENT_TYPES: Record<MemberChange['type'], AuditEventInput['type']> = {
   addToSite: 'member.added',
   finishAtSite: 'member.finished',
   setCrew: 'member.crewChanged',

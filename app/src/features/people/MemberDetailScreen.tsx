@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { QueryContent } from '../../data/QueryContent';
 import type { RootScreenProps } from '../../navigation/types';
 import { useManagedOrganisation } from '../../session/SessionContext';
+import { RemindButton } from '../reminders/RemindButton';
 import { MemberChangeFlow, type ChangeRequest } from './components/MemberChangeFlow';
 import { MemberOverview } from './components/MemberOverview';
 import { ReinstateMemberButton } from './components/MemberStatusButtons';
@@ -19,9 +20,9 @@ export function MemberDetailScreen({ navigation, route }: RootScreenProps<'Membe
 
   function renderFooter() {
     if (!result.data) return null;
-    const { member } = result.data;
+    const { member, hasOutstandingTraining } = result.data;
     if (member.status === 'removed') return isAdmin && <ReinstateMemberButton member={member} />;
-    return null;
+    return hasOutstandingTraining && <RemindButton members={[member]} />;
   }
 
   return (

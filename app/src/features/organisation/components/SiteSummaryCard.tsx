@@ -12,7 +12,7 @@ export function SiteSummaryCard({ site, crewCount }: { site: Site; crewCount: nu
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isAdmin } = useManagedOrganisation();
-  const result = useSiteSummary(site);
+  const result = useSiteSummary(site.id);
 
   return (
     <QueryContent result={result} compact skeleton={<ListSkeleton rowCount={1} />}>
@@ -36,11 +36,13 @@ export function SiteSummaryCard({ site, crewCount }: { site: Site; crewCount: nu
               pictureId="clipboard"
               title={t('organisation.summary.moduleCount', { count: moduleCount })}
               subtitle={
-                completionPct === null
+                workerCount === 0 || moduleCount === 0
                   ? undefined
                   : t('organisation.summary.completion', { percent: completionPct })
               }
-              onPress={() => navigation.navigate('AdminTabs', { screen: 'Assignments' }, { pop: true })}
+              onPress={() =>
+                navigation.navigate('WorkerList', { scope: { type: 'site', id: site.id }, filter: 'all' })
+              }
             />
           )}
         </Card>

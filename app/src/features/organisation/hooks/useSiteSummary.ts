@@ -1,29 +1,22 @@
-import type { Site } from '@lanyard/domain/entities/site';
-import { getSiteRequirements, isSatisfied, worksAtSite } from '@lanyard/domain/training/requirements';
-import { useMemo } from 'react';
+import { getCompletionPct, getCounts, getWorkerCount } from '@lanyard/domain/dashboard/figures';
 import { useAssignments } from '../../../data/organisationQueries';
 import { combineResults, withData } from '../../../data/queryResult';
-import { useNow } from '../../../data/useNow';
-import { useWorkforce } from '../../../data/WorkforceProvider';
+import { useTrainingFigures } from '../../dashboard/TrainingFiguresProvider';
 
-export function useSiteSummary(site: Site) {
-  const result = combineResults({ members: useWorkforce(), assignments: useAssignments() });
-  const { members, assignments } = result.data ?? {};
-  const now = useNow();
+/** Uses the Dashboard's figures, so that the two screens agree. */
+export function useSiteSummary(siteId: string) {
+  const result = combineResults({ figures: useTrainingFigures().figures, assignments: useAssignments() });
 
-  const summary = useMemo(() => {
-    if (!members || !assignments) return undefined;
-    const workers = members.filter((member) => worksAtSite(member, site));
-    const requirements = workers.flatMap((worker) => getSiteRequirements(worker, assignments, site, now));
-    const siteAssignments = assignments.filter(({ siteId }) => siteId === site.id);
+  function summariseSite({ figures, assignments }: NonNullable<typeof result.data>) {
+    const counts = getCounts(figures, { type: 'site', id: siteId });
+    const siteAssignments = assignments.filter(
+      (assignment) => assignment.siteId === siteId || assignment.targetType === 'role',
+    );
     return {
-      workerCount: workers.length,
-      moduleCount: new Set([...siteAssignments, ...requirements].map(({ moduleId }) => moduleId)).size,
-      completionPct:
-        requirements.length > 0
-          ? Math.floor((requirements.filter(isSatisfied).length * 100) / requirements.length)
-          : null,
+      workerCount: getWorkerCount(counts),
+      moduleCount: new Set(siteAssignments.map(({ moduleId }) => moduleId)).size,
+      completionPct: getCompletionPct(counts),
     };
-  }, [members, assignments, site, now]);
-  return withData(result, summary);
+  }
+  return withData(result, result.data && summariseSite(result.data));
 }

@@ -1,0 +1,155 @@
+import { createUniqueId } from '@lanyard/dev/testing/backend/fixtures';
+import { invitePeople } from '@lanyard/domain/api/people';
+import { submitCompletion } from '@lanyard/domain/api/records';
+import { buildCompletionSubmission } from '@lanyard/domain/testing/recordBuilders';
+import type { Page } from '@playwright/test';
+
+import { captureScreen, expect, goOffline, signInAs, test } from '../support';
+import { backend } from '../support/backend';
+
+const WORKER_NAMES = [
+  'Sione Taufa',
+  '张伟',
+  'محمد حسن',
+  'Harpreet Singh',
+  'Lucía Fernández de la Cruz',
+  'Jack Murphy',
+];
+
+const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
+
+async function createWorkforce() {
+  const { fixtures, callAs } = backend;
+  const fixture = await fixtures.createOrganisationWithTraining();
+  const { orgId, site, siteId, adminId, workerId, moduleVersion } = fixture;
+  const induction = await fixtures.publishModule(orgId, {
+    title: { en: 'Site induction' },
+    pictureId: 'hard-hat',
+  });
+  const [crew, jobRole, depot] = await Promise.all([
+    fixtures.createCrew(site),
+    fixtures.createJobRole(orgId),
+    fixtures.createSite(orgId, { name: 'Parramatta Depot' }),
+    fixtures.createSite(orgId, { name: 'Manly Wharf', archived: true }),
+    fixtures.createCrew(site, { name: 'Steel fixers' }),
+    fixtures.createJobRole(orgId, { name: 'Electrician' }),
+    fixtures.assignModule(induction, siteId, { dueDate: '2026-02-01' }),
+  ]);
+  await Promise.all(
+    WORKER_NAMES.map((displayName, index) =>
+      fixtures.createMember(orgId, {
+        displayName,
+        siteIds: [index % 2 === 0 ? siteId : depot.site.id],
+        crewIds: index % 2 === 0 ? [crew.id] : [],
+        jobRoleId: jobRole.id,
+        companyName: index === 3 ? 'Apex Labour Hire' : null,
+      }),
+    ),
+  );
+  const submission = buildCompletionSubmission(moduleVersion, { siteId, signedAt: new Date().toISOString() });
+  await callAs(workerId, submitCompletion, {
+    ...submission,
+    id: createUniqueId('completion'),
+    attempt: { ...submission.attempt, id: createUniqueId('attempt') },
+  });
+  await callAs(adminId, invitePeople, {
+    orgId,
+    emails: ['dana.reid@example.com', 'tom.walker@example.com'],
+    role: 'supervisor',
+    siteIds: [siteId],
+  });
+  return fixture;
+}
+
+test('a new organisation', async ({ page }) => {
+  await signInAs(page, (await backend.fixtures.createUser()).id);
+  await pressButton(page, /Create organisation/);
+  await captureScreen(page, 'organisation/create', { variants: true });
+  await page.getByLabel('ABN').fill('51 824 753 557');
+  await pressButton(page, 'Create organisation');
+  await captureScreen(page, 'organisation/create-invalid');
+  await page.getByLabel('Organisation name').fill('Ridge Civil');
+  await page.getByLabel('ABN').fill('51 824 753 556');
+  await pressButton(page, 'Create organisation');
+  await expect(page.getByText('Add your first site')).toBeVisible();
+  await captureScreen(page, 'organisation/tab-empty');
+  await pressButton(page, 'Add site');
+  await page.getByLabel('Site name').fill('Penrith Stage 2');
+  await captureScreen(page, 'organisation/site-form');
+  await pressButton(page, 'Create site');
+  await expect(page.getByText('No required modules')).toBeVisible();
+  await captureScreen(page, 'organisation/site-empty');
+  await pressButton(page, /0 workers/);
+  await captureScreen(page, 'people/list-empty');
+});
+
+test('sites, crews and job roles', async ({ page }) => {
+  await signInAs(page, (await createWorkforce()).adminId);
+  await page.getByRole('tab', { name: 'Organisation' }).click();
+  await pressButton(page, /Show archived/);
+  await captureScreen(page, 'organisation/tab-sites', { variants: true });
+  await page.getByRole('tab', { name: 'Crews' }).click();
+  await captureScreen(page, 'organisation/tab-crews');
+  await page.getByRole('tab', { name: 'Job roles' }).click();
+  await pressButton(page, 'Add job role');
+  await page.getByLabel('Job role name').fill('carpenter');
+  await pressButton(page, 'Save');
+  await expect(page.getByText(/already have one/)).toBeVisible();
+  await captureScreen(page, 'organisation/job-role-taken');
+  await pressButton(page, 'Close');
+  await page.getByRole('tab', { name: 'Sites' }).click();
+  await pressButton(page, /Harbour Tower/);
+  await captureScreen(page, 'organisation/site', { variants: true });
+  await pressButton(page, 'Regenerate code');
+  await captureScreen(page, 'organisation/site-regenerate');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'More actions for Harbour Tower');
+  await pressButton(page, 'Archive site');
+  await pressButton(page, /^Archive$/);
+  await expect(page.getByText('This site is archived')).toBeVisible();
+  await captureScreen(page, 'organisation/site-archived');
+});
+
+test('people', async ({ page }) => {
+  await signInAs(page, (await createWorkforce()).adminId);
+  await page.getByRole('tab', { name: 'Organisation' }).click();
+  await pressButton(page, /^People/);
+  await captureScreen(page, 'people/list', { variants: true });
+  await pressButton(page, 'Select');
+  await page.getByRole('checkbox', { name: /Minh/ }).click();
+  await page.getByRole('checkbox', { name: /Harpreet/ }).click();
+  await captureScreen(page, 'people/list-selection');
+  await pressButton(page, 'Change 2 people');
+  await captureScreen(page, 'people/bulk-actions');
+  await pressButton(page, 'Set job role');
+  await page.getByRole('radio', { name: 'Electrician' }).click();
+  await captureScreen(page, 'people/bulk-job-role');
+  await pressButton(page, 'Save for 2 people');
+  await pressButton(page, /Minh/);
+  await expect(page.getByText(/Version 1/)).toBeVisible();
+  await captureScreen(page, 'people/member', { variants: true, height: 1100 });
+  await pressButton(page, /Role in Lanyard/);
+  await page.getByRole('radio', { name: /^Supervisor/ }).click();
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'people/member-role');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Remove from organisation');
+  await pressButton(page, /^Remove$/);
+  await expect(page.getByRole('button', { name: /Reinstate/ })).toBeVisible();
+  await captureScreen(page, 'people/member-removed');
+});
+
+test('invitations', async ({ page }) => {
+  await signInAs(page, (await createWorkforce()).adminId);
+  await page.getByRole('tab', { name: 'Organisation' }).click();
+  await pressButton(page, /^People/);
+  await pressButton(page, /pending invitations/);
+  await captureScreen(page, 'people/invitations');
+  await pressButton(page, 'Invite people');
+  await page.getByLabel('Email addresses').fill('Ana Silva <ana@example.com>; bo@example.com');
+  await captureScreen(page, 'people/invite', { variants: true });
+  await goOffline(page);
+  await pressButton(page, 'Send 2 invitations');
+  await expect(page.getByText(/No signal/)).toBeVisible();
+  await captureScreen(page, 'people/invite-offline');
+});
