@@ -61,36 +61,53 @@ function findPersonProblem(person: PersonReference | null, isRetained: boolean):
   });
 }
 
-function findEventProblem(event: AuditEvent, coveredHash: string | undefined, now: Date): Problem | null {
-  if (coveredHash === undefined) return 'not-in-log';
-  if (!auditEventSchema.safeParse(event).success || hashAuditEvent(event) !== coveredHash) return 'altered';
+interface Coverage {
+  checkpointId: string;
+  eventId: string;
+  eventHash: string;
+}
+
+function listCoverage(checkpoints: Checkpoint[]): Coverage[] {
+  return checkpoints
+    .filter(isWellFormedCheckpoint)
+    .flatMap(({ id, entries }) => entries.map((entry) => ({ ...entry, checkpointId: id })));
+}
+
+function findEventProblem(event: AuditEvent, coverage: Coverage | undefined, now: Date): Problem | null {
+  if (coverage === undefined) return 'not-in-log';
+  if (!auditEventSchema.safeParse(event).success || hashAuditEvent(event) !== coverage.eventHash)
+    return 'altered';
   const isRetained = isTimestampRetained(event.at, now);
   return findPersonProblem(event.actor, isRetained) ?? findPersonProblem(event.subject, isRetained);
 }
 
-/** Checks each event against the checkpoint that it names. `checkpoints` may cover other events too. */
+/** Checks each event against the first checkpoint that covers it. `checkpoints` may cover other events too. */
 export function verifyEvents(events: AuditEvent[], checkpoints: Checkpoint[], now: Date): Finding[] {
-  const eventHashesByCheckpointId = new Map(
-    checkpoints
-      .filter(isWellFormedCheckpoint)
-      .map(({ id, entries }) => [id, new Map(entries.map(({ eventId, eventHash }) => [eventId, eventHash]))]),
+  const checkpointIds = new Set(checkpoints.map(({ id }) => id));
+  // Reversed, so that the first wins: an edited event can be made to enter a second checkpoint.
+  const coverageByEventId = new Map(
+    listCoverage(checkpoints)
+      .reverse()
+      .map((item) => [item.eventId, item]),
   );
+
   return events.flatMap((event) => {
-    if (typeof event.checkpointId !== 'string') return createFindings('auditEvent', event.id, 'not-in-log');
-    const eventHashes = eventHashesByCheckpointId.get(event.checkpointId);
-    if (!eventHashes) return createFindings('checkpoint', event.checkpointId, 'missing');
-    const problem = findEventProblem(event, eventHashes.get(event.id), now);
+    if (typeof event.checkpointId === 'string' && !checkpointIds.has(event.checkpointId)) {
+      return createFindings('checkpoint', event.checkpointId, 'missing');
+    }
+    const problem = findEventProblem(event, coverageByEventId.get(event.id), now);
     return createFindings('auditEvent', event.id, problem, getEventLabelParts(event));
   });
 }
 
-/** Names the events that `checkpoints` cover and `events` lacks. It applies to a whole log, not to a subset. */
+/** Names each covered event that is gone or now names another checkpoint. It needs all of the checkpoints' events. */
 export function findMissingEvents(events: AuditEvent[], checkpoints: Checkpoint[]): Finding[] {
-  const eventIds = new Set(events.map(({ id }) => id));
-  return checkpoints
-    .filter(isWellFormedCheckpoint)
-    .flatMap(({ entries }) => entries)
-    .flatMap(({ eventId }) =>
-      createFindings('auditEvent', eventId, eventIds.has(eventId) ? null : 'missing'),
-    );
+  const checkpointIdsByEventId = new Map(events.map(({ id, checkpointId }) => [id, checkpointId]));
+  return listCoverage(checkpoints).flatMap(({ eventId, checkpointId }) =>
+    createFindings(
+      'auditEvent',
+      eventId,
+      checkpointIdsByEventId.get(eventId) === checkpointId ? null : 'missing',
+    ),
+  );
 }
