@@ -31,7 +31,7 @@ export function ChoiceField({ label, choices, value, error, onChange }: ChoiceFi
   }
   return (
     <Field label={label} error={error}>
-      <Row wrap gap="sm" role="radiogroup" aria-label={label} style={{ rowGap: 0 }}>
+      <Row wrap gap="xs" role="radiogroup" aria-label={label}>
         {options.map((option) => (
           <ChoiceChip
             key={option.value}

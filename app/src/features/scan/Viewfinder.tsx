@@ -75,13 +75,13 @@ export function Viewfinder({ hasPermission, isChecking, onScan }: ViewfinderProp
 const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
-    minHeight: 220,
+    minHeight: 170,
     padding: spacing.md,
     overflow: 'hidden',
     borderRadius: radii.media,
     backgroundColor: colors.secondaryDark,
   },
-  corners: { position: 'absolute', top: '12%', bottom: '24%', start: '16%', end: '16%' },
+  corners: { position: 'absolute', top: spacing.xl, bottom: 72, start: '16%', end: '16%' },
   controls: {
     marginTop: 'auto',
     flexDirection: 'row',

@@ -106,7 +106,7 @@ it('shows where the worker stopped', async () => {
 it("offers a completed module to read again, dated in the site's time zone", async () => {
   const { requestedRoutes } = await renderMyTraining(createPhone(), { memberships: [completedMembership] });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Read again: Working at heights' }));
+  await userEvent.press(await screen.findByRole('button', { name: /Read again/ }));
 
   expect(screen.getByText('Cleared')).toBeOnTheScreen();
   expect(screen.getByText('Signed 2 Mar 2026')).toBeOnTheScreen();

@@ -19,8 +19,11 @@ function useGreeting(training: MyTraining | undefined): string {
   const [name] = useSession().profile.displayName.split(' ');
   if (!training) return t('training.header.greeting', { name });
   if (training.items.length === 0) return t('training.header.welcome', { name });
-  const count = training.items.filter((item) => !item.isCompleted).length;
-  return count > 0 ? t('training.header.remaining', { name, count }) : t('training.header.done', { name });
+  const openItems = training.items.filter((item) => !item.isCompleted);
+  const requiredCount = openItems.filter((item) => item.isRequiredNow).length;
+  if (requiredCount > 0) return t('training.header.remaining', { name, count: requiredCount });
+  if (openItems.length > 0) return t('training.header.refresher', { name, count: openItems.length });
+  return t('training.header.done', { name });
 }
 
 export function MyTrainingScreen() {

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { StatusChip } from '../../components/StatusChip';
 import type { SiteTraining } from '../../sync/training/myTraining';
-import { IconTile } from '../../components/IconTile';
 
 const RING_SIZE = 56;
 
@@ -46,18 +45,16 @@ export function SiteStatusCard({ training }: { training: SiteTraining }) {
             })}
           />
         )}
-        <Row fill wrap gap="xs" justify="space-between">
-          <Stack gap="none" style={styles.names}>
+        <Stack gap="none" fill>
+          <Row wrap gap="xs" justify="space-between">
             <AppText variant="bodyStrong">{site.name}</AppText>
-            <AppText variant="caption" color="textMuted">
-              {[crewName, jobRoleName].filter(Boolean).join(' · ') || organisationName}
-            </AppText>
-          </Stack>
-          <ClearanceChip {...training} />
-        </Row>
+            <ClearanceChip {...training} />
+          </Row>
+          <AppText variant="caption" color="textMuted">
+            {[crewName, jobRoleName].filter(Boolean).join(' · ') || organisationName}
+          </AppText>
+        </Stack>
       </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ names: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });

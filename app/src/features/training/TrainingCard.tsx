@@ -16,7 +16,8 @@ import type { TrainingItem } from '../../sync/training/myTraining';
 import { useModuleDownload } from '../../sync/useModuleDownload';
 import { spacing } from '../../theme/spacing';
 import { DownloadNotice } from './DownloadNotice';
-import { TrainingStatusChips } from './TrainingStatusChips';
+import { DueDate } from './DueDate';
+import { TrainingStatusChip } from './TrainingStatusChip';
 import { countFinishedPages, useCardText } from './useCardText';
 
 interface TrainingCardProps {
@@ -39,22 +40,20 @@ export function TrainingCard({ item, isNext, siteNames, onOpen }: TrainingCardPr
 
   return (
     <Card gap="sm" style={!isNext && !isDownloadIncomplete && styles.endsWithToggle}>
-      <Touchable
-        aria-label={t('training.card.actionLabel', { action: actionLabel, title })}
-        accessibilityHint={details}
-        onPress={() => onOpen()}
-        style={styles.heading}
-      >
+      <Touchable accessibilityHint={actionLabel} onPress={() => onOpen()} style={styles.heading}>
         <PictureTile pictureId={summary?.pictureId ?? null} />
         <Stack gap="none" fill>
           <AppText variant="cardTitle" language={language}>
             {title}
           </AppText>
-          {[details, siteNames].filter(Boolean).map((line) => (
+          {[...details, siteNames].filter(Boolean).map((line) => (
             <AppText key={line} variant="caption" color="textMuted">
               {line}
             </AppText>
           ))}
+          {!item.isCompleted && item.dueDate !== null && item.daysUntilDue !== null && (
+            <DueDate dueDate={item.dueDate} daysUntilDue={item.daysUntilDue} />
+          )}
           {item.isCompleted && (
             <AppText variant="captionStrong" color="primaryText">
               {actionLabel}
@@ -77,14 +76,12 @@ export function TrainingCard({ item, isNext, siteNames, onOpen }: TrainingCardPr
       {item.status === 'revoked' && <Banner tone="danger" message={t('training.card.revoked')} />}
       {item.isRefused && <Banner tone="danger" message={t('training.card.refused')} />}
 
-      <Row wrap justify="space-between" style={styles.statusRow}>
-        <Row wrap gap="sm" style={styles.chips}>
-          <TrainingStatusChips item={item} />
-        </Row>
+      <Row wrap gap="none" justify="space-between" style={styles.statusRow}>
+        <TrainingStatusChip item={item} />
         <Toggle
           compact
           label={toggleText}
-          accessibilityLabel={t('training.card.actionLabel', { action: toggleText, title })}
+          accessibilityLabel={t('training.download.toggleLabel', { label: toggleText, title })}
           value={download.status !== 'off'}
           onChange={setEnabled}
         />
@@ -107,6 +104,5 @@ const styles = StyleSheet.create({
   endsWithToggle: { paddingBottom: spacing.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   progress: { marginTop: spacing.xs },
-  statusRow: { rowGap: 0 },
-  chips: { flexShrink: 1, paddingVertical: spacing.xs },
+  statusRow: { columnGap: spacing.sm },
 });

@@ -40,20 +40,20 @@ export function useCardText(item: TrainingItem, summary: VersionSummary | undefi
     return `${position} · ${t('training.card.minutesLeft', { value: remainingMinutes })}`;
   }
 
-  function getDetails(): string | undefined {
+  function listDetails(): string[] {
     if (item.isCompleted && item.completedDate) {
       const signed = t('training.card.signed', { date: formatDate(item.completedDate) });
       return item.validUntil
-        ? `${signed} · ${t('training.card.validUntil', { date: formatDate(item.validUntil) })}`
-        : signed;
+        ? [signed, t('training.card.validUntil', { date: formatDate(item.validUntil) })]
+        : [signed];
     }
-    if (!summary) return undefined;
-    return item.progress ? describeProgress(item.progress, summary) : formatLength(summary, sizeBytes);
+    if (!summary) return [];
+    return [item.progress ? describeProgress(item.progress, summary) : formatLength(summary, sizeBytes)];
   }
 
   return {
     ...(summary ? getTitle(summary) : { title: t('training.card.untitled'), language: undefined }),
-    details: getDetails(),
+    details: listDetails(),
     actionLabel: t(`training.card.${getActionName(item)}`),
   };
 }

@@ -103,6 +103,7 @@ function buildItem(requirement: Requirement, employment: Employment, sources: Tr
     siteIds,
     isAssigned: siteIds.length > 0,
     isCompleted,
+    isRequiredNow: !isSatisfied(requirement),
     dueDate,
     daysUntilDue: dueDate === null ? null : countDaysBetween(getLocalDate(sources.now, timeZone), dueDate),
     validUntil,
@@ -163,7 +164,7 @@ export function buildMyTraining(sources: TrainingSources): MyTraining {
 
   return {
     items: entries.map(({ item }) => item),
-    nextItem: entries.find(({ requirement }) => !isSatisfied(requirement))?.item ?? null,
+    nextItem: entries.find(({ item }) => item.isRequiredNow)?.item ?? null,
     sites: employments.flatMap((employment) =>
       employment.sites
         .filter((site) => worksAtSite(employment.membership, site))

@@ -20,6 +20,8 @@ export interface TrainingItem extends DownloadTarget {
   status: TrainingStatus;
   /** The sites that require the module. Empty once it is no longer assigned. */
   siteIds: string[];
+  /** True while the module keeps the worker from being cleared. A refresher that is due does not. */
+  isRequiredNow: boolean;
   dueDate: string | null;
   /** Negative once `dueDate` has passed at the site. */
   daysUntilDue: number | null;
