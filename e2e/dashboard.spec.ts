@@ -49,7 +49,7 @@ test('a refresher is due 30 days before the completion expires', async ({ page, 
   await page.getByRole('button', { name: 'Assign', exact: true }).click();
 
   await expect(
-    page.getByRole('button', { name: 'Working at heights, Harbour Tower, 1 of 1 done' }),
+    page.getByRole('button', { name: /^Working at heights Harbour Tower.*1 of 1 done/ }),
   ).toBeVisible();
   const workerPage = await openDevice();
   await signInAs(workerPage, workerId);

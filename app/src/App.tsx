@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AppProviders } from './AppProviders';
 import { SignInFlow } from './features/auth/SignInFlow';
 import { NameScreen } from './features/onboarding/NameScreen';
+import { useInvitationAcceptance } from './features/people/useInvitationAcceptance';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/Services';
 import { useSession } from './session/SessionContext';
@@ -13,6 +14,7 @@ void SplashScreen.preventAutoHideAsync();
 
 function SignedInApp() {
   const { profile } = useSession();
+  useInvitationAcceptance();
   return profile.displayName === '' ? <NameScreen /> : <RootNavigator />;
 }
 

@@ -55,7 +55,7 @@ test('dashboard and worker lists', async ({ page }) => {
   await page.getByRole('button', { name: /^Remind \d workers/ }).click();
   await captureScreen(page, 'dashboard/remind-all');
   await page.getByRole('button', { name: 'Cancel' }).click();
-  await page.getByRole('searchbox').fill('nobody');
+  await page.getByRole('textbox').fill('nobody');
   await captureScreen(page, 'dashboard/workers-empty');
   await page.getByRole('button', { name: 'Back' }).click();
 
@@ -81,7 +81,7 @@ test('assignments', async ({ page }) => {
   await expect(page.getByText('Every 12 months')).toBeVisible();
   await captureScreen(page, 'assignments/list', { variants: true });
 
-  await page.getByRole('button', { name: /^Fire and evacuation, Parramatta/ }).click();
+  await page.getByRole('button', { name: /^Fire and evacuation Parramatta/ }).click();
   await captureScreen(page, 'assignments/detail');
   await page.getByRole('button', { name: /^More actions/ }).click();
   await page.getByRole('button', { name: 'Edit assignment' }).click();

@@ -6,17 +6,17 @@ import { shadows } from '../theme/shadows';
 import { spacing, type SpacingName } from '../theme/spacing';
 import { Touchable } from './Touchable';
 
-type CardProps = {
+interface CardProps {
   children: ReactNode;
   gap?: SpacingName;
   /** `list` leaves the vertical padding to the ListRows inside. */
   padding?: 'regular' | 'list' | 'none';
   highlighted?: boolean;
   style?: StyleProp<ViewStyle>;
-} & (
-  | { onPress: () => void; accessibilityLabel: string }
-  | { onPress?: undefined; accessibilityLabel?: undefined }
-);
+  onPress?: () => void;
+  /** Defaults to the card's visible text. A label of its own must contain that text. */
+  accessibilityLabel?: string;
+}
 
 export function Card({
   children,

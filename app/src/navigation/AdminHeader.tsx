@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../components/Avatar';
+import { getInitials } from '../components/getInitials';
 import { HeaderScreen } from '../components/HeaderScreen';
 import { Row } from '../components/Row';
 import { Touchable } from '../components/Touchable';
@@ -25,7 +26,7 @@ export function AdminHeader({ trailing, ...props }: Omit<ComponentProps<typeof H
           {trailing}
           <Touchable
             role="button"
-            aria-label={t('tabs.Profile')}
+            aria-label={`${t('tabs.Profile')}, ${getInitials(profile.displayName)}`}
             onPress={() => navigation.navigate('Account')}
           >
             <Avatar name={profile.displayName} size={sizes.touchTarget} variant="navy" />

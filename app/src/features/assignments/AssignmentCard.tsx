@@ -20,12 +20,9 @@ export function AssignmentCard({ summary, onPress }: { summary: AssignmentSummar
   const percent = getCompletionPct(counts);
   const progressLabel =
     total === 0 ? t('assignments.noWorkers') : t('assignments.progress', { done: counts.cleared, total });
-  const pressProps = onPress
-    ? { onPress, accessibilityLabel: `${module.title}, ${targetName}, ${progressLabel}` }
-    : {};
 
   return (
-    <Card {...pressProps}>
+    <Card onPress={onPress}>
       <Row>
         <PictureTile pictureId={module.pictureId} size={56} />
         <Stack gap="none" fill>

@@ -2,7 +2,7 @@ import type { WorkerFilter } from '@lanyard/domain/dashboard/workerList';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ChoiceChip } from '../../components/ChoiceChip';
 import { Divider } from '../../components/Divider';
@@ -40,16 +40,18 @@ export function WorkerList({ list, filters, wording, header }: WorkerListProps) 
             value={list.searchText}
             onChangeText={list.setSearchText}
           />
-          <Row role="radiogroup" gap="sm" wrap>
-            {filters.map((filter) => (
-              <ChoiceChip
-                key={filter}
-                label={`${t(`${wording}.filters.${filter}`)} ${list.countWorkers(filter)}`}
-                selected={filter === list.filter}
-                onPress={() => list.setFilter(filter)}
-              />
-            ))}
-          </Row>
+          <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.filters}>
+            <Row role="radiogroup" gap="sm" style={styles.filterRow}>
+              {filters.map((filter) => (
+                <ChoiceChip
+                  key={filter}
+                  label={`${t(`${wording}.filters.${filter}`)} ${list.countWorkers(filter)}`}
+                  selected={filter === list.filter}
+                  onPress={() => list.setFilter(filter)}
+                />
+              ))}
+            </Row>
+          </ScrollView>
           <AppText variant="captionStrong" color="textMuted" aria-live="polite">
             {t('dashboard.list.count', { count: workers.length })}
           </AppText>
@@ -92,5 +94,7 @@ export function WorkerList({ list, filters, wording, header }: WorkerListProps) 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
+  filters: { marginHorizontal: -spacing.screen },
+  filterRow: { paddingHorizontal: spacing.screen },
   header: { paddingVertical: spacing.xs },
 });

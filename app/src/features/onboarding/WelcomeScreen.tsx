@@ -21,7 +21,7 @@ interface ChoiceCardProps {
 
 function ChoiceCard({ pictureId, title, description, onPress }: ChoiceCardProps) {
   return (
-    <Card accessibilityLabel={`${title}. ${description}`} onPress={onPress}>
+    <Card onPress={onPress}>
       <Row gap="lg">
         <PictureTile pictureId={pictureId} size={88} />
         <Stack gap="xs" fill>
