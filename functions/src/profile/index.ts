@@ -1,4 +1,9 @@
 import type { Feature } from '../core/feature';
+import { deleteAccountHandler } from './deleteAccount';
+import { exportMyDataHandler } from './exportMyData';
+import { previewDeletionHandler } from './previewDeletion';
 import { updateProfileHandler } from './updateProfile';
 
-export const profileFeature: Feature = { callables: [updateProfileHandler] };
+export const profileFeature: Feature = {
+  callables: [updateProfileHandler, exportMyDataHandler, previewDeletionHandler, deleteAccountHandler],
+};

@@ -1,0 +1,45 @@
+import { previewDeletion } from '@lanyard/domain/api/profile';
+import type { Completion } from '@lanyard/domain/entities/completion';
+import { groupBy } from '@lanyard/domain/passport/groupBy';
+import { getRetainUntil } from '@lanyard/domain/records/retention';
+import type { Context } from '../core/context';
+import { getDocument, listDocuments } from '../core/documents';
+import { defineHandler } from '../core/feature';
+import { getRecordCollections } from '../records/collections';
+import { listSuccessions, type Succession } from './succession';
+
+function nameOrganisations(context: Context, successions: Succession[], type: Succession['type']) {
+  return Promise.all(
+    successions
+      .filter((succession) => succession.type === type)
+      .map(async ({ orgId }) => {
+        const { name } = await getDocument(context.collections.organisations.doc(orgId));
+        return { orgId, name };
+      }),
+  );
+}
+
+function summariseRetention(completions: Completion[]) {
+  const latestFirst = [...completions].sort((first, second) =>
+    second.retainUntil.localeCompare(first.retainUntil),
+  );
+  return groupBy(latestFirst, ({ orgId }) => orgId).map((group) => {
+    const { orgId, organisationName: name, retainUntil } = group[0];
+    return { orgId, name, completionCount: group.length, retainUntil };
+  });
+}
+
+export const previewDeletionHandler = defineHandler(previewDeletion, async (_request, context) => {
+  const [memberships, completions] = await Promise.all([
+    listDocuments(context.collections.memberships.where('userId', '==', context.userId)),
+    listDocuments(getRecordCollections(context).completions.where('userId', '==', context.userId)),
+  ]);
+  const successions = await listSuccessions(context, memberships);
+  const today = context.getNow().toISOString().slice(0, 10);
+  return {
+    organisationsToHandOver: await nameOrganisations(context, successions, 'needsHandover'),
+    organisationsToClose: await nameOrganisations(context, successions, 'closes'),
+    retainedRecords: summariseRetention(completions),
+    logRetainUntil: memberships.length > 0 ? getRetainUntil(today) : null,
+  };
+});
