@@ -60,6 +60,7 @@ export default defineConfig(
     files: ['{functions,e2e}/**/*.ts', 'dev/{rules,smoke,scripts,stack,testing/backend}/**/*.ts'],
     rules: {
       'react-hooks/rules-of-hooks': 'off',
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'expo/no-dynamic-env-var': 'off',
       'expo/no-env-var-destructuring': 'off',
     },
