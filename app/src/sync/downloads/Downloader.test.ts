@@ -163,6 +163,7 @@ describe('a failed download', () => {
 
   it('replaces a stored version that no longer matches its contentHash', async () => {
     const { services, sync, version } = await setUp();
+    await sync.downloader.setTargets([toTarget(version)]);
     services.storage.items.set(
       `users/user1/versions/${version.id}`,
       JSON.stringify({ ...version, passMark: 50 }),

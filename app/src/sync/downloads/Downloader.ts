@@ -98,6 +98,8 @@ export class Downloader {
     );
     if (this.activeJob && !this.isAllowed(this.activeJob)) this.activeJob.controller.abort();
     await this.removeUnusedDownloads();
+    // Includes the media of started modules that are no longer listed.
+    if (scope === 'all') await this.dependencies.media.removeAllExcept([]);
   }
 
   /** Makes room for a record. Keeps only the modules in progress. */
@@ -105,7 +107,9 @@ export class Downloader {
     const { versions, media, listVersionIdsInProgress } = this.dependencies;
     const retainedIds = listVersionIdsInProgress();
     const { storedVersionIds } = versions.store.getState();
-    await versions.removeContent(storedVersionIds.filter((id) => !retainedIds.includes(id)));
+    const evictedIds = storedVersionIds.filter((id) => !retainedIds.includes(id));
+    for (const id of evictedIds) this.setFailure(id, 'storageFull');
+    await versions.removeContent(evictedIds);
     await media.removeAllExcept(retainedIds.flatMap((id) => this.listMedia(id)));
   }
 

@@ -49,9 +49,11 @@ export class VersionLibrary {
 
   /** Resolves with the stored copy, or with the server's when there is no intact one. */
   async getVersion(versionId: string): Promise<ModuleVersion> {
-    const storedVersion = await this.versions.read(versionId);
-    if (storedVersion && hasValidHash(storedVersion)) return storedVersion;
-    await this.removeContent([versionId]);
+    if (this.store.getState().storedVersionIds.includes(versionId)) {
+      const storedVersion = await this.versions.read(versionId);
+      if (storedVersion && hasValidHash(storedVersion)) return storedVersion;
+      await this.removeContent([versionId]);
+    }
 
     const version = await this.fetchVersion(versionId);
     try {
