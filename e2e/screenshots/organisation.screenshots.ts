@@ -126,7 +126,7 @@ test('people', async ({ page }) => {
   await captureScreen(page, 'people/bulk-job-role');
   await pressButton(page, 'Save for 2 people');
   await pressButton(page, /Minh/);
-  await expect(page.getByText(/Version 1/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /Version 1/ })).toBeVisible();
   await captureScreen(page, 'people/member', { variants: true, height: 1100 });
   await pressButton(page, /Role in Lanyard/);
   await page.getByRole('radio', { name: /^Supervisor/ }).click();

@@ -6,7 +6,11 @@ const EXPORT_DIRECTORY = 'cache/exports';
 export interface SharedFile {
   fileName: string;
   mime: string;
-  content: Uint8Array;
+  content: Uint8Array | string;
+}
+
+export function decodeBase64(text: string): Uint8Array {
+  return Uint8Array.from(atob(text), (character) => character.charCodeAt(0));
 }
 
 /**

@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/showToast';
 import { useErrorMessage } from '../../../data/useErrorMessage';
-import { useShareFile } from '../../../data/useShareFile';
+import { decodeBase64, useShareFile } from '../../../data/useShareFile';
 import { useServices } from '../../../services/ServicesContext';
 
 export function useSitePoster({ id: siteId, orgId }: Site, code: string) {
@@ -19,7 +19,7 @@ export function useSitePoster({ id: siteId, orgId }: Site, code: string) {
       await shareFile({
         fileName: t('organisation.code.posterFileName', { code }),
         mime: 'application/pdf',
-        content: Uint8Array.from(atob(pdfBase64), (character) => character.charCodeAt(0)),
+        content: decodeBase64(pdfBase64),
       });
     },
     onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
