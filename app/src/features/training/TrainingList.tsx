@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -11,11 +11,16 @@ import { TrainingCard } from './TrainingCard';
 /** Completed modules accumulate for years, and must not slow the start. */
 const COMPLETED_PAGE_SIZE = 5;
 
+/** The cards that fill a screen. The rest render in the background after the first frame. */
+const FIRST_FRAME_CARD_COUNT = 3;
+
 export function TrainingList({ training }: { training: MyTraining }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [visibleCompletedCount, setVisibleCompletedCount] = useState(COMPLETED_PAGE_SIZE);
-  const { items, sites, nextItem } = training;
+  const isFirstFrame = useDeferredValue(false, true);
+  const { sites, nextItem } = training;
+  const items = isFirstFrame ? training.items.slice(0, FIRST_FRAME_CARD_COUNT) : training.items;
   const openItems = items.filter((item) => item.status !== 'verified');
   const verifiedItems = items.filter((item) => item.status === 'verified');
 
