@@ -2,7 +2,8 @@ import type { Screens } from '../../navigation/types';
 import { PlayerScreen } from './PlayerScreen';
 
 export type PlayerRoutes = {
-  Player: { moduleVersionId: string; siteId?: string; isReview?: boolean };
+  /** With `isReview` nothing is recorded, and `language` replaces the user's preferred language. */
+  Player: { moduleVersionId: string; siteId?: string; isReview?: boolean; language?: string };
 };
 
 export const playerScreens: Screens<PlayerRoutes> = {

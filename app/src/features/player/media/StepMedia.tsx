@@ -1,0 +1,51 @@
+import type { Step } from '@lanyard/domain/entities/moduleVersion';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors } from '../../../theme/colors';
+import { radii } from '../../../theme/radii';
+import { spacing } from '../../../theme/spacing';
+import { usePlayer } from '../PlayerContext';
+import { StepIllustration } from './StepIllustration';
+import { StepPhoto } from './StepPhoto';
+import { StepVideo } from './StepVideo';
+
+const FRAME_ASPECT_RATIO = 1.06;
+const MAX_SCREEN_HEIGHT_FRACTION = 0.39;
+
+/** Mounts the next step's media unseen, under the key that it will keep, so that it is loaded when shown. */
+export function StepMedia({ step, nextStep }: { step: Step; nextStep?: Step }) {
+  const { content, getText } = usePlayer();
+  const { width, height } = useWindowDimensions();
+  const frameHeight = Math.min(
+    (width - 2 * spacing.screen) / FRAME_ASPECT_RATIO,
+    height * MAX_SCREEN_HEIGHT_FRACTION,
+  );
+
+  function renderMedia({ mediaKey, mediaType, pictureId, title, body }: Step, isActive: boolean) {
+    if (!mediaKey) return <StepIllustration pictureId={pictureId ?? content.pictureId} size={frameHeight} />;
+    if (mediaType === 'video')
+      return <StepVideo mediaKey={mediaKey} caption={getText(body)} isActive={isActive} />;
+    return <StepPhoto mediaKey={mediaKey} description={getText(title)} isActive={isActive} />;
+  }
+
+  return (
+    <View style={[styles.frame, { height: frameHeight }]}>
+      {(nextStep ? [nextStep, step] : [step]).map((mountedStep) => {
+        const isActive = mountedStep === step;
+        return (
+          <View
+            key={mountedStep.id}
+            aria-hidden={!isActive}
+            style={[StyleSheet.absoluteFill, !isActive && styles.hidden]}
+          >
+            {renderMedia(mountedStep, isActive)}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', borderRadius: radii.media, backgroundColor: colors.surfaceMuted },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

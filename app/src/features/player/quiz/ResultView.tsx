@@ -1,0 +1,105 @@
+import { gradeAnswers, type Answer } from '@lanyard/domain/training/scoring';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { ProgressRing } from '../../../components/ProgressRing';
+import { Screen } from '../../../components/Screen';
+import { Stack } from '../../../components/Stack';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { spacing } from '../../../theme/spacing';
+import { DoubleTapGuard } from '../DoubleTapGuard';
+import { ListenButton } from '../listen/ListenButton';
+import { ListenNotice } from '../listen/ListenNotice';
+import { createSegments } from '../listen/script';
+import { usePlayer } from '../PlayerContext';
+import { IncorrectQuestionCard } from './IncorrectQuestionCard';
+
+interface ResultViewProps {
+  answers: Answer[];
+  onOpenStep: (stepIndex: number) => void;
+  onRetry: () => void;
+  onSign?: () => void;
+}
+
+export function ResultView({ answers, onOpenStep, onRetry, onSign }: ResultViewProps) {
+  const { t } = useTranslation();
+  const { content, language, getText, onClose } = usePlayer();
+  const interfaceLanguage = useLanguage().language;
+  const { questions, passMark } = content;
+  const { scorePct, passed, incorrectQuestionIds } = gradeAnswers(content, answers);
+  const incorrectQuestions = questions.filter(({ id }) => incorrectQuestionIds.includes(id));
+  const counts = { correct: questions.length - incorrectQuestions.length, total: questions.length };
+  const title = t(passed ? 'player.result.passedTitle' : 'player.result.failedTitle');
+  const summaryLines = passed
+    ? [t('player.result.passedSummary', counts), ...(onSign ? [t('player.result.signPrompt')] : [])]
+    : [t('player.result.failedSummary', { ...counts, passMark })];
+  const spokenLines = [
+    title,
+    ...summaryLines,
+    ...(incorrectQuestions.length > 0 ? [t('player.result.reviewTitle')] : []),
+  ];
+  const script = [
+    { segments: createSegments('summary', spokenLines.join('\n'), interfaceLanguage) },
+    {
+      segments: incorrectQuestions.flatMap(({ id, prompt }) => createSegments(id, getText(prompt), language)),
+    },
+  ];
+
+  function renderAction() {
+    if (!passed) return <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />;
+    if (onSign) return <Button label={t('player.result.sign')} icon="draw-pen" onPress={onSign} />;
+    return <Button label={t('common.done')} icon="check" onPress={onClose} />;
+  }
+
+  return (
+    <Screen
+      onClose={onClose}
+      trailing={<ListenButton script={script} />}
+      footer={<DoubleTapGuard>{renderAction()}</DoubleTapGuard>}
+    >
+      <ListenNotice />
+      <Stack
+        align="center"
+        justify="center"
+        style={[styles.summary, incorrectQuestions.length === 0 && styles.fullHeight]}
+      >
+        <ProgressRing
+          size={150}
+          progress={scorePct / 100}
+          label={`${scorePct}%`}
+          accessibilityLabel={t('player.result.score')}
+          tone={passed ? 'success' : 'warning'}
+        />
+        <Stack gap="xs">
+          <AppText role="heading" variant="title" align="center">
+            {title}
+          </AppText>
+          {summaryLines.map((line) => (
+            <AppText key={line} variant="bodyLarge" color="textMuted" align="center">
+              {line}
+            </AppText>
+          ))}
+        </Stack>
+      </Stack>
+      {incorrectQuestions.length > 0 && (
+        <AppText role="heading" aria-level={2} variant="cardTitle">
+          {t('player.result.reviewTitle')}
+        </AppText>
+      )}
+      {incorrectQuestions.map((question) => (
+        <IncorrectQuestionCard
+          key={question.id}
+          question={question}
+          answers={answers}
+          onOpenStep={onOpenStep}
+        />
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingBottom: spacing.sm },
+  fullHeight: { flexGrow: 1 },
+});

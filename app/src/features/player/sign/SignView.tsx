@@ -1,0 +1,105 @@
+import { LIMITS } from '@lanyard/domain/limits';
+import { gradeAnswers } from '@lanyard/domain/training/scoring';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Screen } from '../../../components/Screen';
+import { Stack } from '../../../components/Stack';
+import { StatusChip } from '../../../components/StatusChip';
+import { TextField } from '../../../components/TextField';
+import { useMyTraining } from '../../../sync/useMyTraining';
+import { spacing } from '../../../theme/spacing';
+import { createSegments } from '../listen/script';
+import { HEADING_TEXT_ID, SpokenHeading } from '../listen/SpokenHeading';
+import { SpokenText } from '../listen/SpokenText';
+import { ModuleCard } from './ModuleCard';
+import { SignatureCanvas } from './SignatureCanvas';
+import { SigningDetails } from './SigningDetails';
+import { useScreenReaderEnabled } from './useScreenReaderEnabled';
+import { useSigning, type SigningOptions } from './useSigning';
+import { useLanguage } from '../../../i18n/useLanguage';
+
+export function SignView({ onBack, ...options }: SigningOptions & { onBack: () => void }) {
+  const { t } = useTranslation();
+  const { version, attempt, siteId } = options;
+  const signing = useSigning(options);
+  const isScreenReaderEnabled = useScreenReaderEnabled();
+  const interfaceLanguage = useLanguage().language;
+  const siteName = useMyTraining().data?.sites.find(({ site }) => site.id === siteId)?.site.name;
+  const [declaration, englishDeclaration] = signing.declarationLines;
+  const script = [
+    { segments: createSegments(HEADING_TEXT_ID, declaration.text, declaration.language) },
+    { segments: signing.isTyping ? [] : createSegments('hint', t('player.sign.hint'), interfaceLanguage) },
+  ];
+
+  return (
+    <Screen
+      title={t('player.sign.title')}
+      onBack={() => !signing.isSaving && onBack()}
+      footer={
+        <>
+          {signing.error && <Banner tone="danger" message={signing.error} />}
+          <Button
+            label={t('player.sign.submit')}
+            icon="check"
+            loading={signing.isSaving}
+            onPress={signing.sign}
+          />
+        </>
+      }
+    >
+      <ModuleCard
+        module={version}
+        detail={[t('player.sign.version', { version: version.version }), siteName]
+          .filter(Boolean)
+          .join(' · ')}
+        trailing={
+          <StatusChip
+            tone="success"
+            icon="check"
+            label={`${gradeAnswers(version, attempt.answers).scorePct}%`}
+          />
+        }
+      />
+      <Stack style={styles.declaration}>
+        <SpokenHeading {...declaration} script={script}>
+          {englishDeclaration && (
+            <SpokenText {...englishDeclaration} textId="english" variant="bodyLarge" color="textMuted" />
+          )}
+        </SpokenHeading>
+      </Stack>
+      {signing.isTyping ? (
+        <TextField
+          label={t('player.sign.typedLabel')}
+          hint={t('player.sign.typedHint')}
+          value={signing.typedName}
+          onChangeText={signing.setTypedName}
+          maxLength={LIMITS.nameLength}
+          autoCapitalize="words"
+          autoComplete="name"
+          autoCorrect={false}
+          autoFocus
+        />
+      ) : (
+        <SignatureCanvas
+          drawing={signing.drawing}
+          signerName={signing.signerName}
+          hasError={signing.error !== null}
+          onStrokeEnd={signing.clearError}
+        />
+      )}
+      {(isScreenReaderEnabled || signing.isTyping) && (
+        <Button
+          variant="text"
+          icon={signing.isTyping ? 'draw-pen' : 'keyboard-outline'}
+          label={t(signing.isTyping ? 'player.sign.drawInstead' : 'player.sign.typeInstead')}
+          onPress={signing.toggleTyping}
+        />
+      )}
+      <SigningDetails location={signing.location} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ declaration: { paddingVertical: spacing.md } });
