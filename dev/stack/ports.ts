@@ -1,4 +1,5 @@
 import { derivePorts, type Ports } from './derivePorts';
+import { SetupError } from './prerequisites';
 
 const DEFAULT_PORT_BASE = 8100;
 
@@ -10,7 +11,7 @@ export type StackName = keyof typeof STACK_OFFSETS;
 export function getPorts(stackName: StackName): Ports {
   const portBase = Number(process.env.PORT_BASE || DEFAULT_PORT_BASE);
   if (!Number.isInteger(portBase) || portBase < 1024 || portBase > 65_435) {
-    throw new Error(`PORT_BASE "${process.env.PORT_BASE}" is not an integer from 1024 to 65435.`);
+    throw new SetupError(`PORT_BASE "${process.env.PORT_BASE}" is not an integer from 1024 to 65435.`);
   }
   return derivePorts(portBase + STACK_OFFSETS[stackName]);
 }

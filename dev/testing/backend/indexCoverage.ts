@@ -1,7 +1,7 @@
-import { appendFileSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { DATA_DIRECTORY, ROOT_DIRECTORY } from '../../stack/paths';
+import { ROOT_DIRECTORY } from '../../stack/paths';
 import { isIndexCovered, type CompositeIndex, type IndexField } from './isIndexCovered';
 
 interface IndexUsage {
@@ -37,6 +37,8 @@ export async function assertQueriesIndexed(projectId: string): Promise<void> {
     .filter((index) => !isIndexCovered(index, indexes))
     .map((index) => JSON.stringify(index));
   if (missingIndexes.length > 0) {
-    appendFileSync(path.join(DATA_DIRECTORY, 'missing-indexes.log'), `${missingIndexes.join('\n')}\n`);
+    throw new Error(
+      `Add these entries to "indexes" in firestore.indexes.json:\n${missingIndexes.join(',\n')}`,
+    );
   }
 }
