@@ -54,6 +54,9 @@ export const AUDIT_EVENT_TYPES = {
     'jobRole.renamed',
     'jobRole.archived',
     'jobRole.restored',
+    'sso.configured',
+    'sso.verified',
+    'sso.removed',
   ],
 } as const;
 

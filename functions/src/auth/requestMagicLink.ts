@@ -1,55 +1,12 @@
-import { requestMagicLink, SIGN_IN_CODE_LENGTH, SIGN_IN_EXPIRY_MINUTES } from '@lanyard/domain/api/auth';
-import { HOUR_MS, MINUTE_MS } from '@lanyard/domain/dates';
-import { SCHEMA_VERSION } from '@lanyard/domain/fields';
-import { hashText } from '@lanyard/domain/hash';
-import { createSignInLink } from '@lanyard/domain/links';
+import { requestMagicLink } from '@lanyard/domain/api/auth';
 import { definePublicHandler } from '../core/feature';
-import { createCode, createToken } from '../core/random';
-import { consumeRateLimit } from '../core/rateLimit';
-import { getTranslator, resolveLanguage } from '../locales/translate';
-import { sendMail } from '../mail/sendMail';
-import { getSignInRequests } from './signInRequests';
-
-const SIGN_IN_MAIL_LIMIT = { name: 'signInMail', maxCount: 10, windowMs: HOUR_MS };
+import { sendSignInMail } from './sendSignInMail';
 
 // It never reads `users`, so the response is the same for known and unknown addresses.
 export const requestMagicLinkHandler = definePublicHandler(
   requestMagicLink,
-  async ({ email, language }, context) => {
-    await consumeRateLimit(context, SIGN_IN_MAIL_LIMIT, email);
-
-    const requestToken = createToken();
-    const linkToken = createToken();
-    const code = createCode(SIGN_IN_CODE_LENGTH);
-    const expiresAt = new Date(context.getNow().getTime() + SIGN_IN_EXPIRY_MINUTES * MINUTE_MS);
-    const id = hashText(requestToken);
-    await getSignInRequests(context)
-      .doc(id)
-      .create({
-        id,
-        schemaVersion: SCHEMA_VERSION,
-        email,
-        language,
-        linkTokenHash: hashText(linkToken),
-        codeHash: hashText(requestToken + code),
-        expiresAt: expiresAt.toISOString(),
-        deleteAt: expiresAt,
-      });
-
-    const translate = getTranslator(language);
-    await sendMail(context, {
-      to: email,
-      language: resolveLanguage(language),
-      subject: translate('signIn.subject'),
-      paragraphs: [translate('signIn.body')],
-      action: {
-        label: translate('signIn.action'),
-        url: createSignInLink(context.settings.publicOrigin, linkToken),
-      },
-      code: { label: translate('signIn.codeLabel'), value: `${code.slice(0, 4)} ${code.slice(4)}` },
-      footer: translate('signIn.footer'),
-    });
-    return { requestToken };
-  },
+  async (request, context) => ({
+    requestToken: await sendSignInMail(context, { ...request, ssoIdentityId: null }),
+  }),
   { secrets: ['SMTP_URL'] },
 );

@@ -10,6 +10,8 @@ export interface SignInRequest {
   linkTokenHash: string;
   /** Salted with the request token, so that the short code cannot be found from the database alone. */
   codeHash: string;
+  /** A single sign-on identity that the code, and never the link, attaches to the account. */
+  ssoIdentityId: string | null;
   expiresAt: string;
   /** Read by the collection's TTL policy. */
   deleteAt: Date;

@@ -20,6 +20,7 @@ const environmentSchema = z.object({
     .string()
     .transform((text): unknown => JSON.parse(text))
     .pipe(publicKeySetSchema),
+  APP_LINK_PREFIX: z.string().min(1).default('lanyard://'),
   IOS_APP_ID: z.string().min(1),
   ANDROID_PACKAGE_NAME: z.string().min(1),
   ANDROID_CERTIFICATE_FINGERPRINTS: z.string().min(1),
@@ -44,6 +45,8 @@ export function parseSettings(environment: Record<string, string | undefined>) {
     ai: { baseUrl: values.AI_BASE_URL, model: values.AI_MODEL },
     /** The JWK set of every key that has ever signed a record. */
     signingPublicKeys: values.SIGNING_PUBLIC_KEYS,
+    /** The start of a link that opens the installed app. */
+    appLinkPrefix: values.APP_LINK_PREFIX,
     ios: { appId: values.IOS_APP_ID, storeUrl: values.APP_STORE_URL },
     android: {
       packageName: values.ANDROID_PACKAGE_NAME,

@@ -19,9 +19,11 @@ const formSchema = z.object({ code: signInCodeSchema });
 
 export function CodeScreen({ signIn, request }: { signIn: SignIn; request: NonNullable<SignIn['request']> }) {
   const { t } = useTranslation();
-  const { redeem, sendEmail, cancelRequest } = signIn;
+  const { runStep, pendingStep, cancelRequest } = signIn;
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { code: '' } });
-  const submit = form.handleSubmit(({ code }) => redeem.mutate({ requestToken: request.requestToken, code }));
+  const submit = form.handleSubmit(({ code }) =>
+    runStep({ type: 'redeemCode', requestToken: request.requestToken, code }),
+  );
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -32,7 +34,7 @@ export function CodeScreen({ signIn, request }: { signIn: SignIn; request: NonNu
   }, [cancelRequest]);
 
   function resendEmail(): void {
-    sendEmail.mutate(request.email, { onSuccess: () => showToast(t('auth.resent')) });
+    runStep({ type: 'sendEmail', email: request.email }, { onSuccess: () => showToast(t('auth.resent')) });
   }
 
   return (
@@ -42,7 +44,7 @@ export function CodeScreen({ signIn, request }: { signIn: SignIn; request: NonNu
         <Button
           label={t('auth.signIn')}
           icon="arrow-right"
-          loading={redeem.isPending}
+          loading={pendingStep === 'redeemCode'}
           onPress={() => void submit()}
         />
       }
@@ -51,7 +53,7 @@ export function CodeScreen({ signIn, request }: { signIn: SignIn; request: NonNu
         {t('auth.checkTitle')}
       </AppText>
       <AppText variant="bodyLarge" color="textSecondary">
-        {t('auth.checkBody', { email: request.email })}
+        {t(request.isLinkingSso ? 'auth.linkSsoBody' : 'auth.checkBody', { email: request.email })}
       </AppText>
       <FormTextField
         control={form.control}
@@ -67,13 +69,15 @@ export function CodeScreen({ signIn, request }: { signIn: SignIn; request: NonNu
       />
       <SignInBanner error={signIn.error} />
       <Row gap="none" justify="space-around" wrap>
-        <Button
-          variant="text"
-          compact
-          label={t('auth.resend')}
-          loading={sendEmail.isPending}
-          onPress={resendEmail}
-        />
+        {!request.isLinkingSso && (
+          <Button
+            variant="text"
+            compact
+            label={t('auth.resend')}
+            loading={pendingStep === 'sendEmail'}
+            onPress={resendEmail}
+          />
+        )}
         <Button variant="text" compact label={t('auth.useAnotherAccount')} onPress={cancelRequest} />
       </Row>
     </HeaderScreen>

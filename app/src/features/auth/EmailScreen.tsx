@@ -34,7 +34,8 @@ export function EmailScreen({ signIn, language, onChangeLanguage }: EmailScreenP
   const { joinCode } = usePendingLinks();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { email: '' } });
-  const submit = form.handleSubmit(({ email }) => signIn.sendEmail.mutate(email));
+  const submit = form.handleSubmit(({ email }) => signIn.runStep({ type: 'sendEmail', email }));
+  const submitSso = form.handleSubmit(({ email }) => signIn.runStep({ type: 'sso', email }));
   const { nativeName } = getLanguage(language);
 
   const languageChip = (
@@ -53,7 +54,7 @@ export function EmailScreen({ signIn, language, onChangeLanguage }: EmailScreenP
         <Button
           label={t('auth.sendLink')}
           icon="email-outline"
-          loading={signIn.sendEmail.isPending}
+          loading={signIn.pendingStep === 'sendEmail'}
           onPress={() => void submit()}
         />
       }
@@ -78,6 +79,13 @@ export function EmailScreen({ signIn, language, onChangeLanguage }: EmailScreenP
         onSubmitEditing={() => void submit()}
       />
       <SignInBanner error={signIn.error} />
+      <Button
+        variant="secondary"
+        icon="domain"
+        label={t('auth.useSso')}
+        loading={signIn.pendingStep === 'sso'}
+        onPress={() => void submitSso()}
+      />
       <Button
         variant="text"
         label={t('auth.privacy')}

@@ -5,6 +5,13 @@ import { Banner } from '../../components/Banner';
 import { useErrorMessage } from '../../data/useErrorMessage';
 import { useIsOnline } from '../../data/useIsOnline';
 
+const EXPLAINED_CODES = [
+  'rate-limited',
+  'sso-not-configured',
+  'sso-outside-domain',
+  ...redeemSignInCode.errorCodes,
+];
+
 /** Shows why sign-in failed, or that it needs signal. */
 export function SignInBanner({ error }: { error: unknown }) {
   const { t } = useTranslation();
@@ -12,7 +19,7 @@ export function SignInBanner({ error }: { error: unknown }) {
   const isOnline = useIsOnline();
 
   if (!error) return isOnline ? null : <Banner tone="warning" icon="wifi-off" message={t('auth.offline')} />;
-  if (hasErrorCode(error, 'rate-limited', ...redeemSignInCode.errorCodes)) {
+  if (hasErrorCode(error, ...EXPLAINED_CODES)) {
     return <Banner tone="danger" message={getErrorMessage(error)} />;
   }
   if (!isOnline) return <Banner tone="danger" title={t('auth.failed')} message={t('auth.offline')} />;

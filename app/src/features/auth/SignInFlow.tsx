@@ -18,7 +18,7 @@ export function SignInFlow() {
   }, [language, setLanguage]);
 
   if (!signIn.isLoaded || language === undefined) return null;
-  if (signIn.isRedeemingLink) return <SigningInScreen />;
+  if (signIn.pendingStep === 'redeemLink') return <SigningInScreen />;
   if (signIn.request) return <CodeScreen signIn={signIn} request={signIn.request} />;
   if (isChoosingLanguage && !signIn.error) {
     return (

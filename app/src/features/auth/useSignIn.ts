@@ -12,16 +12,21 @@ import { usePendingLinks } from '../../navigation/PendingLinkProvider';
 import { useServices } from '../../services/ServicesContext';
 import { useDevice } from '../../session/SignedOutScope';
 import { useStoredValue } from '../../storage/useStoredValue';
+import { runSsoSignIn } from '../sso/runSsoSignIn';
 
 const requestSchema = z
-  .object({ email: z.string(), requestToken: z.string(), expiresAt: z.number() })
+  .object({ email: z.string(), requestToken: z.string(), isLinkingSso: z.boolean(), expiresAt: z.number() })
   .nullable();
 
-type Credential = { token: string } | { requestToken: string; code: string };
+type SignInStep =
+  | { type: 'sendEmail' | 'sso'; email: string }
+  | { type: 'redeemLink'; token: string }
+  | { type: 'redeemCode'; requestToken: string; code: string };
 
 /** The open request is stored, because the phone may close the app while the person reads their mail. */
 export function useSignIn() {
-  const { api, auth } = useServices();
+  const services = useServices();
+  const { api, auth } = services;
   const { storage, language = 'en' } = useDevice();
   const { link, clearLink } = usePendingLinks();
   const {
@@ -30,48 +35,61 @@ export function useSignIn() {
     setValue: setRequest,
   } = useStoredValue(storage, 'signInRequest', requestSchema);
   const [openedAt] = useState(Date.now);
-  const request = storedRequest && storedRequest.expiresAt > openedAt ? storedRequest : null;
 
-  const redeem = useMutation({
-    async mutationFn(credential: Credential) {
-      const { customToken } = await ('token' in credential
-        ? api.call(redeemMagicLink, credential)
-        : api.call(redeemSignInCode, credential));
-      await auth.signInWithCustomToken(customToken);
-      setRequest(null);
-    },
-  });
+  function openRequest(email: string, requestToken: string, isLinkingSso: boolean): void {
+    setRequest({
+      email,
+      requestToken,
+      isLinkingSso,
+      expiresAt: Date.now() + SIGN_IN_EXPIRY_MINUTES * MINUTE_MS,
+    });
+  }
 
-  const sendEmail = useMutation({
-    async mutationFn(email: string) {
-      redeem.reset();
-      const { requestToken } = await api.call(requestMagicLink, { email, language });
-      setRequest({ email, requestToken, expiresAt: Date.now() + SIGN_IN_EXPIRY_MINUTES * MINUTE_MS });
-    },
-  });
+  async function startSession({ customToken }: { customToken: string }): Promise<void> {
+    await auth.signInWithCustomToken(customToken);
+    setRequest(null);
+  }
 
-  const { mutate: redeemCredential } = redeem;
+  async function performStep(step: SignInStep): Promise<void> {
+    switch (step.type) {
+      case 'sendEmail': {
+        const { requestToken } = await api.call(requestMagicLink, { email: step.email, language });
+        return openRequest(step.email, requestToken, false);
+      }
+      case 'sso': {
+        const outcome = await runSsoSignIn(services, step.email, language);
+        if (outcome?.type === 'signedIn') await startSession(outcome);
+        if (outcome?.type === 'codeRequired') openRequest(outcome.email, outcome.requestToken, true);
+        return;
+      }
+      case 'redeemLink':
+        return startSession(await api.call(redeemMagicLink, { token: step.token }));
+      case 'redeemCode':
+        return startSession(
+          await api.call(redeemSignInCode, { requestToken: step.requestToken, code: step.code }),
+        );
+    }
+  }
+
+  const { mutate: runStep, reset, isPending, variables, error } = useMutation({ mutationFn: performStep });
+
   useEffect(() => {
     if (link?.type !== 'signIn') return;
     clearLink();
-    redeemCredential({ token: link.token });
-  }, [link, clearLink, redeemCredential]);
+    runStep({ type: 'redeemLink', token: link.token });
+  }, [link, clearLink, runStep]);
 
-  const { reset: resetRedeem } = redeem;
-  const { reset: resetSendEmail } = sendEmail;
   const cancelRequest = useCallback(() => {
     setRequest(null);
-    resetRedeem();
-    resetSendEmail();
-  }, [setRequest, resetRedeem, resetSendEmail]);
+    reset();
+  }, [setRequest, reset]);
 
   return {
     isLoaded,
-    request,
-    sendEmail,
-    redeem,
-    isRedeemingLink: redeem.isPending && 'token' in redeem.variables,
-    error: redeem.error ?? sendEmail.error,
+    request: storedRequest && storedRequest.expiresAt > openedAt ? storedRequest : null,
+    pendingStep: isPending ? variables.type : null,
+    error,
+    runStep,
     cancelRequest,
   };
 }

@@ -1,0 +1,193 @@
+import { LOCAL_CLIENT } from '@lanyard/dev/servers/identityProvider/localClient';
+import { createUniqueId } from '@lanyard/dev/testing/backend/fixtures';
+import { useTestBackend } from '@lanyard/dev/testing/backend/useTestBackend';
+import { redeemMagicLink, redeemSignInCode } from '@lanyard/domain/api/auth';
+import {
+  finishSsoSignIn,
+  getSsoSettings,
+  removeSsoSettings,
+  saveSsoSettings,
+  startSsoSignIn,
+  verifySsoDomain,
+} from '@lanyard/domain/api/sso';
+import { decodeJwt } from 'jose';
+import { calculatePKCECodeChallenge, randomPKCECodeVerifier } from 'openid-client';
+import { describe, expect, it } from 'vitest';
+
+const backend = await useTestBackend();
+const issuer = backend.servers.identityProvider.url;
+
+async function configureSso(domain = `${createUniqueId('employer')}.example`) {
+  const { orgId, adminId, supervisorId } = await backend.fixtures.createOrganisation();
+  const request = { orgId, domain, issuer, ...LOCAL_CLIENT };
+  const callAsAdmin = (callable, fields = {}) => backend.callAs(adminId, callable, { ...request, ...fields });
+  await callAsAdmin(saveSsoSettings);
+  return { domain, supervisorId, request, callAsAdmin };
+}
+
+async function enableSso() {
+  const fixture = await configureSso();
+  await fixture.callAsAdmin(verifySsoDomain);
+  return { ...fixture, email: `person@${fixture.domain}` };
+}
+
+/** Follows the provider's redirects as a browser does, and resolves with the address that leaves it. */
+async function logInAtProvider(url, email) {
+  const cookies = new Map();
+  while (url.startsWith(issuer)) {
+    const login = url.includes('/interaction/') && { method: 'POST', body: new URLSearchParams({ email }) };
+    const response = await fetch(url, {
+      ...login,
+      redirect: 'manual',
+      headers: { cookie: [...cookies.values()].join('; ') },
+    });
+    for (const cookie of response.headers.getSetCookie())
+      cookies.set(cookie.split('=')[0], cookie.split(';')[0]);
+    url = new URL(response.headers.get('location'), issuer).href;
+  }
+  return url;
+}
+
+async function authorise(email, { providerEmail = email, parameters = {} } = {}) {
+  const start = await backend.callAs(null, startSsoSignIn, { email });
+  const codeVerifier = randomPKCECodeVerifier();
+  const query = new URLSearchParams({
+    client_id: start.clientId,
+    redirect_uri: 'lanyard://sso',
+    response_type: 'code',
+    scope: 'openid email',
+    state: 'state1',
+    nonce: start.nonce,
+    code_challenge: await calculatePKCECodeChallenge(codeVerifier),
+    code_challenge_method: 'S256',
+    ...parameters,
+  });
+  const callbackUrl = await logInAtProvider(`${start.authorizationEndpoint}?${query}`, providerEmail);
+  return { requestToken: start.requestToken, callbackUrl, state: 'state1', codeVerifier, language: 'en' };
+}
+
+async function signIn(email, options) {
+  return backend.callAs(null, finishSsoSignIn, await authorise(email, options));
+}
+
+describe('settings', () => {
+  it.each([getSsoSettings, saveSsoSettings, verifySsoDomain, removeSsoSettings])(
+    '$name refuses a supervisor',
+    async (callable) => {
+      const { supervisorId, request } = await configureSso();
+
+      await expect(backend.callAs(supervisorId, callable, request)).rejects.toMatchObject({
+        code: 'permission-denied',
+      });
+    },
+  );
+
+  it('never returns the client secret', async () => {
+    const { callAsAdmin } = await configureSso();
+
+    expect(JSON.stringify(await callAsAdmin(getSsoSettings))).not.toContain(LOCAL_CLIENT.clientSecret);
+  });
+
+  it('drops the stored secret when the client changes', async () => {
+    const { callAsAdmin } = await configureSso();
+
+    await callAsAdmin(saveSsoSettings, { clientId: 'other', clientSecret: '' });
+
+    expect((await callAsAdmin(getSsoSettings)).settings.hasClientSecret).toBe(false);
+  });
+
+  it('refuses an issuer with no discovery document', async () => {
+    const { callAsAdmin } = await configureSso();
+
+    await expect(callAsAdmin(saveSsoSettings, { issuer: backend.origin })).rejects.toMatchObject({
+      code: 'issuer-unreachable',
+    });
+  });
+
+  it('refuses to verify a domain whose TXT record holds another token', async () => {
+    const { callAsAdmin } = await configureSso('employer.test');
+
+    await expect(callAsAdmin(verifySsoDomain)).rejects.toMatchObject({ code: 'dns-record-missing' });
+  });
+
+  it('refuses a domain that another organisation has verified', async () => {
+    const { callAsAdmin } = await configureSso((await enableSso()).domain);
+
+    await expect(callAsAdmin(verifySsoDomain)).rejects.toMatchObject({ code: 'domain-taken' });
+  });
+
+  it('needs a new proof after the domain changes', async () => {
+    const { callAsAdmin } = await enableSso();
+
+    await callAsAdmin(saveSsoSettings, { domain: 'changed.test' });
+
+    await expect(signIn('person@changed.test')).rejects.toMatchObject({ code: 'sso-not-configured' });
+  });
+});
+
+describe('sign-in', () => {
+  it('creates an account for a new verified address', async () => {
+    const { email } = await enableSso();
+
+    const { customToken } = await signIn(email);
+
+    expect((await backend.collections.users.doc(decodeJwt(customToken).uid).get()).data().email).toBe(email);
+  });
+
+  it('refuses an address outside the proven domain', async () => {
+    const { email } = await enableSso();
+    const outsider = await backend.fixtures.createUser();
+
+    await expect(signIn(email, { providerEmail: outsider.email })).rejects.toMatchObject({
+      code: 'sso-outside-domain',
+    });
+  });
+
+  it('refuses an ID token with another nonce', async () => {
+    const { email } = await enableSso();
+
+    await expect(signIn(email, { parameters: { nonce: 'other' } })).rejects.toMatchObject({
+      code: 'sso-refused',
+    });
+  });
+
+  it('refuses a repeated request', async () => {
+    const request = await authorise((await enableSso()).email);
+    await backend.callAs(null, finishSsoSignIn, request);
+
+    await expect(backend.callAs(null, finishSsoSignIn, request)).rejects.toMatchObject({
+      code: 'sign-in-expired',
+    });
+  });
+
+  it('asks for the emailed code when the provider has not verified the address', async () => {
+    const { domain } = await enableSso();
+
+    expect((await signIn(`unverified@${domain}`)).type).toBe('codeRequired');
+  });
+
+  it("needs an existing account's emailed code once", async () => {
+    const { email } = await enableSso();
+    const user = await backend.fixtures.createUser({ email });
+    const { requestToken } = await signIn(email);
+    const [message] = await backend.inbox.listMessages(email);
+    await backend.callAs(null, redeemSignInCode, {
+      requestToken,
+      code: /^\w{4} \w{4}$/m.exec(message.text)[0],
+    });
+
+    const { customToken } = await signIn(email);
+
+    expect(decodeJwt(customToken).uid).toBe(user.id);
+  });
+
+  it('does not link the identity when the account holder only opens the link', async () => {
+    const { email } = await enableSso();
+    await backend.fixtures.createUser({ email });
+    await signIn(email);
+    const [message] = await backend.inbox.listMessages(email);
+    await backend.callAs(null, redeemMagicLink, { token: message.links[0].split('#')[1] });
+
+    expect((await signIn(email)).type).toBe('codeRequired');
+  });
+});
