@@ -39,9 +39,13 @@ export function listStepTexts(step: DraftStep): SourceText[] {
   ];
 }
 
+export function getPromptText({ id, prompt }: DraftQuestion): SourceText {
+  return { key: getTextKey('prompt', id), kind: 'prompt', text: prompt };
+}
+
 export function listQuestionTexts(question: DraftQuestion): SourceText[] {
   return [
-    { key: getTextKey('prompt', question.id), kind: 'prompt', text: question.prompt },
+    getPromptText(question),
     ...question.options.map((option): SourceText => ({
       key: getTextKey('option', question.id, option.id),
       kind: 'option',

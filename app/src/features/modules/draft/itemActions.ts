@@ -4,6 +4,7 @@ import { insertItem, removeItem, replaceItem } from '@lanyard/domain/modules/lis
 import type { DraftSession } from './DraftSession';
 
 export interface ItemActions<Item> {
+  maxCount: number;
   /** Returns false, and changes nothing, when the list is full. */
   insert(item: Item, index: number): boolean;
   update(id: string, getFields: (item: Item) => Partial<Item>): void;
@@ -21,6 +22,7 @@ function createItemActions<Item extends { id: string }>(
     session.edit((content) => ({ ...content, ...toFields(update(getItems(content))) }));
 
   return {
+    maxCount,
     insert(item, index) {
       const hasRoom = getItems(session.getDraft().content).length < maxCount;
       if (hasRoom) editItems((items) => insertItem(items, item, index));

@@ -32,7 +32,6 @@ export function ModuleCard({ module }: { module: Module }) {
         leading={<PictureTile pictureId={summary.pictureId} />}
         title={title}
         subtitle={subtitle}
-        accessibilityLabel={`${title}, ${t(`modules.status.${status}`)}, ${subtitle}`}
         onPress={() =>
           navigation.navigate(status === 'draft' ? 'ModuleEditor' : 'ModuleDetail', { moduleId })
         }

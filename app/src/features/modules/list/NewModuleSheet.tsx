@@ -38,14 +38,12 @@ export function NewModuleSheet({ onClose }: { onClose: () => void }) {
           pictureId="sparkles"
           title={t('modules.list.fromDocument')}
           subtitle={t('modules.list.fromDocumentHint')}
-          accessibilityLabel={t('modules.list.fromDocument')}
           onPress={openDocumentFlow}
         />
         <ListRow
           pictureId="memo"
           title={t('modules.list.blank')}
           subtitle={t('modules.list.blankHint')}
-          accessibilityLabel={t('modules.list.blank')}
           trailing={
             creation.isPending ? (
               <ActivityIndicator aria-label={t('common.loading')} color={colors.primaryText} />

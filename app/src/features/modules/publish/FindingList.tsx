@@ -31,26 +31,21 @@ export function FindingList({ title, tone, content, findings, onOpen }: FindingL
     <>
       <SectionTitle title={title} />
       <Card padding="list">
-        {findings.map((finding, index) => {
-          const location = describeLocation(finding);
-          const problem = t(`modules.findings.${finding.code}`, { limit: LIMITS.module.languageCount });
-          return (
-            <ListRow
-              key={index}
-              leading={
-                <IconTile
-                  icon={tone === 'danger' ? 'alert-circle-outline' : 'alert-outline'}
-                  tone={tone}
-                  size={36}
-                />
-              }
-              title={problem}
-              subtitle={location}
-              accessibilityLabel={`${location}: ${problem}`}
-              onPress={() => onOpen(finding)}
-            />
-          );
-        })}
+        {findings.map((finding, index) => (
+          <ListRow
+            key={index}
+            leading={
+              <IconTile
+                icon={tone === 'danger' ? 'alert-circle-outline' : 'alert-outline'}
+                tone={tone}
+                size={36}
+              />
+            }
+            title={t(`modules.findings.${finding.code}`, { limit: LIMITS.module.languageCount })}
+            subtitle={describeLocation(finding)}
+            onPress={() => onOpen(finding)}
+          />
+        ))}
       </Card>
     </>
   );

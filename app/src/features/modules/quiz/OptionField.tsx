@@ -45,6 +45,7 @@ export function OptionField({
     media: option.imageKey ? { type: 'image', key: option.imageKey } : null,
     pictureId: option.pictureId,
   };
+  const correctLabel = t(isCorrect ? 'modules.quiz.correct' : 'modules.quiz.markCorrect');
   const color = isCorrect ? 'successText' : 'textSecondary';
 
   return (
@@ -70,14 +71,14 @@ export function OptionField({
       <Row gap="none">
         <Touchable
           role="radio"
-          aria-label={t('modules.quiz.optionIsCorrect', { number })}
+          aria-label={`${t('modules.quiz.option', { number })}: ${correctLabel}`}
           aria-checked={isCorrect}
           onPress={onMarkCorrect}
           style={styles.radio}
         >
           <Icon name={isCorrect ? 'check-circle' : 'radiobox-blank'} color={color} />
           <AppText variant="captionStrong" color={color}>
-            {t(isCorrect ? 'modules.quiz.correct' : 'modules.quiz.markCorrect')}
+            {correctLabel}
           </AppText>
         </Touchable>
         {onRemove && (

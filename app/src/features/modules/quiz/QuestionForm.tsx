@@ -2,7 +2,7 @@ import type { DraftOption, DraftQuestion } from '@lanyard/domain/entities/module
 import { LIMITS } from '@lanyard/domain/limits';
 import { createEmptyOption } from '@lanyard/domain/modules/draftContent';
 import { insertItem, removeItem, replaceItem } from '@lanyard/domain/modules/listEdits';
-import { listQuestionTexts } from '@lanyard/domain/modules/sourceTexts';
+import { getPromptText } from '@lanyard/domain/modules/sourceTexts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -118,7 +118,7 @@ export function QuestionForm({
       />
       <NarrationUploads {...narration} />
       <ItemToolbar commands={commands}>
-        <NarrationButton session={session} sources={listQuestionTexts(question)} {...narration} />
+        <NarrationButton session={session} sources={[getPromptText(question)]} {...narration} />
       </ItemToolbar>
     </Card>
   );

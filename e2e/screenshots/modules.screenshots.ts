@@ -1,0 +1,189 @@
+import { createDraftModule } from '@lanyard/dev/testing/modules/createDraftModule';
+import { translateDraft } from '@lanyard/domain/api/ai';
+import { createMediaUpload } from '@lanyard/domain/api/media';
+import { publishModule } from '@lanyard/domain/api/modules';
+import type { DraftContent } from '@lanyard/domain/entities/moduleDraft';
+import { createEmptyStep } from '@lanyard/domain/modules/draftContent';
+import { approveTranslation } from '@lanyard/domain/modules/translations';
+import { buildModuleVersion } from '@lanyard/domain/testing/builders';
+import { addTranslation } from '@lanyard/domain/testing/draftBuilders';
+import type { Page } from '@playwright/test';
+import {
+  buildPhotoFile,
+  chooseFile,
+  getButton,
+  getField,
+  openModule,
+  openModules,
+  openStage,
+} from '../editorActions';
+import { captureScreen, expect, failRequests, goOffline, goOnline, holdRequests, test } from '../support';
+import { backend } from '../support/backend';
+import { addVietnamese, HEIGHTS_CONTENT } from './modulesContent';
+
+async function openEditor(page: Page, content: DraftContent) {
+  const organisation = await backend.fixtures.createOrganisation();
+  const draft = await createDraftModule(backend, organisation, content);
+  await openModules(page, organisation.adminId);
+  await openModule(page, content.title);
+  await expect(getField(page, 'Module title')).toBeVisible();
+  return { ...organisation, ...draft };
+}
+
+async function captureWhenVisible(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+  options?: Parameters<typeof captureScreen>[2],
+) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureScreen(page, `modules/${name}`, options);
+}
+
+test('list and detail', async ({ page }) => {
+  const organisation = await backend.fixtures.createOrganisation();
+  await openModules(page, organisation.adminId);
+  await captureWhenVisible(page, 'Build your first module', 'list-empty');
+  await getButton(page, 'New module').click();
+  await captureWhenVisible(page, 'Start blank', 'list-new');
+  await getButton(page, /^Start blank/).click();
+  await captureWhenVisible(page, 'No steps yet', 'steps-empty');
+  await openStage(page, 'Quiz');
+  await captureWhenVisible(page, 'No questions yet', 'quiz-empty');
+  await getButton(page, 'Back').click();
+
+  await createDraftModule(backend, organisation, {
+    ...HEIGHTS_CONTENT,
+    title: 'Forklift traffic and loading zones',
+    pictureId: 'forklift',
+  });
+  const heights = await createDraftModule(backend, organisation, HEIGHTS_CONTENT);
+  await heights.publish();
+  await heights.saveContent(addVietnamese(HEIGHTS_CONTENT));
+  await heights.publish();
+  await backend.fixtures.assignModule(
+    buildModuleVersion({ ...heights.request, version: 2 }),
+    organisation.siteId,
+  );
+  await captureWhenVisible(page, 'Version 2', 'list', { variants: true });
+
+  await openModule(page, 'Working at heights');
+  await captureWhenVisible(page, /3 steps · 1 language/, 'detail', { variants: true });
+  await getButton(page, /^Edit/).click();
+  await openStage(page, 'Publish');
+  await captureWhenVisible(page, 'Nothing new to publish', 'publish-up-to-date');
+  await openStage(page, 'Quiz');
+  await getButton(page, 'Raise pass mark').click();
+  await openStage(page, 'Publish');
+  await captureWhenVisible(page, 'Everyone does it again', 'publish-new-version', { variants: true });
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /^More actions/).click();
+  await getButton(page, 'Delete').click();
+  await captureWhenVisible(page, "This module can't be deleted", 'delete-retained');
+  await getButton(page, 'Archive').click();
+  await captureWhenVisible(page, /Archived modules can't/, 'detail-archived');
+});
+
+test('steps and quiz', async ({ page }) => {
+  const { reference } = await openEditor(page, HEIGHTS_CONTENT);
+  await getButton(page, 'Preview').click();
+  await captureWhenVisible(page, /Put on your hard hat/, 'preview');
+  await getButton(page, 'Close').click();
+  await getButton(page, /^Step 2:/).click();
+  await captureWhenVisible(page, /From page 2/, 'steps', { variants: true });
+  await getButton(page, 'Picture library').click();
+  await captureWhenVisible(page, 'Hard hat', 'picture-library', { variants: true });
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Narration').click();
+  await captureWhenVisible(page, /Workers hear/, 'narration');
+  await getButton(page, 'Close').click();
+
+  const restoreUploads = await failRequests(page, createMediaUpload);
+  await getButton(page, 'Photo or video').click();
+  await captureWhenVisible(page, 'Take a photo', 'media-sources');
+  await chooseFile(page, 'Choose a photo or video', await buildPhotoFile());
+  await getField(page, 'Step text').fill('Keep 4 points of contact. '.repeat(12));
+  await captureWhenVisible(page, 'Retry', 'steps-problems', { height: 1100 });
+  await restoreUploads();
+  await getButton(page, 'Delete step').click();
+  await captureWhenVisible(page, 'Step deleted', 'steps-undo');
+
+  await openStage(page, 'Quiz');
+  await captureWhenVisible(page, 'Pass mark', 'quiz');
+  await getButton(page, /^Question 1:/).click();
+  await captureWhenVisible(page, 'Correct answer', 'quiz-question', { variants: true, height: 1200 });
+
+  await goOffline(page);
+  await getButton(page, 'Raise pass mark').click();
+  await captureWhenVisible(page, /No signal. Keep working/, 'offline');
+  await reference.update({ 'content.title': 'Ladders' });
+  await goOnline(page);
+  await captureWhenVisible(page, /changed on another phone/, 'conflict');
+});
+
+test('translate and publish', async ({ page }) => {
+  const translated = addVietnamese(approveTranslation(addTranslation(HEIGHTS_CONTENT, 'ar'), 'ar'));
+  const { orgId } = await openEditor(page, translated);
+  await backend.fixtures.createMember(orgId, { preferredLanguage: 'sm' });
+  await openStage(page, 'Translate');
+  await captureWhenVisible(page, 'Your workers use', 'translate', { variants: true });
+  await getButton(page, 'Review: Vietnamese').click();
+  await captureWhenVisible(page, 'English to Vietnamese', 'review', { variants: true, height: 1200 });
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Add languages').click();
+  await page.getByRole('checkbox', { name: /Samoan/ }).click();
+  await captureWhenVisible(page, 'Translate 1 language', 'add-languages');
+  await backend.setFault('ai', 'fail');
+  const release = await holdRequests(page, translateDraft);
+  await getButton(page, 'Translate 1 language').click();
+  await captureWhenVisible(page, 'Translating…', 'translate-running');
+  await release();
+  await captureWhenVisible(page, /Couldn't translate/, 'translate-failed');
+  await backend.clearFaults();
+  await getButton(page, 'Retry: Samoan').click();
+  await expect(getButton(page, 'Review: Samoan')).toBeVisible();
+
+  await openStage(page, 'Publish');
+  await captureWhenVisible(page, 'Ready to publish', 'publish-warnings');
+  const restorePublishing = await failRequests(page, publishModule);
+  await getButton(page, 'Publish').click();
+  await captureWhenVisible(page, 'Publish anyway', 'publish-unreviewed');
+  await getButton(page, 'Publish anyway').click();
+  await captureWhenVisible(page, "Couldn't publish", 'publish-failed');
+  await restorePublishing();
+  await getButton(page, 'Publish').click();
+  await getButton(page, 'Publish anyway').click();
+  await captureWhenVisible(page, 'Assign it now', 'published');
+});
+
+test('blockers, flags and another owner', async ({ page, openDevice }) => {
+  const inventedStep = {
+    ...createEmptyStep('invented'),
+    title: 'Check the wind',
+    source: { passage: 'Stop work in high wind.', pageNumber: 3, isInDocument: false },
+  };
+  const { orgId } = await openEditor(
+    page,
+    addVietnamese({
+      ...HEIGHTS_CONTENT,
+      title: 'Ladders and edges',
+      steps: [...HEIGHTS_CONTENT.steps, inventedStep],
+    }),
+  );
+  await openStage(page, 'Translate');
+  await captureWhenVisible(page, 'Outdated', 'translate-outdated');
+  await getButton(page, 'Review: Vietnamese').click();
+  await captureWhenVisible(page, 'Still correct', 'review-outdated');
+  await getButton(page, 'Back').click();
+  await openStage(page, 'Publish');
+  await captureWhenVisible(page, 'Fix before publishing', 'publish-blockers');
+  await getButton(page, /^Add the step's text/).click();
+  await captureWhenVisible(page, 'Not found in your document', 'steps-flagged');
+
+  const otherPage = await openDevice();
+  await openModules(otherPage, (await backend.fixtures.createMember(orgId, { role: 'admin' })).userId);
+  await openModule(otherPage, 'Ladders and edges');
+  await captureWhenVisible(otherPage, /Alex Carter is editing/, 'take-over');
+});
