@@ -1,3 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import { ProfileSections } from './ProfileSections';
+
 export function ProfileScreen() {
-  return null;
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('profile.title')}>
+      <ProfileSections />
+    </Screen>
+  );
 }

@@ -1,0 +1,17 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useMyCompletions } from '../../sync/useMyCompletions';
+import { RECORD_CHECKS_QUERY_KEY, useRecordChecks, useShares } from './passportQueries';
+
+/** Keeps the Passport's saved copy fresh, so that it opens offline even if its tab was never visited. */
+export function usePreloadPassport(): void {
+  const queryClient = useQueryClient();
+  const completions = useMyCompletions().data ?? [];
+  const checksById = useRecordChecks(completions.length > 0).data;
+  useShares();
+
+  const uncheckedCount = checksById ? completions.filter(({ id }) => !(id in checksById)).length : 0;
+  useEffect(() => {
+    if (uncheckedCount > 0) void queryClient.invalidateQueries({ queryKey: RECORD_CHECKS_QUERY_KEY });
+  }, [uncheckedCount, queryClient]);
+}
