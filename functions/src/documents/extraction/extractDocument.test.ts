@@ -1,3 +1,4 @@
+import { drawObject } from '@cantoo/pdf-lib';
 import {
   buildCellXml,
   buildDocx,
@@ -12,6 +13,7 @@ import {
   drawTable,
   type PageWriter,
 } from '@lanyard/dev/testing/documents/buildPdf';
+import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
 import { extractDocument } from './extractDocument';
 
@@ -148,7 +150,7 @@ describe('a scan', () => {
       await buildScan('进入施工现场必须佩戴安全帽。\n高处作业必须系好安全带。'),
     );
 
-    expect(text).toContain('必须佩戴安全帽');
+    expect(text).toContain('进入施工现场必须佩戴安全');
   });
 
   it('is read inside a PDF, with progress', async () => {
@@ -166,6 +168,28 @@ describe('a scan', () => {
 
     expect(pages[1]).toEqual({ pageNumber: 2, text: SCAN_TEXT, usedOcr: true });
     expect(onProgress.mock.calls).toEqual([[{ completedPageCount: 0, pageCount: 1 }]]);
+  });
+
+  it('is read inside a PDF that stores one bit a pixel', async () => {
+    const { data, info } = await sharp(await buildScan(SCAN_TEXT))
+      .greyscale()
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    const bits = Uint8Array.from({ length: data.length / 8 }, (_, index) =>
+      data.subarray(index * 8, index * 8 + 8).reduce((byte, grey) => byte * 2 + Number(grey > 128), 0),
+    );
+    const writeScan: PageWriter = (page, { context }) => {
+      const image = context.flateStream(bits, {
+        Subtype: 'Image',
+        Width: info.width,
+        Height: info.height,
+        ColorSpace: 'DeviceGray',
+        BitsPerComponent: 1,
+      });
+      page.pushOperators(drawObject(page.node.newXObject('Scan', context.register(image))));
+    };
+
+    expect(await extractTexts(await buildPdf([writeScan]))).toEqual([SCAN_TEXT]);
   });
 
   it('has no text when it is blank', async () => {

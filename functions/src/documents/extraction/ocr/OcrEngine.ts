@@ -10,6 +10,7 @@ import { readPageLayout } from '../layout/readingOrder';
 import { findRasterRules } from './findRasterRules';
 
 const LANGUAGES = ['eng', 'chi_sim'];
+const PARAMETERS = { tessedit_pageseg_mode: PSM.AUTO, user_defined_dpi: '220' };
 const ROTATIONS = [0, 90, 270, 180];
 /** The long side of an A4 page, in points and in pixels at about 220 dpi. */
 const PAGE_POINTS = 842;
@@ -37,7 +38,7 @@ async function startWorker(): Promise<Worker> {
       cacheMethod: 'none',
       errorHandler: () => undefined,
     });
-    await worker.setParameters({ tessedit_pageseg_mode: PSM.AUTO, user_defined_dpi: '220' });
+    await worker.setParameters(PARAMETERS);
     return worker;
   } finally {
     await rm(langPath, { recursive: true });
@@ -62,6 +63,10 @@ function countConfidentCharacters(page: Page): number {
     .reduce((sum, word) => sum + (word.text.match(/\p{L}/gu)?.length ?? 0), 0);
 }
 
+function isChinese(text: string): boolean {
+  return (text.match(/\p{Script=Han}/gu)?.length ?? 0) > (text.match(/[a-z]/gi)?.length ?? 0) / 3;
+}
+
 function createRuns(line: Line, pointsPerPixel: number): TextRun[] {
   const fontSize = line.rowAttributes.rowHeight * pointsPerPixel;
   const baseline = ((line.baseline.y0 + line.baseline.y1) / 2) * pointsPerPixel;
@@ -81,6 +86,7 @@ function createRuns(line: Line, pointsPerPixel: number): TextRun[] {
 /** Recognises the pages of one document. The worker thread starts at the first page; call `close` after the last. */
 export class OcrEngine {
   private worker?: Worker;
+  private isChineseOnly = false;
 
   async recognizePage(image: Sharp): Promise<TextBlock[]> {
     const worker = (this.worker ??= await startWorker());
@@ -93,21 +99,30 @@ export class OcrEngine {
     const upright = await sharp(page)
       .rotate(await this.detectRotation(worker, page))
       .toBuffer();
-    const { data } = await worker.recognize(
-      upright,
-      { rotateAuto: true },
-      { blocks: true, imageBinary: true },
-    );
+    const data = await this.recognizeInBestLanguage(worker, upright);
     if (countConfidentCharacters(data) < MIN_CHARACTER_COUNT) return [];
 
     const pointsPerPixel = PAGE_POINTS / PAGE_PIXELS;
-    const deskewed = Buffer.from(data.imageBinary?.split(',')[1] ?? '', 'base64');
+    const deskewed = Buffer.from(data.imageGrey?.split(',')[1] ?? '', 'base64');
     const runs = getHorizontalLines(data).flatMap((line) => createRuns(line, pointsPerPixel));
     return readPageLayout(runs, await findRasterRules(deskewed, pointsPerPixel));
   }
 
   async close(): Promise<void> {
     await this.worker?.terminate();
+  }
+
+  /** With both models loaded, Tesseract reads some Chinese words as Latin letters. */
+  private async recognizeInBestLanguage(worker: Worker, page: Buffer): Promise<Page> {
+    const recognize = async () =>
+      (await worker.recognize(page, { rotateAuto: true }, { blocks: true, imageGrey: true })).data;
+    const result = await recognize();
+    if (isChinese(result.text) === this.isChineseOnly) return result;
+
+    this.isChineseOnly = !this.isChineseOnly;
+    await worker.reinitialize(this.isChineseOnly ? 'chi_sim' : LANGUAGES.join('+'));
+    await worker.setParameters(PARAMETERS);
+    return recognize();
   }
 
   /** Tesseract's orientation detection needs its legacy models, so each rotation is tried on a sample. */
@@ -135,5 +150,8 @@ async function cropSample(page: Buffer): Promise<Buffer> {
   const height = Math.min(SAMPLE_PIXELS, info.height);
   const left = Math.floor((info.width - width) / 2);
   const top = Math.floor((info.height - height) / 2);
-  return sharp(data).extract({ left, top, width, height }).toBuffer();
+  return sharp(data)
+    .extract({ left, top, width, height })
+    .extend({ top: 30, bottom: 30, left: 30, right: 30, background: 'white' })
+    .toBuffer();
 }

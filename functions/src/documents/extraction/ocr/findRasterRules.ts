@@ -3,38 +3,55 @@ import type { PageRules, Rule } from '../layout/geometry';
 
 /** In points; longer than any stroke of a letter in body text or a heading. */
 const MIN_RULE_LENGTH = 28;
+/** In pixels: how far to each side of a border the paper is sampled, and the break that a crossing makes. */
+const PAPER_DISTANCE = 5;
+const MAX_BREAK = 5;
+/** A hairline border is light grey, so it is found by its contrast with the paper and not by a threshold. */
+const MIN_CONTRAST = 25;
 
-function findDarkRuns(
+type PixelReader = (line: number, offset: number) => number;
+
+function isOnRule(getPixel: PixelReader, line: number, offset: number): boolean {
+  // The next line counts too, because a scanned border drifts by a pixel.
+  const ink = Math.min(getPixel(line, offset), getPixel(line + 1, offset));
+  const paper = Math.min(getPixel(line - PAPER_DISTANCE, offset), getPixel(line + PAPER_DISTANCE, offset));
+  return paper - ink >= MIN_CONTRAST;
+}
+
+function findRules(
   lineCount: number,
   lineLength: number,
   pointsPerPixel: number,
-  isDark: (line: number, offset: number) => boolean,
+  getPixel: PixelReader,
 ): Rule[] {
   const rules: Rule[] = [];
-  for (let line = 1; line < lineCount - 1; line++) {
+  for (let line = PAPER_DISTANCE; line < lineCount - PAPER_DISTANCE; line++) {
     let start = 0;
+    let end = 0;
     for (let offset = 0; offset <= lineLength; offset++) {
-      // A neighbouring line counts too, because a scanned border drifts by a pixel.
-      if (offset < lineLength && (isDark(line, offset) || isDark(line + 1, offset))) continue;
-      if ((offset - start) * pointsPerPixel >= MIN_RULE_LENGTH) {
-        rules.push({
-          position: line * pointsPerPixel,
-          start: start * pointsPerPixel,
-          end: offset * pointsPerPixel,
-        });
+      if (offset < lineLength && !isOnRule(getPixel, line, offset)) continue;
+      if (offset === lineLength || offset - end > MAX_BREAK) {
+        if ((end - start) * pointsPerPixel >= MIN_RULE_LENGTH) {
+          rules.push({
+            position: line * pointsPerPixel,
+            start: start * pointsPerPixel,
+            end: end * pointsPerPixel,
+          });
+        }
+        start = offset;
       }
-      start = offset + 1;
+      end = offset;
     }
   }
   return rules;
 }
 
-/** Finds table borders in a deskewed black-and-white image. */
+/** Finds table borders in a deskewed image. */
 export async function findRasterRules(image: Buffer, pointsPerPixel: number): Promise<PageRules> {
   const { data, info } = await sharp(image).greyscale().raw().toBuffer({ resolveWithObject: true });
-  const isDark = (x: number, y: number) => data[y * info.width + x]! < 128;
+  const getPixel = (x: number, y: number) => data[y * info.width + x]!;
   return {
-    horizontal: findDarkRuns(info.height, info.width, pointsPerPixel, (y, x) => isDark(x, y)),
-    vertical: findDarkRuns(info.width, info.height, pointsPerPixel, isDark),
+    horizontal: findRules(info.height, info.width, pointsPerPixel, (y, x) => getPixel(x, y)),
+    vertical: findRules(info.width, info.height, pointsPerPixel, getPixel),
   };
 }

@@ -2,7 +2,9 @@ import { checkPageCount } from '@lanyard/domain/documents/checkDocument';
 import type { TextBlock } from '@lanyard/domain/documents/pageText';
 import { LIMITS } from '@lanyard/domain/limits';
 import type { PageContent, ProgressListener } from '../extractionTypes';
+import type { TextRun } from '../layout/geometry';
 import { joinSplitRows } from '../layout/joinSplitRows';
+import { groupIntoLines, joinIntoSegments } from '../layout/lines';
 import { readPageLayout } from '../layout/readingOrder';
 import { openPdf } from './openPdf';
 import { readRules } from './readRules';
@@ -10,6 +12,11 @@ import { readTextRuns } from './readTextRuns';
 
 /** A scan can carry a few characters of real text, such as a page number or the scanner app's stamp. */
 const MIN_TEXT_LAYER_LENGTH = 40;
+
+/** Reading a page's graphics costs as much as reading its text. One split line is usually a footer. */
+function mayHoldTable(runs: TextRun[]): boolean {
+  return joinIntoSegments(runs).length > groupIntoLines(runs).length + 1;
+}
 
 async function readTextLayers(bytes: Uint8Array): Promise<{ blocks: TextBlock[]; textLength: number }[]> {
   const pdf = await openPdf(bytes, 1);
@@ -19,7 +26,8 @@ async function readTextLayers(bytes: Uint8Array): Promise<{ blocks: TextBlock[];
     for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
       const page = await pdf.getPage(pageNumber);
       const { runs, pageMatrix } = await readTextRuns(page);
-      const blocks = readPageLayout(runs, await readRules(page, pageMatrix));
+      const rules = mayHoldTable(runs) ? await readRules(page, pageMatrix) : { horizontal: [], vertical: [] };
+      const blocks = readPageLayout(runs, rules);
       layers.push({ blocks, textLength: runs.reduce((sum, run) => sum + run.text.length, 0) });
     }
     return layers;
