@@ -7,6 +7,7 @@ import { mediaFeature } from './media';
 import { modulesFeature } from './modules';
 import { organisationFeature } from './organisation';
 import { pagesFeature } from './pages';
+import { sendErrorPage } from './pages/pagesRouter';
 import { passportFeature } from './passport';
 import { peopleFeature } from './people';
 import { profileFeature } from './profile';
@@ -80,7 +81,8 @@ function createWebApp(dependencies: Dependencies): Express {
   for (const feature of FEATURES) {
     if (feature.createRouter) webApp.use(feature.createRouter(context));
   }
-  return webApp;
+  // Express's own error handler would log the URL, which can hold a token.
+  return webApp.use(sendErrorPage);
 }
 
 export function createHandlers(dependencies: Dependencies): Handlers {

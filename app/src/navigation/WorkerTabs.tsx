@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { PassportScreen } from '../features/passport/PassportScreen';
+import { usePreloadPassport } from '../features/passport/usePreloadPassport';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { ScanScreen } from '../features/scan/ScanScreen';
 import { MyTrainingScreen } from '../features/training/MyTrainingScreen';
@@ -11,6 +12,7 @@ const Tab = createBottomTabNavigator<WorkerTabParamList>();
 
 export function WorkerTabs() {
   const { t } = useTranslation();
+  usePreloadPassport();
   return (
     <Tab.Navigator tabBar={renderTabBar}>
       <Tab.Screen

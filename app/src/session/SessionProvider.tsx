@@ -4,12 +4,12 @@ import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react
 import { z } from 'zod';
 import { combineResults } from '../data/queryResult';
 import { useDocument, useDocuments } from '../data/useDocuments';
+import { useClearDevice } from '../features/profile/useClearDevice';
 import { useStoredValue } from '../storage/useStoredValue';
 import { resolveWorkspace } from './resolveWorkspace';
 import { SessionContext, type WorkspaceChoice } from './SessionContext';
 import { SessionPendingScreen } from './SessionPendingScreen';
 import { useUserId, useUserStorage } from './UserScope';
-import { useSignOut } from './useSignOut';
 
 /** Drops `initialTab`, which applies to one switch only. */
 const storedChoiceSchema = z.discriminatedUnion('type', [
@@ -20,7 +20,7 @@ const storedChoiceSchema = z.discriminatedUnion('type', [
 /** Renders `children` once the profile and memberships are known, from the device or the server. */
 export function SessionProvider({ children }: { children: ReactNode }) {
   const userId = useUserId();
-  const signOut = useSignOut();
+  const clearDevice = useClearDevice();
   const profileResult = useDocument('users', userId, userSchema);
   const membershipsResult = useDocuments(
     { collection: 'memberships', where: [['userId', '==', userId]] },
@@ -39,8 +39,8 @@ export function SessionProvider({ children }: { children: ReactNode }) {
 
   // The account was deleted, here or on another phone.
   useEffect(() => {
-    if (profile === null) void signOut();
-  }, [profile, signOut]);
+    if (profile === null) void clearDevice();
+  }, [profile, clearDevice]);
 
   const selectWorkspace = useCallback(
     (nextChoice: WorkspaceChoice) => {

@@ -31,6 +31,7 @@ export async function sendSignInMail(
       schemaVersion: SCHEMA_VERSION,
       email,
       language,
+      ssoIdentityId,
       linkTokenHash: hashText(linkToken),
       codeHash: hashText(requestToken + code),
       expiresAt: expiresAt.toISOString(),
