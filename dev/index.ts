@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { createElement } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 
@@ -32,9 +33,19 @@ function startApp() {
     setMobileData: (isOnMobileData) => switches.setState({ isOnMobileData }),
     setFontScale,
   };
-  if (Platform.OS === 'web') reportFontScaleInDimensions();
   registerRootComponent(() => createElement(DevApp, { services }));
 }
 
-if (Platform.OS === 'web' && window.innerWidth >= MIN_DESKTOP_WIDTH) registerRootComponent(DesktopPreview);
+function startBrowserPreview() {
+  // The single sign-on popup only hands its result to the window that opened it.
+  if (maybeCompleteAuthSession().type === 'success') return;
+  if (window.innerWidth >= MIN_DESKTOP_WIDTH) {
+    registerRootComponent(DesktopPreview);
+    return;
+  }
+  reportFontScaleInDimensions();
+  startApp();
+}
+
+if (Platform.OS === 'web') startBrowserPreview();
 else startApp();

@@ -6,6 +6,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { LOOPBACK_HOST } from '../stack/constants';
 import type { Environment } from '../stack/environment';
+import { createFakeTxtResolver } from './createFakeTxtResolver';
 
 /** Builds the handlers' dependencies from `environment`, which holds the result of `getLocalSettings`. */
 export function createLocalDependencies(
@@ -13,17 +14,20 @@ export function createLocalDependencies(
   environment: Environment,
   getNow = () => new Date(),
 ): Dependencies {
+  const firestore = getFirestore(app);
+  const settings = parseSettings(environment);
+  const localHosts = [LOOPBACK_HOST, new URL(settings.publicOrigin).hostname];
   return {
-    firestore: getFirestore(app),
+    firestore,
     auth: getAuth(app),
-    settings: parseSettings(environment),
+    settings,
     getSecret: (name) => environment[name] ?? '',
     getNow,
-    resolveTxt: async () => [],
+    resolveTxt: createFakeTxtResolver(firestore),
     async fetchPublicUrl(input, init) {
       const request = new Request(input, init);
       const { hostname } = new URL(request.url);
-      if (hostname !== LOOPBACK_HOST) throw new Error(`host "${hostname}" is not a local server`);
+      if (!localHosts.includes(hostname)) throw new Error(`host "${hostname}" is not a local server`);
       return fetch(request);
     },
   };

@@ -47,6 +47,12 @@ const CASES: [documentPath: string, data: object, expectedReaders: Actor[]][] = 
   ['checkpoints/checkpoint1', { orgId }, ADMINS],
   ['passportShares/share1', { userId: 'worker' }, ['worker']],
   // Collections that the rules do not name.
+  ['accountLocks/document1', workerRecord, []],
+  ['deletionRequests/document1', workerRecord, []],
+  ['mediaFiles/document1', workerRecord, []],
+  ['ssoConnections/document1', workerRecord, []],
+  ['ssoIdentities/document1', workerRecord, []],
+  ['ssoRequests/document1', workerRecord, []],
   ['rateLimits/counter1', workerRecord, []],
   ['signInRequests/request1', workerRecord, []],
 ];

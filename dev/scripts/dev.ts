@@ -3,6 +3,7 @@ import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { LOCAL_CLIENT } from '../servers/identityProvider/localClient';
 import { LOOPBACK_HOST } from '../stack/constants';
 import type { Ports } from '../stack/derivePorts';
 import { DATA_DIRECTORY, ROOT_DIRECTORY } from '../stack/paths';
@@ -69,5 +70,8 @@ function printAddresses(ports: Ports, publicHost: string, hasPreview: boolean) {
   if (hasPreview) console.log(`  Browser preview  http://${LOOPBACK_HOST}:${ports.preview}`);
   console.log(`  Inbox            http://${publicHost}:${ports.control}`);
   console.log(`  Public pages     http://${publicHost}:${ports.functions}`);
+  const { clientId, clientSecret } = LOCAL_CLIENT;
+  const issuer = `http://${publicHost}:${ports.identityProvider}`;
+  console.log(`  Single sign-on   ${issuer} (client ${clientId}, secret ${clientSecret})`);
   if (hasPreview) console.log(`  On a phone       ${phoneHint}\n`);
 }

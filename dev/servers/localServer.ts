@@ -6,6 +6,8 @@ import type { FaultMode } from './faultMode';
 
 export interface ListenOptions {
   host: string;
+  /** The host in `url`, when clients cannot reach `host`, such as 0.0.0.0. */
+  publicHost?: string;
   /** 0 selects a free port. */
   port: number;
 }
@@ -38,7 +40,7 @@ export type FaultSwitch = ReturnType<typeof createFaultSwitch>;
 /** Binds `server`. After the `down` fault it binds the same port again. */
 export async function listenLocally(
   server: Server,
-  { host, port, protocol }: ListenOptions & { protocol: string },
+  { host, publicHost = host, port, protocol }: ListenOptions & { protocol: string },
   faultSwitch: FaultSwitch,
 ): Promise<LocalServer> {
   const sockets = new Set<Socket>();
@@ -63,7 +65,7 @@ export async function listenLocally(
     else if (!server.listening) await once(server.listen(boundPort, host), 'listening');
   }
 
-  return { url: `${protocol}://${host}:${boundPort}`, port: boundPort, setFault, stop };
+  return { url: `${protocol}://${publicHost}:${boundPort}`, port: boundPort, setFault, stop };
 }
 
 /** Serves `listener` over HTTP. The `fail` fault answers 503. */

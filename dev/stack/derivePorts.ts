@@ -11,7 +11,6 @@ const SERVICE_NAMES = [
   'objectStore',
   'ai',
   'identityProvider',
-  'dns',
   'functionsEmulator',
   'eventarcEmulator',
   'tasksEmulator',

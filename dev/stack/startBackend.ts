@@ -31,7 +31,7 @@ interface BackendOptions {
 
 /** Starts the emulators, the local servers and the function host, and adds each to `shutdown`. */
 export async function startBackend(options: BackendOptions) {
-  const { ports, bindHost: host, dataDirectory, shutdown, isDevStack } = options;
+  const { ports, bindHost: host, publicHost, dataDirectory, shutdown, isDevStack } = options;
   const loginsPath = path.join(dataDirectory, 'logins.json');
   await mkdir(dataDirectory, { recursive: true });
 
@@ -40,6 +40,7 @@ export async function startBackend(options: BackendOptions) {
 
   const servers = await startLocalServers({
     host,
+    publicHost,
     ports,
     objectDirectory: path.join(dataDirectory, 'objects'),
   });
@@ -58,9 +59,19 @@ export async function startBackend(options: BackendOptions) {
   const localSettings = getLocalSettings({
     servers,
     signingKey: loadSigningKey(path.join(dataDirectory, 'signingKey.json')),
-    publicOrigin: `http://${options.publicHost}:${ports.functions}`,
+    publicOrigin: `http://${publicHost}:${ports.functions}`,
   });
-  const environment = { ...localSettings, ...options.settingOverrides, ...getEmulatorEnvironment(ports) };
+  // The landing pages open the browser preview, or Expo Go when the stack is on the network.
+  const appLinkPrefix =
+    publicHost === LOOPBACK_HOST
+      ? `http://${publicHost}:${ports.preview}/`
+      : `exp://${publicHost}:${ports.preview}/--/`;
+  const environment = {
+    ...localSettings,
+    APP_LINK_PREFIX: appLinkPrefix,
+    ...options.settingOverrides,
+    ...getEmulatorEnvironment(ports),
+  };
   const runTsx = execa({ cwd: DEV_DIRECTORY, preferLocal: true, env: environment });
 
   const watchArguments = isDevStack ? ['watch', '--clear-screen=false'] : [];

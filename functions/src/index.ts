@@ -6,6 +6,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { parseSettings, type SecretName } from './core/settings';
 import { createCloudFunctions } from './createCloudFunctions';
 import { createHandlers, type Handlers } from './createHandlers';
+import { fetchPublicUrl } from './sso/fetchPublicUrl';
 
 const app = initializeApp();
 let handlers: Handlers | undefined;
@@ -15,12 +16,6 @@ function getSecret(name: SecretName): string {
   const value = process.env[name];
   if (!value) throw new Error(`secret "${name}" is not set`);
   return value;
-}
-
-async function fetchPublicUrl(...[input, init]: Parameters<typeof fetch>): Promise<Response> {
-  const request = new Request(input, init);
-  if (!request.url.startsWith('https://')) throw new Error('fetchPublicUrl accepts only https URLs');
-  return fetch(request);
 }
 
 function getHandlers(): Handlers {

@@ -54,20 +54,12 @@
     <script type="module">
       const renderedIds = new Set();
 
-      /** A desktop cannot open the app, so sign-in and join links go to the preview: the port before the functions'. */
-      function toPreviewLinks(html) {
-        return html.replace(
-          /href="http:\/\/[\d.]+:(\d+)(?=\/(sign-in|join))/g,
-          (_match, port) => `href="http://127.0.0.1:${port - 1}`,
-        );
-      }
-
       function renderMessage(message) {
         const element = document.querySelector('template').content.firstElementChild.cloneNode(true);
         element.querySelector('strong').textContent = message.subject;
         element.querySelector('small').textContent =
           `${message.to.join(', ')} · ${new Date(message.receivedAt).toLocaleString()}`;
-        element.querySelector('iframe').srcdoc = `<base target="_blank">${toPreviewLinks(message.html)}`;
+        element.querySelector('iframe').srcdoc = `<base target="_blank">${message.html}`;
         return element;
       }
 
