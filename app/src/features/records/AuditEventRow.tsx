@@ -2,6 +2,7 @@ import type { AuditEvent } from '@lanyard/domain/entities/auditEvent';
 import type { PictureId } from '@lanyard/domain/pictures/pictureLibrary';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -33,29 +34,41 @@ function getPictureId({ type, details }: AuditEvent): string {
   return PICTURE_IDS[type] ?? modulePictureId ?? PICTURE_IDS[type.replace(/\..*/, '')] ?? 'clipboard';
 }
 
+/** Below this width, in points at the default text size, a time column would squeeze the sentence. */
+const MIN_TIME_COLUMN_WIDTH = 350;
+
 /** One event as a sentence. An event about a completion opens its record. */
 export function AuditEventRow({ event, timeText }: { event: AuditEvent; timeText: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const { title, detail } = describeEvent(t, event);
   const hasRecord = event.type.startsWith('completion.');
+  const hasTimeColumn = width / fontScale >= MIN_TIME_COLUMN_WIDTH;
+
+  const time = (
+    <AppText variant="caption" color="textMuted">
+      {timeText}
+    </AppText>
+  );
+  const timeColumn = (
+    <Row gap="none">
+      {time}
+      {hasRecord && <Icon name="chevron-right" size={18} color="textMuted" />}
+    </Row>
+  );
 
   return (
     <ListRow
       pictureId={getPictureId(event)}
       title={title}
       subtitle={detail}
-      trailing={
-        <Row gap="none">
-          <AppText variant="caption" color="textMuted" style={{ flexShrink: 1 }}>
-            {timeText}
-          </AppText>
-          {hasRecord && <Icon name="chevron-right" size={18} color="textMuted" />}
-        </Row>
-      }
+      trailing={hasTimeColumn ? timeColumn : undefined}
       onPress={
         hasRecord ? () => navigation.navigate('RecordDetail', { completionId: event.entityId }) : undefined
       }
-    />
+    >
+      {!hasTimeColumn && time}
+    </ListRow>
   );
 }

@@ -48,7 +48,8 @@ export function AuditLogScreen({ navigation }: RootScreenProps<'AuditLog'>) {
       scrollable={false}
       padded={false}
       footer={
-        isAdmin && (
+        isAdmin &&
+        log.events.status !== 'error' && (
           <Button
             label={t('records.integrity.title')}
             icon="shield-search"

@@ -35,7 +35,7 @@ it('passes once every page is clean', async () => {
   await renderCheck([FIRST_PAGE, LAST_PAGE]);
 
   expect(await screen.findByText('Nothing has been altered')).toBeOnTheScreen();
-  expect(screen.getByText(/checked: 1,500/)).toBeOnTheScreen();
+  expect(screen.getByText(/1,500 checked/)).toBeOnTheScreen();
 });
 
 it('names a failed record once, though two pages report it', async () => {

@@ -6,15 +6,12 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { DetailRow } from '../../../components/DetailRow';
 import { Icon } from '../../../components/Icon';
-import { Row } from '../../../components/Row';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { showToast } from '../../../components/showToast';
-import { Stack } from '../../../components/Stack';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { CheckHeadline } from './CheckHeadline';
+import { CheckList } from './CheckList';
 import type { IntegrityCheck } from './useIntegrityCheck';
-
-const CHECK_NAMES = ['receipts', 'content', 'chain'] as const;
 
 function CheckpointCard({ checkpoint: { sequence, createdAt, hash } }: { checkpoint: CheckpointSummary }) {
   const { t } = useTranslation();
@@ -61,16 +58,7 @@ export function CheckPassed({ check: { checkedCount, latestCheckpoint } }: { che
         title={t('records.integrity.passedTitle')}
         message={t('records.integrity.passedMessage', { checkedCount: formatNumber(checkedCount) })}
       />
-      <Card>
-        {CHECK_NAMES.map((name) => (
-          <Row key={name} align="flex-start">
-            <Icon name="check-circle" size={22} color="successText" />
-            <Stack fill>
-              <AppText>{t(`records.integrity.checks.${name}`)}</AppText>
-            </Stack>
-          </Row>
-        ))}
-      </Card>
+      <CheckList isPassed />
       {latestCheckpoint && <CheckpointCard checkpoint={latestCheckpoint} />}
     </>
   );

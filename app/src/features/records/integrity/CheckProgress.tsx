@@ -4,6 +4,7 @@ import { ProgressRing } from '../../../components/ProgressRing';
 import { useErrorMessage } from '../../../data/useErrorMessage';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { CheckHeadline } from './CheckHeadline';
+import { CheckList } from './CheckList';
 import type { IntegrityCheck } from './useIntegrityCheck';
 
 export function CheckProgress({ check: { checkedCount, totalCount, error } }: { check: IntegrityCheck }) {
@@ -39,6 +40,7 @@ export function CheckProgress({ check: { checkedCount, totalCount, error } }: { 
       ) : (
         <Banner tone="info" message={t('records.integrity.keepOpen')} />
       )}
+      <CheckList isPassed={false} />
     </>
   );
 }
