@@ -18,7 +18,7 @@ import { getActiveSites } from '../organisation/guards';
 import { getInvitations } from './invitations';
 import { getMembershipReference } from './memberships';
 
-const INVITATION_LIMIT: RateLimit = {
+export const INVITATION_LIMIT: RateLimit = {
   name: 'invitations',
   maxCount: PEOPLE_LIMITS.invitationsPerDay,
   windowMs: DAY_MS,

@@ -44,7 +44,7 @@ describe('PeopleScreen', () => {
   it('finds a name typed without its accents', async () => {
     await renderScreen(PeopleScreen, { documents: buildDocuments() });
 
-    await user.paste(await screen.findByLabelText('Search name, company or crew'), 'nguyen');
+    await user.paste(await screen.findByLabelText('Search people'), 'nguyen');
 
     expect(screen.getByText('Minh Nguyễn')).toBeVisible();
     expect(screen.queryByText('Sione Taufa')).toBeNull();

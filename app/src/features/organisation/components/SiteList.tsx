@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
-import { StatusChip } from '../../../components/StatusChip';
 import { useMemberCountLabel } from '../hooks/useMemberCountLabel';
 import { useSiteCodes } from '../hooks/useSiteCodes';
 import { ArchivedGroups } from './ArchivedGroups';
@@ -29,13 +28,13 @@ export function SiteList({ sites }: { sites: Site[] }) {
         <Card padding="list">
           {activeSites.map(({ id, name }) => {
             const code = codesBySiteId.get(id);
+            const details = [getMemberCountLabel(id), code && t('organisation.code.short', { code })];
             return (
               <ListRow
                 key={id}
                 pictureId="crane"
                 title={name}
-                subtitle={getMemberCountLabel(id)}
-                trailing={code && <StatusChip tone="neutral" icon="qrcode" label={code} />}
+                subtitle={details.filter(Boolean).join(' · ')}
                 onPress={() => navigation.navigate('SiteDetail', { siteId: id })}
               />
             );

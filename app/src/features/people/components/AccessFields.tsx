@@ -31,8 +31,14 @@ export function AccessFields({ control, sites, hasWorkSites }: AccessFieldsProps
   const { t } = useTranslation();
   const { field: role } = useController({ control, name: 'role' });
   const { field: siteIds, fieldState } = useController({ control, name: 'siteIds' });
-  const isSupervisor = role.value === 'supervisor';
+  const hasSites = (value: Role) => value === 'supervisor' || (hasWorkSites && value === 'worker');
   const errorKey = fieldState.error?.message;
+
+  function selectRole(value: Role) {
+    role.onChange(value);
+    // A hidden field could not show its error.
+    if (!hasSites(value)) siteIds.onChange([]);
+  }
 
   return (
     <Stack gap="lg">
@@ -44,14 +50,14 @@ export function AccessFields({ control, sites, hasWorkSites }: AccessFieldsProps
               label={t(`people.roles.${value}`)}
               description={t(`people.roleHints.${value}`)}
               selected={value === role.value}
-              onPress={() => role.onChange(value)}
+              onPress={() => selectRole(value)}
             />
           ))}
         </Stack>
       </Field>
-      {(isSupervisor || (hasWorkSites && role.value === 'worker')) && (
+      {hasSites(role.value) && (
         <MultiSelectField
-          label={t(isSupervisor ? 'people.access.supervisedSites' : 'people.access.workSites')}
+          label={t(role.value === 'supervisor' ? 'people.access.supervisedSites' : 'people.access.workSites')}
           options={toOptions(sites)}
           values={siteIds.value}
           onChange={siteIds.onChange}

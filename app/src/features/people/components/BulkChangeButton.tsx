@@ -24,6 +24,7 @@ export function BulkChangeButton({ members, siteId, directory, onSaved }: BulkCh
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [request, setRequest] = useState<ChangeRequest>();
   const label = t('people.list.change', { count: members.length });
+  const hasCrews = siteId ? directory.siteIdsWithCrews.has(siteId) : directory.crews.length > 0;
 
   function renderAction(type: MemberChange['type'], icon: IconName, title: string) {
     function startChange() {
@@ -38,8 +39,7 @@ export function BulkChangeButton({ members, siteId, directory, onSaved }: BulkCh
       <Button label={label} disabled={members.length === 0} onPress={() => setIsMenuOpen(true)} />
       <Sheet visible={isMenuOpen} title={label} onClose={() => setIsMenuOpen(false)}>
         <Stack gap="none">
-          {directory.crews.length > 0 &&
-            renderAction('setCrew', 'account-group-outline', t('people.change.setCrew'))}
+          {hasCrews && renderAction('setCrew', 'account-group-outline', t('people.change.setCrew'))}
           {directory.jobRoles.length > 0 &&
             renderAction('setJobRole', 'toolbox-outline', t('people.change.setJobRole'))}
           {isAdmin && renderAction('addToSite', 'map-marker-plus-outline', t('people.change.addToSite'))}

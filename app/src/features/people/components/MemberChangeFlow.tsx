@@ -33,7 +33,11 @@ function findSharedValue(members: Membership[], getValue: (member: Membership) =
 export function MemberChangeFlow({ request, directory, ...callbacks }: MemberChangeFlowProps) {
   const { t } = useTranslation();
   const { type, members } = request;
-  const workSites = directory.sites.filter(({ id }) => members.some(({ siteIds }) => siteIds.includes(id)));
+  const workSites = directory.sites.filter(
+    ({ id }) =>
+      members.some(({ siteIds }) => siteIds.includes(id)) &&
+      (type !== 'setCrew' || directory.siteIdsWithCrews.has(id)),
+  );
   const [siteId, setSiteId] = useState(
     request.siteId ?? (workSites.length === 1 ? workSites[0]?.id : undefined),
   );

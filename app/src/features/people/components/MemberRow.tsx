@@ -71,34 +71,34 @@ export const MemberRow = memo(function MemberRow(props: MemberRowProps) {
           />
         </Stack>
       )}
-      <Row fill wrap gap="xs">
-        <Stack gap="none" style={styles.text}>
+      <Stack fill gap="none">
+        <Row wrap gap="xs" justify="space-between">
           <AppText variant="bodyStrong">{name}</AppText>
-          {details.length > 0 && (
-            <AppText variant="caption" color="textSecondary">
-              {details.join(' · ')}
-            </AppText>
+          {!isActive && (
+            <StatusChip tone="neutral" icon="account-off-outline" label={t('people.status.removed')} />
           )}
-          {unknownKey && (
-            <AppText variant="captionStrong" color="warningText">
-              {t(`people.list.${unknownKey}`)}
-            </AppText>
+          {isActive && sites.length > 0 && (
+            <ClearanceChip
+              requirements={getRequirements(
+                member,
+                assignments,
+                sites.map(({ site }) => site),
+                now,
+              )}
+            />
           )}
-        </Stack>
-        {!isActive && (
-          <StatusChip tone="neutral" icon="account-off-outline" label={t('people.status.removed')} />
+        </Row>
+        {details.length > 0 && (
+          <AppText variant="caption" color="textSecondary">
+            {details.join(' · ')}
+          </AppText>
         )}
-        {isActive && sites.length > 0 && (
-          <ClearanceChip
-            requirements={getRequirements(
-              member,
-              assignments,
-              sites.map(({ site }) => site),
-              now,
-            )}
-          />
+        {unknownKey && (
+          <AppText variant="captionStrong" color="warningText">
+            {t(`people.list.${unknownKey}`)}
+          </AppText>
         )}
-      </Row>
+      </Stack>
     </Touchable>
   );
 });
@@ -117,6 +117,4 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primarySurface },
   checkbox: { width: AVATAR_SIZE, height: AVATAR_SIZE, justifyContent: 'center' },
-  // Below this width the chip wraps under the text.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

@@ -39,7 +39,7 @@ export function RequirementRow({
         </AppText>
         {dateLabel && (
           <AppText variant="caption" color="textMuted">
-            {dateLabel}
+            · {dateLabel}
           </AppText>
         )}
       </Row>
