@@ -97,6 +97,9 @@ test('sites, crews and job roles', async ({ page }) => {
   await expect(page.getByText(/already have one/)).toBeVisible();
   await captureScreen(page, 'organisation/job-role-taken');
   await pressButton(page, 'Close');
+  await pressButton(page, /^Organisation details/);
+  await captureScreen(page, 'organisation/edit');
+  await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Sites' }).click();
   await pressButton(page, /Harbour Tower/);
   await captureScreen(page, 'organisation/site', { variants: true });
@@ -152,4 +155,25 @@ test('invitations', async ({ page }) => {
   await pressButton(page, 'Send 2 invitations');
   await expect(page.getByText(/No signal/)).toBeVisible();
   await captureScreen(page, 'people/invite-offline');
+});
+
+test("a supervisor's site", async ({ page }) => {
+  await signInAs(page, (await createWorkforce()).supervisorId);
+  await pressButton(page, /code.*Harbour Tower|Harbour Tower.*code/i);
+  await expect(page.getByRole('button', { name: 'Print gate poster' })).toBeVisible();
+  await captureScreen(page, 'organisation/site-supervisor');
+  await pressButton(page, /4 workers/);
+  await captureScreen(page, 'people/list-supervisor');
+  await pressButton(page, /Minh/);
+  await expect(page.getByRole('button', { name: /Version 1/ })).toBeVisible();
+  await pressButton(page, /^Crew/);
+  await page.getByRole('radio', { name: 'Steel fixers' }).click();
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('button', { name: /^Crew Steel fixers/ })).toBeVisible();
+  await captureScreen(page, 'people/member-supervisor');
+  await pressButton(page, /^Finished at this site/);
+  await captureScreen(page, 'people/member-finish');
+  await pressButton(page, 'Mark finished');
+  await expect(page.getByText('Not at your sites')).toBeVisible();
+  await captureScreen(page, 'people/member-finished');
 });

@@ -4,11 +4,12 @@ import { useCrews, useJobRoles, useSites } from '../../../data/organisationQueri
 import { combineResults, withData } from '../../../data/queryResult';
 
 export function useDirectory() {
-  const result = combineResults({ sites: useSites(), crews: useCrews(), jobRoles: useJobRoles() });
-  const { sites, crews, jobRoles } = result.data ?? {};
+  const sites = useSites();
+  const crews = useCrews();
+  const jobRoles = useJobRoles();
   const directory = useMemo(
-    () => sites && crews && jobRoles && createDirectory(sites, crews, jobRoles),
-    [sites, crews, jobRoles],
+    () => sites.data && crews.data && jobRoles.data && createDirectory(sites.data, crews.data, jobRoles.data),
+    [sites.data, crews.data, jobRoles.data],
   );
-  return withData(result, directory);
+  return withData(combineResults({ sites, crews, jobRoles }), directory);
 }

@@ -1,8 +1,8 @@
 import type { Membership } from '@lanyard/domain/entities/membership';
 import { useTranslation } from 'react-i18next';
 
-/** An invited person is a member from their first sign-in, before they give a name. */
+/** A name is empty between an invited person's first sign-in and their giving one, and after account deletion. */
 export function useMemberName(member: Membership | undefined): string {
   const { t } = useTranslation();
-  return member?.displayName || t('people.unnamed');
+  return member?.displayName || t(member?.status === 'removed' ? 'people.deletedAccount' : 'people.unnamed');
 }
