@@ -97,7 +97,7 @@ test('scans', async ({ page }) => {
     'Site rules.jpg',
     await buildScan('Wear a hard hat at all times.\nKeep clear of moving plant.', { rotation: 90 }),
   );
-  await captureState(page, 'ocr-progress', 'Scanned page 1 of 1');
+  await captureState(page, 'ocr-progress', 'Reading scanned page 1 of 1');
   await captureState(page, 'review-scan', '1 of 1 included');
 
   await page.getByRole('button', { name: 'Remove this file' }).click();

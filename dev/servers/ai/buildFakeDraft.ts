@@ -67,6 +67,9 @@ function buildStep({ pageNumber, heading, hazard, instructions }: Topic): DraftO
     quotations.push(shorten(instruction, room));
     body = `${body} ${toSentence(shorten(instruction, room))}`.trim();
   }
+  // A title's numbers must be in the passage too.
+  if (/\d/.test(heading) && !hazard?.startsWith(heading))
+    quotations.unshift(heading.slice(0, MAX_HAZARD_LENGTH));
   const title = toTitle(heading || body);
   // "Danger" would select the warning sign for every step.
   const subject = `${title} ${hazard ?? ''}`.replace(/danger|risk/gi, '');

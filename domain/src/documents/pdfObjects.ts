@@ -15,8 +15,18 @@ export function readReference(source: string, key: string): number | undefined {
   return match ? Number(match[1]) : undefined;
 }
 
+/** Returns no content for an encrypted, invalid or oversize stream. */
+function decodeStream(dictionary: string, data: Uint8Array): string {
+  if (data.length > MAX_OBJECT_STREAM_BYTES) return '';
+  try {
+    return decodeLatin1(dictionary.includes('/FlateDecode') ? unzlibSync(data) : data);
+  } catch {
+    return '';
+  }
+}
+
 function readObjectStream(dictionary: string, data: Uint8Array): [number, string][] {
-  const content = decodeLatin1(dictionary.includes('/FlateDecode') ? unzlibSync(data) : data);
+  const content = decodeStream(dictionary, data);
   const firstOffset = readInteger(dictionary, 'First') ?? 0;
   const entries = [...content.slice(0, firstOffset).matchAll(/(\d+)\s+(\d+)/g)];
   return entries.map((entry, index) => {
@@ -25,19 +35,12 @@ function readObjectStream(dictionary: string, data: Uint8Array): [number, string
   });
 }
 
-export interface PdfObjects {
-  /** The source of each object, without its stream data, by object number. */
-  objects: Map<number, string>;
-  /** False if an encrypted, oversize or invalid object stream was skipped. */
-  isComplete: boolean;
-}
-
 /**
- * Indexes a PDF's objects in file order, where a later definition replaces an earlier one. It exists
- * because every PDF library adds about a megabyte to the phone bundle; the server uses PDF.js.
+ * Returns the source of each object by number, where a later definition replaces an earlier one. It
+ * exists because every PDF library adds about a megabyte to the phone bundle; the server uses PDF.js.
  */
-export function indexPdfObjects(bytes: Uint8Array, source: string): PdfObjects {
-  const result: PdfObjects = { objects: new Map(), isComplete: true };
+export function indexPdfObjects(bytes: Uint8Array, source: string): Map<number, string> {
+  const objects = new Map<number, string>();
   const objectStart = /(\d{1,10})\s{1,4}\d{1,5}\s{1,4}obj/g;
   const bodyEnd = /endobj|stream\r?\n/g;
 
@@ -46,20 +49,14 @@ export function indexPdfObjects(bytes: Uint8Array, source: string): PdfObjects {
     const end = bodyEnd.exec(source);
     if (!end) break;
     const body = source.slice(objectStart.lastIndex, end.index);
-    result.objects.set(Number(start[1]), body);
+    objects.set(Number(start[1]), body);
 
     objectStart.lastIndex = end[0] === 'endobj' ? end.index : source.indexOf('endstream', end.index);
     if (objectStart.lastIndex < 0) break;
     if (!/\/Type\s*\/ObjStm/.test(body)) continue;
 
     const data = bytes.subarray(bodyEnd.lastIndex, objectStart.lastIndex);
-    try {
-      if (data.length > MAX_OBJECT_STREAM_BYTES)
-        throw new RangeError(`object stream of ${data.length} bytes`);
-      for (const [number, object] of readObjectStream(body, data)) result.objects.set(number, object);
-    } catch {
-      result.isComplete = false;
-    }
+    for (const [number, object] of readObjectStream(body, data)) objects.set(number, object);
   }
-  return result;
+  return objects;
 }

@@ -2,10 +2,10 @@ import type { PictureId } from '@lanyard/domain/pictures/pictureLibrary';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { Stack } from '../../components/Stack';
 import { DocumentCard } from './DocumentCard';
 import { SaveErrorBanner } from './SaveErrorBanner';
+import { StageMessage } from './StageMessage';
 import { StageScreen } from './StageScreen';
 import type { DraftCreation } from './useDraftCreation';
 import type { PendingDocument } from './usePendingDocument';
@@ -22,7 +22,16 @@ interface ProblemStageProps {
   onDiscard: () => void;
 }
 
-export function ProblemStage({ stage, document, creation, pictureId, title, message, action, onDiscard }: ProblemStageProps) {
+export function ProblemStage({
+  stage,
+  document,
+  creation,
+  pictureId,
+  title,
+  message,
+  action,
+  onDiscard,
+}: ProblemStageProps) {
   const { t } = useTranslation();
 
   return (
@@ -30,15 +39,25 @@ export function ProblemStage({ stage, document, creation, pictureId, title, mess
       stage={stage}
       footer={
         <Stack gap="sm">
-          <Button variant="secondary" label={action.label} disabled={creation.isOpeningBlankDraft} onPress={action.onPress} />
-          <Button label={t('documents.writeManually')} icon="pencil-outline" loading={creation.isOpeningBlankDraft} onPress={creation.writeManually} />
+          <Button
+            variant="secondary"
+            label={action.label}
+            disabled={creation.isOpeningBlankDraft}
+            onPress={action.onPress}
+          />
+          <Button
+            label={t('documents.writeManually')}
+            icon="pencil-outline"
+            loading={creation.isOpeningBlankDraft}
+            onPress={creation.writeManually}
+          />
         </Stack>
       }
     >
       <DocumentCard document={document} onRemove={onDiscard} />
       <SaveErrorBanner creation={creation} />
       <Stack fill role="alert">
-        <EmptyState pictureId={pictureId} title={title} message={message} />
+        <StageMessage pictureId={pictureId} title={title} message={message} />
       </Stack>
     </StageScreen>
   );

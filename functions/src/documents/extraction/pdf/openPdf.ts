@@ -11,6 +11,7 @@ export type PdfPage = Awaited<ReturnType<PdfDocument['getPage']>>;
 
 // PDF.js calls this method, which Node 20 lacks, and drops the page's operators when the call throws.
 if (!('transferToFixedLength' in ArrayBuffer.prototype)) {
+  // eslint-disable-next-line no-extend-native -- a polyfill of the standard method
   Object.defineProperty(ArrayBuffer.prototype, 'transferToFixedLength', {
     configurable: true,
     writable: true,

@@ -1,7 +1,7 @@
-import { startFakeAiServer, type ScriptedReply } from '@lanyard/dev/servers/ai/startFakeAiServer';
+import { startFakeAiServer, type ScriptedReply } from './startFakeAiServer';
 import { afterEach, beforeEach, expect, it } from 'vitest';
-import { runChatTask } from './chatClient';
-import { createTranslationTask } from './translationTask';
+import { runChatTask } from '@lanyard/functions/src/ai/chatClient';
+import { createTranslationTask } from '@lanyard/functions/src/ai/translationTask';
 
 const task = createTranslationTask({
   sourceLanguage: 'English',
