@@ -1,9 +1,11 @@
 import type { User } from '@lanyard/domain/entities/user';
 import type { Query } from 'firebase-admin/firestore';
+import { getAccountLock } from '../auth/accounts';
 import { getSignInRequests } from '../auth/signInRequests';
 import type { Context } from '../core/context';
 import { getPassportShares } from '../passport/shares';
 import { getInvitations } from '../people/invitations';
+import { getSsoIdentities } from '../sso/ssoIdentities';
 
 interface PersonalDocuments {
   /** The key in the data export. */
@@ -27,6 +29,16 @@ export function listPersonalDocuments(context: Context, { id: userId, email }: U
       name: 'signInRequests',
       query: getSignInRequests(context).where('email', '==', address),
       exportedFields: ['email', 'language', 'expiresAt'],
+    },
+    {
+      name: 'singleSignOnIdentities',
+      query: getSsoIdentities(context).where('userId', '==', userId),
+      exportedFields: ['userId'],
+    },
+    {
+      name: 'accountLocks',
+      query: getAccountLock(context, address).parent.where('userId', '==', userId),
+      exportedFields: ['userId'],
     },
     {
       name: 'invitationsReceived',

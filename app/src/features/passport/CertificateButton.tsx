@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/showToast';
 import { useErrorMessage } from '../../data/useErrorMessage';
-import { useShareFile } from '../../data/useShareFile';
+import { decodeBase64, useShareFile } from '../../data/useShareFile';
 import { useServices } from '../../services/ServicesContext';
 
 const MAX_FILE_TITLE_LENGTH = 40;
@@ -30,7 +30,7 @@ export function CertificateButton({ completion, variant }: CertificateButtonProp
   const { mutate, isPending } = useMutation({
     async mutationFn() {
       const { pdfBase64 } = await api.call(createCertificate, { completionId: completion.id });
-      const content = Uint8Array.from(atob(pdfBase64), (character) => character.charCodeAt(0));
+      const content = decodeBase64(pdfBase64);
       await shareFile({ fileName: getFileName(completion), mime: 'application/pdf', content });
     },
     onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),

@@ -17,8 +17,7 @@ export function DataExportRow() {
   const { mutate, isPending } = useMutation({
     async mutationFn() {
       const { json } = await api.call(exportMyData, {});
-      const content = new TextEncoder().encode(json);
-      await shareFile({ fileName: 'lanyard-my-data.json', mime: 'application/json', content });
+      await shareFile({ fileName: 'lanyard-my-data.json', mime: 'application/json', content: json });
     },
     onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
   });
