@@ -60,6 +60,9 @@ test('acceptance 3: a generated draft has steps and questions, and all of it can
     await getField(page, 'Module title').fill('Ladder safety');
     await getButton(page, 'Change cover picture').click();
     await choosePicture(page, 'Harness');
+    await getButton(page, 'Add step').click();
+    await getField(page, 'Step title').fill('Report damage');
+    await getField(page, 'Step text').fill('Tell your supervisor.');
     await getButton(page, /^Step 1: /).click();
     await expect(page.getByText(/From page 1/)).toBeVisible();
     await getField(page, 'Step title').fill('Check your ladder');
@@ -78,9 +81,6 @@ test('acceptance 3: a generated draft has steps and questions, and all of it can
     await getButton(page, 'Move down').click();
     await getButton(page, 'Delete step').click();
     await getButton(page, 'Undo').click();
-    await getButton(page, 'Add step').click();
-    await getField(page, 'Step title').fill('Report damage');
-    await getField(page, 'Step text').fill('Tell your supervisor.');
   });
 
   await test.step('edit the quiz', async () => {
@@ -115,7 +115,7 @@ test('acceptance 3: a generated draft has steps and questions, and all of it can
   expect(question).toMatchObject({
     prompt: 'What do you do first?',
     correctOptionId: question?.options[1]?.id,
-    stepId: content.steps.at(-1)?.id,
+    stepId: content.steps.find(({ title }) => title === 'Report damage')?.id,
   });
   expect(question?.options.slice(0, 2)).toMatchObject([
     { text: 'Climb' },
