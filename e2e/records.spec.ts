@@ -71,6 +71,18 @@ test('View as taught replays the version in the language that the worker read', 
   await expect(page.getByText('[vi] Step body 1.')).toBeVisible();
 });
 
+test('an admin exports a record as a certificate', async ({ page, backend }) => {
+  const organisation = await backend.fixtures.createOrganisation();
+  const { completedDate } = await signVersion(organisation.workerId, await publishVersion(organisation));
+  await signInAs(page, organisation.adminId);
+  await page.getByRole('button', { name: /Minh Nguyễn signed/ }).click();
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: /certificate/i }).click();
+
+  expect((await download).suggestedFilename()).toBe(`Certificate-Working-at-heights-${completedDate}.pdf`);
+});
+
 test("a supervisor filters their own site's log", async ({ page, backend }) => {
   const organisation = await backend.fixtures.createOrganisation();
   await signVersion(organisation.workerId, await publishVersion(organisation));

@@ -8,6 +8,7 @@ import { QueryContent } from '../../data/QueryContent';
 import { useRefresh } from '../../data/useRefresh';
 import type { RootScreenProps } from '../../navigation/types';
 import { useManagedOrganisation } from '../../session/SessionContext';
+import { CertificateButton } from '../passport/CertificateButton';
 import { AttemptsSection } from './detail/AttemptsSection';
 import { ContentSection } from './detail/ContentSection';
 import { IssuerSection } from './detail/IssuerSection';
@@ -21,18 +22,21 @@ import { useRecordDetail } from './detail/useRecordDetail';
 function RecordSections({ detail }: { detail: RecordDetail }) {
   const { isAdmin } = useManagedOrganisation();
   const { completion } = detail;
-  const isRevocable = isAdmin && completion.status === 'verified' && completion.userId !== null;
+  const hasAdminActions = isAdmin && completion.userId !== null;
 
   return (
     <>
       <RecordSummary detail={detail} />
       <RecordNotices detail={detail} />
+      {hasAdminActions && detail.findings.length === 0 && (
+        <CertificateButton completion={completion} variant="secondary" />
+      )}
       <SigningSection detail={detail} isAdmin={isAdmin} />
       <ContentSection detail={detail} isAdmin={isAdmin} />
       {detail.attempts.length > 0 && <AttemptsSection detail={detail} />}
       <IssuerSection completion={completion} />
       <RetentionSection detail={detail} />
-      {isRevocable && <RevokeButton completion={completion} />}
+      {hasAdminActions && completion.status === 'verified' && <RevokeButton completion={completion} />}
     </>
   );
 }
