@@ -20,7 +20,7 @@ export async function openModule(page: Page, title: string): Promise<void> {
 }
 
 export async function openStage(page: Page, name: 'Steps' | 'Quiz' | 'Translate' | 'Publish'): Promise<void> {
-  await page.getByRole('tab', { name: `${name}, step` }).click();
+  await page.getByRole('tab', { name }).click();
 }
 
 /** Presses the button that opens the file picker, and chooses a file. */

@@ -1,3 +1,4 @@
+import { ROOT_DIRECTORY } from '@lanyard/dev/stack/paths';
 import { createDraftModule } from '@lanyard/dev/testing/modules/createDraftModule';
 import { translateDraft } from '@lanyard/domain/api/ai';
 import { createMediaUpload } from '@lanyard/domain/api/media';
@@ -8,6 +9,8 @@ import { approveTranslation } from '@lanyard/domain/modules/translations';
 import { buildModuleVersion } from '@lanyard/domain/testing/builders';
 import { addTranslation } from '@lanyard/domain/testing/draftBuilders';
 import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import {
   buildPhotoFile,
   chooseFile,
@@ -120,6 +123,29 @@ test('steps and quiz', async ({ page }) => {
   await reference.update({ 'content.title': 'Ladders' });
   await goOnline(page);
   await captureWhenVisible(page, /changed on another phone/, 'conflict');
+});
+
+test('video and narration', async ({ page, context }) => {
+  await context.grantPermissions(['microphone']);
+  await openEditor(page, addVietnamese(HEIGHTS_CONTENT));
+  await getButton(page, /^Step 2:/).click();
+  await getButton(page, 'Narration').click();
+  await page.getByRole('radio', { name: 'Vietnamese' }).click();
+  await getButton(page, 'Record').click();
+  await captureWhenVisible(page, /Recording 0:0[1-9]/, 'narration-recording');
+  await getButton(page, 'Stop and save').click();
+  await captureWhenVisible(page, 'Record again', 'narration-recorded', { variants: true });
+  await getButton(page, 'Close').click();
+
+  const release = await holdRequests(page, createMediaUpload);
+  await getButton(page, 'Photo or video').click();
+  const buffer = await readFile(path.join(ROOT_DIRECTORY, 'dev/demo/modules/ladder.mp4'));
+  await chooseFile(page, 'Choose a photo or video', { name: 'ladder.mp4', mimeType: 'video/mp4', buffer });
+  await captureWhenVisible(page, /^Uploading/, 'steps-video');
+  await openStage(page, 'Publish');
+  await captureWhenVisible(page, 'Wait for the upload to finish', 'publish-uploading');
+  await release();
+  await expect(page.getByText('Ready to publish')).toBeVisible();
 });
 
 test('translate and publish', async ({ page }) => {

@@ -152,7 +152,7 @@ describe('ModuleEditorScreen', () => {
   it("translates into a worker's language after a retry", async () => {
     const { services } = await renderEditor();
     services.api.reject(translateDraft, 'ai-failed');
-    await press(/^Translate/, 'tab');
+    await press(/Translate/, 'tab');
     await press('Samoan · 1 person');
     services.api.respond(translateDraft, ({ texts }) => ({ texts }));
 
@@ -164,7 +164,7 @@ describe('ModuleEditorScreen', () => {
   it('opens the step that blocks publishing', async () => {
     const steps = buildDraftSteps(2).map((step, index) => (index === 1 ? { ...step, body: '' } : step));
     await renderEditor({ content: buildDraftContent({ steps }) });
-    await press(/^Publish/, 'tab');
+    await press(/Publish/, 'tab');
 
     await press(/^Add the step's text/);
 
@@ -173,7 +173,7 @@ describe('ModuleEditorScreen', () => {
 
   it('warns before it publishes an unreviewed translation', async () => {
     const { services } = await renderEditor({ content: addTranslation(buildDraftContent(), 'vi') });
-    await press(/^Publish/, 'tab');
+    await press(/Publish/, 'tab');
     await screen.findByText('Ready to publish');
 
     await press('Publish');
@@ -186,7 +186,7 @@ describe('ModuleEditorScreen', () => {
     const { services } = await renderEditor();
     fireEvent.changeText(await screen.findByLabelText('Module title'), 'Ladders');
     services.database.setError('moduleDrafts', 'unavailable');
-    await press(/^Publish/, 'tab');
+    await press(/Publish/, 'tab');
     await screen.findByText('Ready to publish');
 
     await press('Publish');
