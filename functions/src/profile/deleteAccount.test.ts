@@ -9,6 +9,7 @@ import { deleteAccount, previewDeletion, updateProfile } from '@lanyard/domain/a
 import { buildDraftContent } from '@lanyard/domain/testing/draftBuilders';
 import { describe, expect, it, vi } from 'vitest';
 import { createUser } from '../auth/accounts';
+import { listDocuments } from '../core/documents';
 import { getObjectStore } from '../core/objectStore';
 import { getMembershipReference } from '../people/memberships';
 import { findIntactCompletionIds } from '../records/checkCompletions';
@@ -142,9 +143,9 @@ it('finishes on a second run after a failure, and logs the request once', async 
 
   await callAs(user.id, deleteAccount, {});
 
-  const events = context.collections.auditEvents.where('orgId', '==', employer.orgId);
+  const events = await listDocuments(context.collections.auditEvents.where('orgId', '==', employer.orgId));
   expect(await findLocations(user.email!)).toEqual([]);
-  expect((await events.where('type', '==', 'member.deletionRequested').get()).size).toBe(1);
+  expect(events.filter(({ type }) => type === 'member.deletionRequested')).toHaveLength(1);
 });
 
 describe('a sole admin', () => {

@@ -6,7 +6,8 @@ import type { UserContext } from '../core/context';
 import { listDocuments } from '../core/documents';
 import { createRefusal } from '../core/feature';
 import { saveMembership } from '../people/memberships';
-import { listSuccessions, type Succession } from './succession';
+import { getSsoConnections } from '../sso/ssoConnections';
+import { listSuccessions } from './succession';
 
 /** The document stays until the person's records are pseudonymised, with nothing in it that names them. */
 function endMembership(context: UserContext, transaction: Transaction, membership: Membership): void {
@@ -37,24 +38,30 @@ function endMembership(context: UserContext, transaction: Transaction, membershi
   });
 }
 
-/** Hands the admin's drafts to the successor, or voids the site codes so that nobody joins without an admin. */
-async function prepareSuccession(context: UserContext, transaction: Transaction, succession: Succession) {
-  const { orgId } = succession;
-  if (succession.type === 'needsHandover') {
-    throw createRefusal(deleteAccount, 'last-admin', `orgId "${orgId}" must keep one active admin`);
-  }
-  const { query, fields } =
-    succession.type === 'continues'
-      ? {
-          query: context.firestore.collection('moduleDrafts').where('ownerId', '==', context.userId),
-          fields: { ownerId: succession.successor.userId },
-        }
-      : {
-          query: context.firestore.collection('siteCodes').where('isActive', '==', true),
-          fields: { isActive: false },
-        };
-  const snapshot = await transaction.get(query.where('orgId', '==', orgId).select());
-  return snapshot.docs.map(({ ref }) => ({ reference: ref, fields }));
+/** A transaction reads before it writes, so each preparation returns its writes. */
+type Write = () => void;
+
+async function prepareDraftHandover(
+  context: UserContext,
+  transaction: Transaction,
+  successor: Membership,
+): Promise<Write> {
+  const query = context.firestore
+    .collection('moduleDrafts')
+    .where('orgId', '==', successor.orgId)
+    .where('ownerId', '==', context.userId);
+  const { docs } = await transaction.get(query.select());
+  return () => docs.forEach(({ ref }) => transaction.update(ref, { ownerId: successor.userId }));
+}
+
+/** Voids the site codes and single sign-on, so that nobody joins an organisation without an admin. */
+async function prepareClosure(context: UserContext, transaction: Transaction, orgId: string): Promise<Write> {
+  const query = context.collections.siteCodes.where('orgId', '==', orgId).where('isActive', '==', true);
+  const { docs } = await transaction.get(query);
+  return () => {
+    for (const { ref } of docs) transaction.update(ref, { isActive: false });
+    transaction.delete(getSsoConnections(context).doc(orgId));
+  };
 }
 
 /** Ends all of the caller's memberships, or none. `transaction` can read nothing afterwards. */
@@ -62,10 +69,18 @@ export async function leaveOrganisations(context: UserContext, transaction: Tran
   const query = context.collections.memberships.where('userId', '==', context.userId);
   const memberships = await listDocuments(query, transaction);
   const successions = await listSuccessions(context, memberships, transaction);
-  const updates = await Promise.all(
-    successions.map((succession) => prepareSuccession(context, transaction, succession)),
-  );
+  const blocked = successions.find(({ type }) => type === 'needsHandover');
+  if (blocked) {
+    throw createRefusal(deleteAccount, 'last-admin', `orgId "${blocked.orgId}" must keep one active admin`);
+  }
 
-  for (const { reference, fields } of updates.flat()) transaction.update(reference, fields);
+  const writes = await Promise.all(
+    successions.map((succession) =>
+      succession.type === 'continues'
+        ? prepareDraftHandover(context, transaction, succession.successor)
+        : prepareClosure(context, transaction, succession.orgId),
+    ),
+  );
+  for (const write of writes) write();
   for (const membership of memberships) endMembership(context, transaction, membership);
 }
