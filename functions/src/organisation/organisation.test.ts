@@ -93,6 +93,12 @@ describe('sites', () => {
     expect((await createSite()).code).toMatch(/^[A-HJ-NP-Z2-9]{6}$/);
   });
 
+  it('skips a code that spells an offensive word', async () => {
+    vi.mocked(createCode).mockReturnValueOnce('7DEAD4').mockReturnValueOnce('H3RT8N');
+
+    expect((await createSite()).code).toBe('H3RT8N');
+  });
+
   it('returns the same site and code for a repeated request', async () => {
     expect(await createSite()).toEqual(await createSite());
   });

@@ -11,6 +11,10 @@ import { checkRateLimit, type RateLimit } from '../core/rateLimit';
 
 const WRONG_CODE_LIMIT: RateLimit = { name: 'wrongSiteCodes', maxCount: 10, windowMs: 15 * MINUTE_MS };
 
+/** A code is printed in large type at the gate, so one that spells any of these is never issued. */
+const OFFENSIVE_WORD_PATTERN =
+  /ANAL|ANUS|ARSE|ASS|CUM|CUNT|DEAD|FAG|FU[CK]|KKK|NAZ|RAPE|SEX|SLUT|TWAT|WANK|WTF/;
+
 /** Reads, then writes: call it after the transaction's other reads. A voided code still counts as used. */
 export async function issueSiteCode(
   context: Context,
@@ -20,7 +24,7 @@ export async function issueSiteCode(
   let reference;
   do {
     reference = context.collections.siteCodes.doc(createCode(SITE_CODE_LENGTH));
-  } while (await findDocument(reference, transaction));
+  } while (OFFENSIVE_WORD_PATTERN.test(reference.id) || (await findDocument(reference, transaction)));
 
   transaction.create(reference, {
     id: reference.id,
