@@ -1,11 +1,25 @@
+import { workingAtHeightsModule } from '@lanyard/dev/demo/modules';
+import { getMediaUrls } from '@lanyard/domain/api/media';
 import { revokeCompletion, submitCompletion } from '@lanyard/domain/api/records';
 import { addDaysToDate, DAY_MS, getLocalDate } from '@lanyard/domain/dates';
 import type { Assignment } from '@lanyard/domain/entities/assignment';
 import type { ModuleVersion } from '@lanyard/domain/entities/moduleVersion';
-import { buildSteps } from '@lanyard/domain/testing/builders';
+import { buildQuestions, buildSteps } from '@lanyard/domain/testing/builders';
 import { buildCompletionSubmission } from '@lanyard/domain/testing/recordBuilders';
 
-import { captureScreen, expect, goOffline, signInAs, test } from '../support';
+import { answerQuiz, completeModule, getButton, readSteps } from '../playerActions';
+import { createDemoTraining } from '../playerSetup';
+import {
+  captureScreen,
+  expect,
+  failRequests,
+  goOffline,
+  goOnline,
+  holdRequests,
+  openApp,
+  signInAs,
+  test,
+} from '../support';
 import { backend } from '../support/backend';
 
 const { fixtures } = backend;
@@ -98,4 +112,87 @@ test('My Training at two employers', async ({ page }) => {
   await signInAs(page, userId);
   await expect(page.getByRole('switch', { name: /^Available offline/ })).toHaveCount(2);
   await captureScreen(page, 'training/two-employers', { variants: true });
+});
+
+test('My Training with work on the phone, and Pending items', async ({ page }) => {
+  const { userId, getDate, assign } = await createWorker();
+  const content = { steps: buildSteps(2), questions: buildQuestions(1) };
+  await assign('Working at heights', 'ladder', { dueDate: getDate(-2) });
+  await assign('Fire and evacuation', 'fire-extinguisher', { dueDate: getDate(4) }, content);
+  const signedVersion = await assign('Site induction', 'hard-hat', {}, content);
+  await assign('Silica dust', 'respirator', {}, content);
+  const openModule = (title: string) => page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+  await signInAs(page, userId);
+  await expect(page.getByRole('switch', { name: /^Available offline/ })).toHaveCount(4);
+  await goOffline(page);
+
+  await openModule('Working at heights');
+  await getButton(page, 'Next').click();
+  await expect(page.getByRole('progressbar', { name: 'Step 2 of 7' })).toBeVisible();
+  await getButton(page, 'Close').click();
+  await openModule('Site induction');
+  await completeModule(page, content);
+  await getButton(page, 'Done').click();
+  await page.reload();
+  await expect(page.getByText('1 item pending sync')).toBeVisible();
+  await captureScreen(page, 'training/pending-sync', { variants: true });
+
+  await openModule('Silica dust');
+  await getButton(page, 'Next').click();
+  await getButton(page, 'Close').click();
+  await openModule('Fire and evacuation');
+  await readSteps(page);
+  await answerQuiz(page, content);
+  await expect(page.getByText('You passed')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Ready to sign')).toBeVisible();
+  await captureScreen(page, 'training/local-statuses', { height: 1250 });
+
+  await getButton(page, 'View').click();
+  await captureScreen(page, 'training/pending-items-offline', { variants: true });
+
+  const restoreRequests = await failRequests(page, 'callables');
+  await goOnline(page);
+  await expect(page.getByText('Will try again').first()).toBeVisible();
+  await captureScreen(page, 'training/pending-items-retrying');
+
+  const storedVersion = backend.firestore.doc(`moduleVersions/${signedVersion.id}`);
+  await storedVersion.update({ contentHash: '0'.repeat(64) });
+  await restoreRequests();
+  await getButton(page, 'Retry').click();
+  await expect(page.getByText('Not accepted', { exact: true })).toBeVisible();
+  await captureScreen(page, 'training/pending-items-refused', { variants: true });
+
+  await storedVersion.update({ contentHash: signedVersion.contentHash });
+  await getButton(page, 'Retry').click();
+  await expect(page.getByText('Everything is sent')).toBeVisible();
+  await captureScreen(page, 'training/pending-items-empty');
+});
+
+test('My Training while downloading', async ({ page }) => {
+  const { workerId } = await createDemoTraining(workingAtHeightsModule);
+  await openApp(page);
+  await page.evaluate(() => globalThis.devTools!.setMobileData(true));
+  await signInAs(page, workerId);
+  await expect(page.getByText(/Video waits for Wi-Fi/)).toBeVisible();
+  await captureScreen(page, 'training/waiting-for-wifi', { variants: true });
+
+  const restoreRequests = await failRequests(page, getMediaUrls);
+  await getButton(page, 'Download now').click();
+  await expect(page.getByText(/Download stopped/)).toBeVisible();
+  await captureScreen(page, 'training/download-failed');
+
+  await restoreRequests();
+  await page.getByRole('switch').click();
+  const releaseRequests = await holdRequests(page, getMediaUrls);
+  await page.evaluate(() => globalThis.devTools!.setMobileData(false));
+  await page.getByRole('switch').click();
+  await expect(page.getByText(/^Downloading/)).toBeVisible();
+  await captureScreen(page, 'training/downloading');
+
+  await releaseRequests();
+  await expect(page.getByRole('switch', { name: /^Available offline/ })).toBeChecked();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await getButton(page, 'Free space').click();
+  await captureScreen(page, 'training/free-space');
 });

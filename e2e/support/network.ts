@@ -19,6 +19,8 @@ async function serveBundledFile(route: Route) {
 
 /** Cuts the browser's network, as airplane mode does. `page.reload()` still works, as an app restart. */
 export async function goOffline(page: Page): Promise<void> {
+  // A page that a route served has no loopback address, so it needs this to reach the back end again.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().route(PREVIEW_PATTERN, serveBundledFile);
   await page.context().setOffline(true);
 }

@@ -4,6 +4,7 @@ import type { AttemptSubmission, CompletionSubmission } from '@lanyard/domain/ap
 import type { Completion } from '@lanyard/domain/entities/completion';
 
 import { isCompletionItem, type ModuleLabel } from './outbox/outboxItem';
+import { listPendingItems } from './outbox/listPendingItems';
 import { useSync } from './SyncContext';
 
 /** `addAttempt` and `addCompletion` resolve once the record is on the device, and reject with `StorageFullError`. */
@@ -11,16 +12,13 @@ export function useOutbox() {
   const { outbox, progress } = useSync();
   const state = useStore(outbox.store);
   const pendingCompletions = state.items.filter(isCompletionItem);
-  // To the worker, a signed module and the quiz that it passed are one item.
-  const signedAttemptIds = pendingCompletions.map((item) => item.request.attempt.id);
-  const items = state.items.filter((item) => !signedAttemptIds.includes(item.request.id));
+  const items = listPendingItems(state);
 
   return {
     items,
     pendingCompletions,
     pendingCount: items.length + state.unreadableCount,
     unreadableCount: state.unreadableCount,
-    sendingKey: state.sendingKey,
     retry: () => outbox.retry(),
     addAttempt: (version: ModuleLabel, request: AttemptSubmission) => outbox.addAttempt(version, request),
     /** Also clears the version's progress. Resolves with the id of the attempt's one completion. */

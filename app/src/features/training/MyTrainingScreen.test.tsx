@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { TestServices } from '@lanyard/dev/testing/app/createTestServices';
 import { renderScreen } from '@lanyard/dev/testing/app/renderScreen';
-import { submitCompletion } from '@lanyard/domain/api/records';
+import { submitAttempt, submitCompletion } from '@lanyard/domain/api/records';
 import {
   buildAssignment,
   buildMembership,
@@ -159,6 +159,16 @@ it('shows the cause of a refusal, and sends the item again on Retry', async () =
   await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+});
+
+it("shows the failure of a signed module's quiz on its one pending item", async () => {
+  const services = createPhone();
+  await queueCompletion(services);
+  services.api.reject(submitAttempt, 'timeout');
+
+  await renderScreen(PendingItemsScreen, { services, documents });
+
+  expect(await screen.findByText('The signal is too weak.')).toBeOnTheScreen();
 });
 
 it('downloads a video on mobile data when asked', async () => {

@@ -9,6 +9,7 @@ import { useSession } from '../../session/SessionContext';
 import { useSync } from '../../sync/SyncContext';
 import type { MyTraining } from '../../sync/training/myTraining';
 import { useMyTraining } from '../../sync/useMyTraining';
+import { useOutbox } from '../../sync/useOutbox';
 import { PendingBanner } from './PendingBanner';
 import { ReminderBanner } from './ReminderBanner';
 import { SiteStatusCard } from './SiteStatusCard';
@@ -31,6 +32,7 @@ export function MyTrainingScreen() {
   const sync = useSync();
   const result = useMyTraining();
   const isOnline = useIsOnline();
+  const { pendingCount } = useOutbox();
   const greeting = useGreeting(result.data);
   const refreshProps = useRefresh(() => {
     void sync.resume();
@@ -49,7 +51,7 @@ export function MyTrainingScreen() {
       <QueryContent result={result}>
         {(training) => (
           <>
-            {!isOnline && training.nextItem && (
+            {!isOnline && pendingCount === 0 && training.nextItem && (
               <Banner tone="neutral" icon="wifi-off" message={t('training.offline')} />
             )}
             <ReminderBanner sites={training.sites} />

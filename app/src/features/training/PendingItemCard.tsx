@@ -10,7 +10,7 @@ import { StatusChip } from '../../components/StatusChip';
 import { useErrorMessage } from '../../data/useErrorMessage';
 import { useIsOnline } from '../../data/useIsOnline';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { OutboxItem } from '../../sync/outbox/outboxItem';
+import type { PendingItem } from '../../sync/outbox/listPendingItems';
 import type { Tone } from '../../theme/colors';
 import { useModuleText } from './useModuleText';
 
@@ -22,19 +22,19 @@ const STATE_STYLES = {
   refused: { tone: 'danger', icon: 'alert-circle-outline' },
 } satisfies Record<string, { tone: Tone; icon: IconName }>;
 
-function getItemState(item: OutboxItem, isSending: boolean, isOnline: boolean): keyof typeof STATE_STYLES {
+function getItemState(item: PendingItem, isOnline: boolean): keyof typeof STATE_STYLES {
   if (item.isRefused) return 'refused';
   if (!isOnline) return 'waitingForSignal';
-  if (isSending) return 'sending';
+  if (item.isSending) return 'sending';
   return item.errorCode === null ? 'queued' : 'retrying';
 }
 
-export function PendingItemCard({ item, isSending }: { item: OutboxItem; isSending: boolean }) {
+export function PendingItemCard({ item }: { item: PendingItem }) {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
   const { getTitle } = useModuleText();
   const getErrorMessage = useErrorMessage('training.pending');
-  const state = getItemState(item, isSending, useIsOnline());
+  const state = getItemState(item, useIsOnline());
   const cause =
     item.errorCode && getErrorMessage(new ApiError(item.errorCode, `outbox item "${item.key}" failed`));
 

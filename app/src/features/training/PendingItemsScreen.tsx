@@ -14,7 +14,7 @@ import { PendingItemCard } from './PendingItemCard';
 export function PendingItemsScreen({ navigation }: RootScreenProps<'PendingItems'>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { items, pendingCount, unreadableCount, sendingKey, retry } = useOutbox();
+  const { items, pendingCount, unreadableCount, retry } = useOutbox();
 
   function retryNow() {
     if (isOnline) void retry();
@@ -27,7 +27,12 @@ export function PendingItemsScreen({ navigation }: RootScreenProps<'PendingItems
       onBack={navigation.goBack}
       footer={
         items.length > 0 && (
-          <Button label={t('common.retry')} icon="refresh" loading={sendingKey !== null} onPress={retryNow} />
+          <Button
+            label={t('common.retry')}
+            icon="refresh"
+            loading={items.some((item) => item.isSending)}
+            onPress={retryNow}
+          />
         )
       }
     >
@@ -41,7 +46,7 @@ export function PendingItemsScreen({ navigation }: RootScreenProps<'PendingItems
       )}
       {items.length > 0 && <AppText color="textSecondary">{t('training.pending.explanation')}</AppText>}
       {items.map((item) => (
-        <PendingItemCard key={item.key} item={item} isSending={item.key === sendingKey} />
+        <PendingItemCard key={item.key} item={item} />
       ))}
       {unreadableCount > 0 && (
         <Banner tone="danger" message={t('training.pending.unreadable', { count: unreadableCount })} />
