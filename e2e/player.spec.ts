@@ -115,8 +115,7 @@ test('a signed module is verified with its declaration and location', async ({ p
     {
       language: 'vi',
       declaration: 'Tôi đã hiểu nội dung hướng dẫn an toàn này / I understood this induction',
-      lat: -33.86,
-      lng: 151.2,
+      location: { lat: -33.86, lng: 151.2 },
     },
   ]);
 });

@@ -13,7 +13,7 @@ export const workingAtHeights: ModuleOutline = {
     {
       id: 'ladder-angle',
       pictureId: 'ladder',
-      title: 'Set the ladder at 4 to 1',
+      title: 'Use the 4 to 1 ladder rule',
       body: 'For every 4 metres up, put the feet 1 metre out from the wall. The top must reach 1 metre past the landing. Stand it on firm, level ground and tie it off.',
     },
     {

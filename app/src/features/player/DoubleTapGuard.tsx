@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Stack } from '../../components/Stack';
 
-export const DOUBLE_TAP_INTERVAL_MS = 400;
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** Ignores touches just after mounting, so that a double tap on the previous view's button does not skip this view. */
 export function DoubleTapGuard({ children }: { children: ReactNode }) {

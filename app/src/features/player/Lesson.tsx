@@ -7,6 +7,7 @@ import { QuestionView } from './quiz/QuestionView';
 import { createQuizProgress } from './quiz/quizProgress';
 import { ResultView } from './quiz/ResultView';
 import { StepView } from './steps/StepView';
+import { useHardwareBack } from './useHardwareBack';
 
 export type LessonPosition = Pick<ModuleProgress, 'stepIndex' | 'quiz'>;
 
@@ -30,6 +31,8 @@ export function Lesson({ position, gradedAnswers, onMove, onSubmit, onSign }: Le
   const [revisitedIndex, setRevisitedIndex] = useState<number | null>(null);
   const endRevisit = () => setRevisitedIndex(null);
   const startQuiz = () => onMove({ stepIndex, quiz: createQuizProgress(content.questions) });
+
+  useHardwareBack(revisitedIndex === null ? undefined : endRevisit);
 
   if (revisitedIndex !== null) {
     return (

@@ -7,11 +7,19 @@ import { useNarrator } from './NarratorProvider';
 /** Says why Listen is silent. */
 export function ListenNotice() {
   const { t } = useTranslation();
-  const failure = useStore(useNarrator().store, (state) => state.failure);
+  const narrator = useNarrator();
+  const failure = useStore(narrator.store, (state) => state.failure);
   if (!failure) return null;
   const message =
     failure.type === 'noVoice'
       ? t('player.listen.noVoice', { language: getLanguage(failure.language).nativeName })
       : t('player.listen.failed');
-  return <Banner tone="warning" icon="volume-off" message={message} />;
+  return (
+    <Banner
+      tone="warning"
+      icon="volume-off"
+      message={message}
+      action={{ label: t('common.ok'), onPress: () => narrator.turnOff() }}
+    />
+  );
 }

@@ -44,7 +44,7 @@ export class Narrator {
   }
 
   turnOff(): void {
-    this.store.setState({ isAutomatic: false });
+    this.store.setState({ isAutomatic: false, failure: null });
     this.stop();
   }
 

@@ -1,7 +1,7 @@
 import { getTextDirection } from '@lanyard/domain/languages';
 import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { DirectionProvider } from '../../../components/DirectionProvider';
-import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { ListenButton } from './ListenButton';
 import { ListenNotice } from './ListenNotice';
@@ -10,8 +10,9 @@ import { SpokenText } from './SpokenText';
 
 export const HEADING_TEXT_ID = 'heading';
 
-/** Beside the button, a larger scale breaks words on a 320 pt screen. */
-const MAX_HEADING_FONT_SCALE = 1.3;
+/** Above this scale the button moves over the heading, because words would break beside it. */
+const MAX_ROW_FONT_SCALE = 1.3;
+const MAX_HEADING_FONT_SCALE = 1.6;
 
 interface SpokenHeadingProps {
   text: string;
@@ -23,11 +24,12 @@ interface SpokenHeadingProps {
 
 /** A screen's heading with its Listen button. */
 export function SpokenHeading({ text, language, script, children }: SpokenHeadingProps) {
+  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
   return (
     <>
       <DirectionProvider direction={getTextDirection(language)}>
-        <Row align="flex-start">
-          <Stack fill gap="xs" justify="center" style={{ alignSelf: 'stretch' }}>
+        <Stack align="flex-start" style={isStacked ? styles.stacked : styles.row}>
+          <Stack fill={!isStacked} gap="xs" justify="center" style={styles.text}>
             <SpokenText
               role="heading"
               variant="title"
@@ -39,9 +41,15 @@ export function SpokenHeading({ text, language, script, children }: SpokenHeadin
             {children}
           </Stack>
           <ListenButton script={script} />
-        </Row>
+        </Stack>
       </DirectionProvider>
       <ListenNotice />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  stacked: { flexDirection: 'column-reverse' },
+  text: { alignSelf: 'stretch' },
+});

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useLocalFirstQuery } from '../../../sync/useLocalFirstQuery';
 import { usePlayer } from '../PlayerContext';
 
-/** Resolves a media key, and tracks whether the file failed to load. `uri` is undefined until then and after a failure. */
+/** Resolves a media key, and tracks whether the file failed to load. `uri` is undefined until resolved and after a failure. */
 export function usePlayerMedia(mediaKey: string) {
   const { resolveMediaUri } = usePlayer();
   const { data, status, refetch } = useLocalFirstQuery(['playerMediaUri', mediaKey], () =>

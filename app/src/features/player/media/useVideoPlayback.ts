@@ -1,6 +1,6 @@
 import { useEvent, useEventListener } from 'expo';
-import { useVideoPlayer, type VideoPlayer } from 'expo-video';
-import { useEffect, useRef, useState } from 'react';
+import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useNarrator } from '../listen/NarratorProvider';
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.25;
@@ -52,7 +52,7 @@ export function useVideoPlayback({ uri, initialPosition, isActive, onError }: Vi
     player.play();
   }
 
-  useEventListener(player, 'statusChange', ({ status }) => {
+  function applyStatus(status: VideoPlayerStatus): void {
     setIsLoading(status === 'loading');
     if (status === 'error') onError();
     if (status !== 'readyToPlay') return;
@@ -61,7 +61,15 @@ export function useVideoPlayback({ uri, initialPosition, isActive, onError }: Vi
     hasLoaded.current = true;
     if (initialPosition.timeSeconds > 0) seekPlayer(player, initialPosition.timeSeconds);
     if (initialPosition.isPlaying) player.play();
-  });
+  }
+
+  // A local file can load, or fail, before the listener below is added.
+  const applyInitialStatus = useEffectEvent(() => applyStatus(player.status));
+  useEffect(() => {
+    const timer = setTimeout(() => applyInitialStatus());
+    return () => clearTimeout(timer);
+  }, []);
+  useEventListener(player, 'statusChange', ({ status }) => applyStatus(status));
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     if (player.playing) setTimeSeconds(currentTime);
     if (player.duration > 0) setDurationSeconds(player.duration);

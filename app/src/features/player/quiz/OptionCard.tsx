@@ -13,12 +13,13 @@ import { useNarrator } from '../listen/NarratorProvider';
 import { createSegments } from '../listen/script';
 import { useSpokenSentenceIndex } from '../listen/SpokenText';
 import { usePlayer } from '../PlayerContext';
-import { GRID_PICTURE_SIZE, OptionPicture } from './OptionPicture';
+import { useIsShortScreen } from '../useIsShortScreen';
+import { OptionPicture, TILE_PICTURE_SIZE } from './OptionPicture';
 
 /** A `narrowTile` has its Listen button above the picture, which leaves its whole width to the text. */
 export type OptionLayout = 'tile' | 'narrowTile' | 'row';
 
-const ROW_PICTURE_SIZE = 64;
+const SMALL_PICTURE_SIZE = 60;
 
 interface OptionCardProps {
   option: Option;
@@ -38,6 +39,7 @@ export function OptionCard({ option, layout, isSelected, onSelect }: OptionCardP
   const textId = getOptionTextId(option);
   const isSpoken = useSpokenSentenceIndex(textId) !== null;
   const text = getText(option.text);
+  const isShortScreen = useIsShortScreen();
   const isRow = layout === 'row';
 
   return (
@@ -54,6 +56,7 @@ export function OptionCard({ option, layout, isSelected, onSelect }: OptionCardP
         style={[
           styles.card,
           isRow ? styles.row : styles.tile,
+          isShortScreen && styles.short,
           isSelected && styles.selected,
           isSpoken && styles.spoken,
         ]}
@@ -67,7 +70,10 @@ export function OptionCard({ option, layout, isSelected, onSelect }: OptionCardP
         </View>
         <View style={styles.content}>
           <View style={isRow ? styles.rowPicture : styles.tilePicture}>
-            <OptionPicture option={option} size={isRow ? ROW_PICTURE_SIZE : GRID_PICTURE_SIZE} />
+            <OptionPicture
+              option={option}
+              size={isRow || isShortScreen ? SMALL_PICTURE_SIZE : TILE_PICTURE_SIZE}
+            />
           </View>
           <AppText
             variant="cardTitle"
@@ -108,6 +114,7 @@ const styles = StyleSheet.create({
     paddingEnd: sizes.touchTarget,
   },
   tile: { paddingTop: 36 },
+  short: { paddingTop: spacing.sm, paddingBottom: spacing.sm },
   selected: { borderColor: colors.primary, backgroundColor: colors.primarySurface },
   spoken: { borderColor: colors.secondary, backgroundColor: colors.infoSoft },
   content: { flexGrow: 1, flexShrink: 1 },

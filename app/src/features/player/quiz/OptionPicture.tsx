@@ -6,7 +6,7 @@ import { Picture } from '../../../components/Picture';
 import { radii } from '../../../theme/radii';
 import { usePlayerMedia } from '../media/usePlayerMedia';
 
-export const GRID_PICTURE_SIZE = 100;
+export const TILE_PICTURE_SIZE = 100;
 
 export function hasPicture({ imageKey, pictureId }: Option): boolean {
   return Boolean(imageKey ?? pictureId);
@@ -22,7 +22,7 @@ export function OptionPreloader({ question }: { question?: Question }) {
   return (
     <View aria-hidden style={styles.preloader}>
       {question?.options.map((option) => (
-        <OptionPicture key={`${question.id} ${option.id}`} option={option} size={GRID_PICTURE_SIZE} />
+        <OptionPicture key={`${question.id} ${option.id}`} option={option} size={TILE_PICTURE_SIZE} />
       ))}
     </View>
   );

@@ -1,18 +1,17 @@
 import { gradeAnswers, type Answer } from '@lanyard/domain/training/scoring';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { Picture } from '../../../components/Picture';
 import { ProgressRing } from '../../../components/ProgressRing';
-import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { spacing } from '../../../theme/spacing';
-import { DoubleTapGuard } from '../DoubleTapGuard';
-import { ListenButton } from '../listen/ListenButton';
-import { ListenNotice } from '../listen/ListenNotice';
 import { createSegments } from '../listen/script';
+import { OutcomeFrame } from '../OutcomeFrame';
 import { usePlayer } from '../PlayerContext';
+import { useIsShortScreen } from '../useIsShortScreen';
 import { IncorrectQuestionCard } from './IncorrectQuestionCard';
 
 interface ResultViewProps {
@@ -26,6 +25,7 @@ export function ResultView({ answers, onOpenStep, onRetry, onSign }: ResultViewP
   const { t } = useTranslation();
   const { content, language, getText, onClose } = usePlayer();
   const interfaceLanguage = useLanguage().language;
+  const isShortScreen = useIsShortScreen();
   const { questions, passMark } = content;
   const { scorePct, passed, incorrectQuestionIds } = gradeAnswers(content, answers);
   const incorrectQuestions = questions.filter(({ id }) => incorrectQuestionIds.includes(id));
@@ -53,24 +53,26 @@ export function ResultView({ answers, onOpenStep, onRetry, onSign }: ResultViewP
   }
 
   return (
-    <Screen
-      onClose={onClose}
-      trailing={<ListenButton script={script} />}
-      footer={<DoubleTapGuard>{renderAction()}</DoubleTapGuard>}
-    >
-      <ListenNotice />
+    <OutcomeFrame script={script} actions={renderAction()}>
       <Stack
         align="center"
         justify="center"
         style={[styles.summary, incorrectQuestions.length === 0 && styles.fullHeight]}
       >
-        <ProgressRing
-          size={150}
-          progress={scorePct / 100}
-          label={`${scorePct}%`}
-          accessibilityLabel={t('player.result.score')}
-          tone={passed ? 'success' : 'warning'}
-        />
+        <View>
+          <ProgressRing
+            size={isShortScreen ? 112 : 150}
+            progress={scorePct / 100}
+            label={`${scorePct}%`}
+            accessibilityLabel={t('player.result.score')}
+            tone={passed ? 'success' : 'warning'}
+          />
+          {passed && (
+            <View style={styles.badge}>
+              <Picture pictureId="thumbs-up" size={64} />
+            </View>
+          )}
+        </View>
         <Stack gap="xs">
           <AppText role="heading" variant="title" align="center">
             {title}
@@ -95,11 +97,12 @@ export function ResultView({ answers, onOpenStep, onRetry, onSign }: ResultViewP
           onOpenStep={onOpenStep}
         />
       ))}
-    </Screen>
+    </OutcomeFrame>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { paddingBottom: spacing.sm },
+  badge: { position: 'absolute', end: -28, bottom: -4 },
   fullHeight: { flexGrow: 1 },
 });

@@ -4,15 +4,17 @@ import { Picture } from '../../../components/Picture';
 import { colors } from '../../../theme/colors';
 import { radii } from '../../../theme/radii';
 import { useReducedMotion } from '../../../theme/useReducedMotion';
+import { useIsShortScreen } from '../useIsShortScreen';
 
 const DURATION_MS = 900;
-const DIAMETER = 148;
+
 const CONFETTI_COUNT = 18;
 const CONFETTI_COLORS = [colors.primary, colors.success, colors.info, colors.warning, colors.secondary];
 
 /** A trophy with one burst of confetti. With Reduce Motion it shows the last frame. */
 export function Celebration() {
   const isMotionReduced = useReducedMotion();
+  const diameter = useIsShortScreen() ? 76 : 148;
   const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
   const interpolate = (from: number, to: number) =>
     progress.interpolate({ inputRange: [0, 1], outputRange: [from, to] });
@@ -29,7 +31,7 @@ export function Celebration() {
   }, [progress]);
 
   return (
-    <View aria-hidden style={styles.stage}>
+    <View aria-hidden style={[styles.stage, { height: diameter * 1.6 }]}>
       {Array.from({ length: CONFETTI_COUNT }, (_, index) => (
         <Animated.View
           key={index}
@@ -40,27 +42,30 @@ export function Celebration() {
               backgroundColor: CONFETTI_COLORS[index % CONFETTI_COLORS.length],
               transform: [
                 { rotate: `${(360 * index) / CONFETTI_COUNT}deg` },
-                { translateY: interpolate(0, DIAMETER / 2 + 14 + (index % 2) * 18) },
+                { translateY: interpolate(0, diameter * (0.6 + (index % 2) * 0.12)) },
                 { rotate: `${index * 37}deg` },
               ],
             },
           ]}
         />
       ))}
-      <Animated.View style={[styles.circle, { transform: [{ scale: interpolate(0.5, 1) }] }]}>
-        <Picture pictureId="trophy" size={DIAMETER * 0.6} />
+      <Animated.View
+        style={[
+          styles.circle,
+          { width: diameter, height: diameter, transform: [{ scale: interpolate(0.5, 1) }] },
+        ]}
+      >
+        <Picture pictureId="trophy" size={diameter * 0.6} />
       </Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { height: DIAMETER + 84, alignItems: 'center', justifyContent: 'center' },
+  stage: { alignItems: 'center', justifyContent: 'center' },
   confetti: { position: 'absolute', width: 6, height: 13, borderRadius: 2 },
   round: { width: 9, height: 9, borderRadius: radii.full },
   circle: {
-    width: DIAMETER,
-    height: DIAMETER,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,

@@ -4,17 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { Screen } from '../../../components/Screen';
 import { useIsOnline } from '../../../data/useIsOnline';
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useMyTraining } from '../../../sync/useMyTraining';
 import { useModuleVersion } from '../../../sync/useModuleVersion';
 import { useCompletionSyncState } from '../../../sync/useOutbox';
-import { DoubleTapGuard } from '../DoubleTapGuard';
-import { ListenButton } from '../listen/ListenButton';
-import { ListenNotice } from '../listen/ListenNotice';
 import { createSegments } from '../listen/script';
+import { OutcomeFrame } from '../OutcomeFrame';
 import { usePlayer } from '../PlayerContext';
 import { Celebration } from './Celebration';
 import { ModuleCard } from './ModuleCard';
@@ -72,12 +69,7 @@ export function CompletionView({ version, siteId, completionId }: CompletionView
   }
 
   return (
-    <Screen
-      onClose={onClose}
-      trailing={<ListenButton script={script} />}
-      footer={<DoubleTapGuard>{renderAction()}</DoubleTapGuard>}
-    >
-      <ListenNotice />
+    <OutcomeFrame script={script} actions={renderAction()}>
       {!isRefused && <Celebration />}
       <AppText role="heading" variant="title" align="center">
         {title}
@@ -95,7 +87,7 @@ export function CompletionView({ version, siteId, completionId }: CompletionView
         />
       </ModuleCard>
       {nextItem && !isRefused && <NextModuleCard moduleVersionId={nextItem.versionId} />}
-    </Screen>
+    </OutcomeFrame>
   );
 }
 

@@ -8,23 +8,29 @@ import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { StatusChip } from '../../../components/StatusChip';
 import { TextField } from '../../../components/TextField';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { useMyTraining } from '../../../sync/useMyTraining';
 import { spacing } from '../../../theme/spacing';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { createSegments } from '../listen/script';
 import { HEADING_TEXT_ID, SpokenHeading } from '../listen/SpokenHeading';
 import { SpokenText } from '../listen/SpokenText';
+import { usePlayer } from '../PlayerContext';
+import { useHardwareBack } from '../useHardwareBack';
+import { useIsShortScreen } from '../useIsShortScreen';
 import { ModuleCard } from './ModuleCard';
 import { SignatureCanvas } from './SignatureCanvas';
 import { SigningDetails } from './SigningDetails';
 import { useScreenReaderEnabled } from './useScreenReaderEnabled';
 import { useSigning, type SigningOptions } from './useSigning';
-import { useLanguage } from '../../../i18n/useLanguage';
 
 export function SignView({ onBack, ...options }: SigningOptions & { onBack: () => void }) {
   const { t } = useTranslation();
   const { version, attempt, siteId } = options;
   const signing = useSigning(options);
   const isScreenReaderEnabled = useScreenReaderEnabled();
+  const { getText } = usePlayer();
+  const isShortScreen = useIsShortScreen();
   const interfaceLanguage = useLanguage().language;
   const siteName = useMyTraining().data?.sites.find(({ site }) => site.id === siteId)?.site.name;
   const [declaration, englishDeclaration] = signing.declarationLines;
@@ -33,12 +39,17 @@ export function SignView({ onBack, ...options }: SigningOptions & { onBack: () =
     { segments: signing.isTyping ? [] : createSegments('hint', t('player.sign.hint'), interfaceLanguage) },
   ];
 
+  function goBack(): void {
+    if (!signing.isSaving) onBack();
+  }
+  useHardwareBack(goBack);
+
   return (
     <Screen
-      title={t('player.sign.title')}
-      onBack={() => !signing.isSaving && onBack()}
+      title={isShortScreen ? getText(version.title) : t('player.sign.title')}
+      onBack={goBack}
       footer={
-        <>
+        <DoubleTapGuard>
           {signing.error && <Banner tone="danger" message={signing.error} />}
           <Button
             label={t('player.sign.submit')}
@@ -46,22 +57,24 @@ export function SignView({ onBack, ...options }: SigningOptions & { onBack: () =
             loading={signing.isSaving}
             onPress={signing.sign}
           />
-        </>
+        </DoubleTapGuard>
       }
     >
-      <ModuleCard
-        module={version}
-        detail={[t('player.sign.version', { version: version.version }), siteName]
-          .filter(Boolean)
-          .join(' · ')}
-        trailing={
-          <StatusChip
-            tone="success"
-            icon="check"
-            label={`${gradeAnswers(version, attempt.answers).scorePct}%`}
-          />
-        }
-      />
+      {!isShortScreen && (
+        <ModuleCard
+          module={version}
+          detail={[t('player.sign.version', { version: version.version }), siteName]
+            .filter(Boolean)
+            .join(' · ')}
+          trailing={
+            <StatusChip
+              tone="success"
+              icon="check"
+              label={`${gradeAnswers(version, attempt.answers).scorePct}%`}
+            />
+          }
+        />
+      )}
       <Stack style={styles.declaration}>
         <SpokenHeading {...declaration} script={script}>
           {englishDeclaration && (

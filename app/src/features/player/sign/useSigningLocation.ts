@@ -3,7 +3,7 @@ import * as Location from 'expo-location';
 import { useEffect, useState } from 'react';
 
 /** Leaves time to save the record within the 3 s that location may add to signing. */
-export const LOCATION_TIMEOUT_MS = 2500;
+const LOCATION_TIMEOUT_MS = 2500;
 const MAX_POSITION_AGE_MS = 120_000;
 /** Lower accuracies rely on the network, which a site may lack. */
 const POSITION_OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };

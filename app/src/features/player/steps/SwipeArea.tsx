@@ -17,6 +17,7 @@ interface SwipeAreaProps {
 export function SwipeArea({ onForward, onBack, style, children }: SwipeAreaProps) {
   const forwardSign = useDirection() === 'rtl' ? 1 : -1;
   const swipe = Gesture.Pan()
+    .withTestId('swipe')
     .runOnJS(true)
     .maxPointers(1)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])

@@ -1,0 +1,17 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/** While `onBack` is set, Android's back button calls it instead of closing the player. */
+export function useHardwareBack(onBack: (() => void) | undefined): void {
+  const isEnabled = onBack !== undefined;
+  const handleBack = useEffectEvent(() => onBack?.());
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
