@@ -25,5 +25,12 @@ export const LIMITS = {
   videoSizeBytes: 100 * MB,
   narrationSizeBytes: 5 * MB,
   signatureSizeBytes: 8 * KB,
-  reportRowCount: { csv: 50_000, pdf: 10_000, archive: 10_000, pdfWithSignatures: 1_000 },
+  reportRowCount: {
+    csv: 50_000,
+    pdf: 10_000,
+    archive: 10_000,
+    pdfWithSignatures: 1_000,
+    outstanding: 10_000,
+  },
+  archiveMediaSizeBytes: 1024 * MB,
 } as const;

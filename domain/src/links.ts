@@ -4,6 +4,7 @@ export const LINK_PATHS = {
   join: '/join',
   verify: '/verify',
   privacy: '/privacy',
+  checkArchive: '/check',
 } as const;
 
 export type AppLink =

@@ -1,4 +1,6 @@
+import { hasErrorCode } from '@lanyard/domain/api/callable';
 import type { Membership } from '@lanyard/domain/entities/membership';
+import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import type { QueryFilter } from '../services/database/Database';
 import { useServices } from '../services/ServicesContext';
@@ -31,6 +33,13 @@ export function WorkforceProvider({ children }: { children: ReactNode }) {
     listenerRef.current = listener;
     return listener.stop;
   }, [database, orgId, isAdmin, supervisedSiteIds, hasScope]);
+
+  // A refusal means that the person's role has changed, so the session is read again.
+  const queryClient = useQueryClient();
+  const isRefused = hasErrorCode(state.error, 'permission-denied');
+  useEffect(() => {
+    if (isRefused) void queryClient.invalidateQueries();
+  }, [isRefused, queryClient]);
 
   const workforce = useMemo((): Workforce => {
     const refetch = async () => listenerRef.current?.poll();

@@ -3,7 +3,13 @@
  * locale files. A category is one `in` filter, which Firestore limits to 30 values.
  */
 export const AUDIT_EVENT_TYPES = {
-  records: ['completion.signed', 'completion.revoked', 'attempt.submitted', 'records.pseudonymised'],
+  records: [
+    'completion.signed',
+    'completion.revoked',
+    'attempt.submitted',
+    'records.pseudonymised',
+    'report.exported',
+  ],
   modules: [
     'module.created',
     'module.published',

@@ -1,3 +1,11 @@
 import type { Feature } from '../core/feature';
+import { createCheckerRouter } from './checker/checkerPage';
+import { removeExpiredExportsSchedule } from './exportFiles';
+import { exportReportHandler } from './exportReport';
+import { listFormerNamesHandler, previewReportHandler } from './previewHandlers';
 
-export const reportsFeature: Feature = { callables: [] };
+export const reportsFeature: Feature = {
+  callables: [previewReportHandler, listFormerNamesHandler, exportReportHandler],
+  schedules: [removeExpiredExportsSchedule],
+  createRouter: createCheckerRouter,
+};

@@ -2,7 +2,8 @@ import type { Screens } from '../../navigation/types';
 import { ReportPreviewScreen } from './ReportPreviewScreen';
 
 export type ReportsRoutes = {
-  ReportPreview: undefined;
+  /** `path` is a downloaded PDF. */
+  ReportPreview: { path: string; title: string };
 };
 
 export const reportsScreens: Screens<ReportsRoutes> = {

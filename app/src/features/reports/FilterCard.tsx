@@ -1,0 +1,130 @@
+import type { ReportFilters } from '@lanyard/domain/api/reports';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { DateField } from '../../components/DateField';
+import { ListRow } from '../../components/ListRow';
+import type { SelectOption } from '../../components/OptionSheet';
+import { SelectField } from '../../components/SelectField';
+import { Sheet } from '../../components/Sheet';
+import { useModules, useSites } from '../../data/organisationQueries';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { Report } from './useReport';
+import { useWorkerOptions } from './useWorkerOptions';
+
+interface ChoiceFilter {
+  name: 'siteId' | 'moduleId' | 'userId';
+  label: string;
+  placeholder: string;
+  hint?: string;
+  options: SelectOption[];
+}
+
+/** Archived sites and modules are offered too, because their records remain. */
+function useChoiceFilters(): ChoiceFilter[] {
+  const { t } = useTranslation();
+  const sites = useSites().data ?? [];
+  const modules = useModules().data?.filter(({ currentVersion }) => currentVersion > 0) ?? [];
+  const workerOptions = useWorkerOptions();
+  return [
+    {
+      name: 'siteId',
+      label: t('reports.site'),
+      placeholder: t('reports.allSites'),
+      hint: t('reports.siteHint'),
+      options: sites.map(({ id, name }) => ({ value: id, label: name })),
+    },
+    {
+      name: 'moduleId',
+      label: t('reports.module'),
+      placeholder: t('reports.allModules'),
+      options: modules.map(({ id, title }) => ({ value: id, label: title })),
+    },
+    {
+      name: 'userId',
+      label: t('reports.worker'),
+      placeholder: t('reports.allWorkers'),
+      options: workerOptions,
+    },
+  ];
+}
+
+function useDatesLabel({ fromDate, toDate }: ReportFilters): string {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const from = fromDate && formatDate(fromDate);
+  const to = toDate && formatDate(toDate);
+  if (from && to) return t('reports.dateRange', { from, to });
+  if (from) return t('reports.dateFrom', { from });
+  return to ? t('reports.dateTo', { to }) : t('reports.allDates');
+}
+
+export function FilterCard({
+  report: { filters, changeFilters, clearFilters, isFiltered, preview },
+}: {
+  report: Report;
+}) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const [isOpen, setIsOpen] = useState(false);
+  const choiceFilters = useChoiceFilters();
+  const datesLabel = useDatesLabel(filters);
+  const choiceLabels = choiceFilters.map(
+    ({ name, options, placeholder }) =>
+      options.find(({ value }) => value === filters[name])?.label ?? placeholder,
+  );
+  const rowCount = preview.data?.rowCount;
+
+  const footer = (
+    <>
+      {isFiltered && <Button variant="text" label={t('reports.clearFilters')} onPress={clearFilters} />}
+      <Button
+        label={
+          rowCount === undefined
+            ? t('reports.showResults')
+            : t('reports.showCount', { count: rowCount, value: formatNumber(rowCount) })
+        }
+        onPress={() => setIsOpen(false)}
+      />
+    </>
+  );
+
+  return (
+    <Card padding="list">
+      <ListRow
+        icon="tune-variant"
+        title={t('reports.filters')}
+        subtitle={[...choiceLabels, datesLabel].join(' · ')}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet visible={isOpen} title={t('reports.filters')} footer={footer} onClose={() => setIsOpen(false)}>
+        {choiceFilters.map(({ name, ...fieldProps }) => (
+          <SelectField
+            key={name}
+            {...fieldProps}
+            value={filters[name]}
+            onChange={(value) => changeFilters({ [name]: value })}
+            onClear={() => changeFilters({ [name]: null })}
+          />
+        ))}
+        <DateField
+          clearable
+          label={t('reports.fromDate')}
+          placeholder={t('reports.anyDate')}
+          value={filters.fromDate}
+          maxDate={filters.toDate ?? undefined}
+          onChange={(fromDate) => changeFilters({ fromDate })}
+        />
+        <DateField
+          clearable
+          label={t('reports.toDate')}
+          placeholder={t('reports.anyDate')}
+          value={filters.toDate}
+          minDate={filters.fromDate ?? undefined}
+          onChange={(toDate) => changeFilters({ toDate })}
+        />
+      </Sheet>
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import { NO_REPORT_FILTERS, previewReport, type ReportFilters } from '@lanyard/domain/api/reports';
+import { useFocusEffect } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
+import { useSavedQuery } from '../../data/useSavedQuery';
+import { useServices } from '../../services/ServicesContext';
+import { useManagedOrganisation } from '../../session/SessionContext';
+
+const QUERY_NAME = 'reportPreview';
+
+export function useReport() {
+  const { api } = useServices();
+  const { orgId } = useManagedOrganisation();
+  const queryClient = useQueryClient();
+  const [filters, setFilters] = useState(NO_REPORT_FILTERS);
+  const preview = useSavedQuery({
+    queryKey: [QUERY_NAME, orgId, filters],
+    schema: previewReport.response,
+    queryFn: () => api.call(previewReport, { orgId, filters }),
+    isSaved: false,
+  });
+
+  // The tab stays mounted while workers go on signing.
+  useFocusEffect(
+    useCallback(() => {
+      void queryClient.invalidateQueries({ queryKey: [QUERY_NAME] }, { cancelRefetch: false });
+    }, [queryClient]),
+  );
+
+  return {
+    filters,
+    preview,
+    isFiltered: Object.values(filters).some((value) => value !== null),
+    changeFilters: (changes: Partial<ReportFilters>) => setFilters((current) => ({ ...current, ...changes })),
+    clearFilters: () => setFilters(NO_REPORT_FILTERS),
+  };
+}
+
+export type Report = ReturnType<typeof useReport>;
