@@ -196,3 +196,13 @@ test('My Training while downloading', async ({ page }) => {
   await getButton(page, 'Free space').click();
   await captureScreen(page, 'training/free-space');
 });
+
+test('My Training on a full phone', async ({ page }) => {
+  const { workerId } = await createDemoTraining(workingAtHeightsModule);
+  await page.addInitScript(() => {
+    navigator.storage.estimate = async () => ({ quota: 1000, usage: 1000 });
+  });
+  await signInAs(page, workerId);
+  await expect(page.getByText('This phone is full.')).toBeVisible();
+  await captureScreen(page, 'training/storage-full');
+});

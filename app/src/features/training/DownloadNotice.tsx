@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Stack } from '../../components/Stack';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -41,12 +42,10 @@ export function DownloadNotice({ download, title, onDownloadNow, onRetry }: Down
       );
     case 'waitingForWifi':
       return (
-        <Banner
-          tone="info"
-          icon="wifi"
-          message={t('training.download.waitingForWifi', { size })}
-          action={{ label: t('training.download.now'), onPress: onDownloadNow }}
-        />
+        <Stack gap="none">
+          <Banner tone="info" icon="wifi" message={t('training.download.waitingForWifi', { size })} />
+          <Button variant="text" icon="download" label={t('training.download.now')} onPress={onDownloadNow} />
+        </Stack>
       );
     case 'waitingForSignal':
       return (

@@ -44,7 +44,9 @@ export function PendingItemsScreen({ navigation }: RootScreenProps<'PendingItems
           action={{ label: t('common.done'), onPress: navigation.goBack }}
         />
       )}
-      {items.length > 0 && <AppText color="textSecondary">{t('training.pending.explanation')}</AppText>}
+      {items.some((item) => !item.isRefused) && (
+        <AppText color="textSecondary">{t('training.pending.explanation')}</AppText>
+      )}
       {items.map((item) => (
         <PendingItemCard key={item.key} item={item} />
       ))}
