@@ -3,6 +3,7 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../../../components/IconTile';
 import { PictureTile } from '../../../components/PictureTile';
+import { colors } from '../../../theme/colors';
 import { radii } from '../../../theme/radii';
 import { useMediaUri } from '../../media/useMediaUri';
 import type { Visual } from './Visual';
@@ -40,6 +41,11 @@ export function VideoPreview({ mediaKey }: { mediaKey: string }) {
 
 const styles = StyleSheet.create({
   photo: { borderRadius: radii.input },
-  videoFrame: { aspectRatio: 16 / 9, borderRadius: radii.input, overflow: 'hidden' },
+  videoFrame: {
+    aspectRatio: 16 / 9,
+    backgroundColor: colors.text,
+    borderRadius: radii.input,
+    overflow: 'hidden',
+  },
   video: { width: '100%', height: '100%' },
 });
