@@ -7,6 +7,7 @@ import type { Completion } from '@lanyard/domain/entities/completion';
 import type { TestLogin } from '../servers/control/controlClient';
 import { getPastInstant, type DemoApi } from './demoApi';
 import { BUILDER, LOGISTICS_COMPANY, type DemoOrganisation } from './organisations';
+import { seedPassportShare } from './passport';
 import { seedOrganisation, type SeededOrganisation } from './seedOrganisation';
 import { seedTraining } from './seedTraining';
 import { getJoinInstant, seedWorker } from './seedWorker';
@@ -19,8 +20,9 @@ export async function seedDemoData(api: DemoApi): Promise<TestLogin[]> {
 
   const userId = await api.createAccount(TEST_WORKER, 'worker@example.com', getPastInstant(150));
   const testWorker = { ...TEST_WORKER, userId, siteIndex: 0 };
-  await seedWorker(api, logistics, { ...testWorker, progress: 'complete', daysAgo: 140 }, 0);
-  await seedWorker(api, builder, { ...testWorker, progress: 'partial', daysAgo: 6 }, 0);
+  const earlierCompletions = await seedWorker(api, logistics, { ...testWorker, progress: 'complete', daysAgo: 140 }, 0);
+  const recentCompletions = await seedWorker(api, builder, { ...testWorker, progress: 'partial', daysAgo: 6 }, 0);
+  await seedPassportShare(api, userId, [...earlierCompletions, ...recentCompletions]);
   await seedRecentChanges(api, builder, builder.completions);
 
   return [

@@ -17,6 +17,11 @@
   value.clusters().chunks(24).map(chunk => chunk.join()).join(if value.contains(" ") { "" } else { "\u{200B}" }),
 )
 
+#let fit-height(body) = layout(size => {
+  let content = box(width: size.width, body)
+  align(center + horizon, scale(calc.min(1, size.height / measure(content).height) * 100%, reflow: true, content))
+})
+
 #let stripes = rect(width: 100%, height: 4mm, fill: tiling(size: (10mm, 4mm), {
   place(rect(width: 10mm, height: 4mm, fill: colors.secondary))
   place(polygon(fill: rgb("#FF6B35"), (3mm, 0mm), (8mm, 0mm), (5mm, 4mm), (0mm, 4mm)))
@@ -38,9 +43,9 @@
   stripes,
 ))
 
-#let statement = align(center + horizon, stack(
+#let statement = align(center, stack(
   spacing: 6mm,
-  svg(data.pictureSvg, width: 22mm),
+  pad(bottom: 3mm, svg(data.pictureSvg, width: 24mm)),
   text(fill: colors.secondary, headline(data.workerName, 32pt)),
   ..if data.companyName != none { (caption(data.companyName),) },
   text(size: 12pt, fill: colors.text-secondary, "completed and signed"),
@@ -103,7 +108,7 @@
   columns: 100%,
   rows: (auto, 1fr, auto, auto, auto),
   header,
-  statement,
+  pad(y: 4mm, fit-height(statement)),
   facts,
   pad(x: 7mm, y: 9mm, grid(columns: (1fr, 1fr), column-gutter: 12mm, align: bottom, signature, issuer)),
   notes,
