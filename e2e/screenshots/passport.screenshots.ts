@@ -121,7 +121,7 @@ test('records that are not current', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Not current' })).toBeVisible();
   await captureScreen(page, 'passport/passport-mixed', { height: 1300 });
   await clickButton(page, /^Working at heights.*Revoked$/);
-  await captureScreen(page, 'passport/entry-revoked');
+  await captureScreen(page, 'passport/entry-revoked', { height: 1050 });
 
   await captureVerification(
     page,

@@ -51,3 +51,7 @@ it('removes ticks and direction overrides from a title', () => {
 
   expect(issuers[0]?.records[0]?.moduleTitle).toBe('Forklift');
 });
+
+it("replaces a module's picture of a tick", () => {
+  expect(verifyRecords([{ pictureId: 'tick' }]).issuers[0]?.records[0]?.pictureId).toBeNull();
+});

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { DEFAULT_TIME_ZONE } from '../dates';
 import type { Completion } from '../entities/completion';
 import { dateSchema, timestampSchema } from '../fields';
+import type { PictureId } from '../pictures/pictureLibrary';
 import { groupBy } from './groupBy';
 import { getStanding, recordStatusSchema, type RecordTerms } from './standing';
 
@@ -45,6 +46,8 @@ export type Verification = z.infer<typeof verificationSchema>;
 const MISLEADING_CHARACTER_PATTERN =
   /[\u2611\u2705\u2713\u2714\u{1F5F8}\u{1F5F9}]\uFE0F?|[\u202A-\u202E\u2066-\u2069]/gu;
 
+const TICK_PICTURE_ID: PictureId = 'tick';
+
 function removeMisleadingCharacters(text: string): string {
   return text.replace(MISLEADING_CHARACTER_PATTERN, '').trim();
 }
@@ -70,7 +73,7 @@ function describeRecord({ completion, terms }: IntactRecord, workerName: string,
   const signedName = completion.workerName ?? '';
   return {
     moduleTitle: removeMisleadingCharacters(completion.moduleTitle),
-    pictureId: completion.pictureId,
+    pictureId: completion.pictureId === TICK_PICTURE_ID ? null : completion.pictureId,
     completedDate: completion.completedDate,
     ...getStanding(completion, terms, now),
     isSelfIssued: completion.isSelfIssued,

@@ -43,6 +43,7 @@ header > svg {
 header p {
   max-width: 36rem;
   margin: 4px auto 0;
+  text-wrap: balance;
 }
 header.success {
   background: var(--success);
@@ -163,7 +164,7 @@ a {
 }
 .code {
   color: var(--navy);
-  font-size: 2.25rem;
+  font-size: min(2.25rem, 11vw);
   font-weight: 600;
   letter-spacing: 0.2em;
 }

@@ -1,4 +1,5 @@
 import { previewDeletion } from '@lanyard/domain/api/profile';
+import { addDaysToDate } from '@lanyard/domain/dates';
 import type { Completion } from '@lanyard/domain/entities/completion';
 import { groupBy } from '@lanyard/domain/passport/groupBy';
 import { getRetainUntil } from '@lanyard/domain/records/retention';
@@ -40,6 +41,7 @@ export const previewDeletionHandler = defineHandler(previewDeletion, async (_req
     organisationsToHandOver: await nameOrganisations(context, successions, 'needsHandover'),
     organisationsToClose: await nameOrganisations(context, successions, 'closes'),
     retainedRecords: summariseRetention(completions),
-    logRetainUntil: memberships.length > 0 ? getRetainUntil(today) : null,
+    // Retention runs to the end of a UTC date, which is the next morning in Australia.
+    logRetainUntil: memberships.length > 0 ? addDaysToDate(getRetainUntil(today), 1) : null,
   };
 });

@@ -82,6 +82,6 @@ it('previews the retention dates of a deletion', async () => {
         retainUntil: '2033-03-01',
       },
     ],
-    logRetainUntil: '2033-06-01',
+    logRetainUntil: '2033-06-02',
   });
 });

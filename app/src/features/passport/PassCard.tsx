@@ -40,7 +40,7 @@ function Gradient() {
 
 function Figure({ value, label }: { value: string; label: string }) {
   return (
-    <Stack accessible gap="none" align="flex-start" style={styles.figure}>
+    <Stack accessible gap="none" align="flex-start">
       <AppText variant="heading" color="textInverse">
         {value}
       </AppText>
@@ -73,7 +73,7 @@ export function PassCard({ name, passport }: { name: string; passport: Passport 
             </AppText>
           </Stack>
         </Row>
-        <Row wrap gap="sm" align="flex-start">
+        <Row wrap gap="sm" align="flex-start" style={styles.figures}>
           <Figure value={formatNumber(currentEntries.length)} label={t('passport.card.verified')} />
           <Figure
             value={formatNumber(groups.length)}
@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   content: { paddingHorizontal: spacing.screen, paddingVertical: 14 },
-  figure: { paddingEnd: spacing.lg },
+  figures: { columnGap: spacing.xl },
 });
