@@ -1,4 +1,7 @@
+import ar from './ar.json';
 import { en } from './en';
+import vi from './vi.json';
+import zhHans from './zh-Hans.json';
 
 /** The interface's strings by language code, in the order that the language list shows. */
-export const LOCALES: Record<string, object> = { en };
+export const LOCALES: Record<string, object> = { en, 'zh-Hans': zhHans, vi, ar };

@@ -1,10 +1,18 @@
 import { createInstance } from 'i18next';
+import ar from './ar.json';
 import en from './en.json';
+import vi from './vi.json';
+import zhHans from './zh-Hans.json';
+
+/** Mail and poster strings by language code. */
+export const LOCALES: Record<string, object> = { en, 'zh-Hans': zhHans, vi, ar };
 
 const i18n = createInstance();
 // The HTML and PDF renderers escape text themselves.
 void i18n.init({
-  resources: { en: { translation: en } },
+  resources: Object.fromEntries(
+    Object.entries(LOCALES).map(([code, translation]) => [code, { translation }]),
+  ),
   fallbackLng: 'en',
   initAsync: false,
   interpolation: { escapeValue: false },
