@@ -10,6 +10,22 @@
   "Noto Sans Thai",
   "Noto Sans SC",
   "Noto Sans KR",
+  "Noto Sans Armenian",
+  "Noto Sans Bengali",
+  "Noto Sans Ethiopic",
+  "Noto Sans Georgian",
+  "Noto Sans Gujarati",
+  "Noto Sans Hebrew",
+  "Noto Sans Kannada",
+  "Noto Sans Khmer",
+  "Noto Sans Lao",
+  "Noto Sans Malayalam",
+  "Noto Sans Myanmar",
+  "Noto Sans Sinhala",
+  "Noto Sans Syriac",
+  "Noto Sans Tamil",
+  "Noto Sans Telugu",
+  "Noto Serif Tibetan",
 )
 
 #let colors = (

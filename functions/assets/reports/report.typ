@@ -39,7 +39,7 @@
 ))
 
 #block(width: 100%, radius: 3mm, fill: colors.surface-muted, inset: 4mm, grid(
-  columns: (1fr,) * data.scopeLines.len() + (1.6fr,),
+  columns: (1fr,) * data.scopeLines.len() + (2.2fr,),
   column-gutter: 5mm,
   ..(data.scopeLines + (("Created", data.createdAt),)).map(((label, value)) => stack(
     spacing: 2mm,
@@ -64,7 +64,7 @@
     columns: data.columns.map(column => column.width * 1fr),
     align: left + horizon,
     inset: (x: 1.4mm, y: 2mm),
-    stroke: (bottom: 0.5pt + colors.border),
+    stroke: (x: none, y: 0.5pt + colors.border),
     fill: (_, row) => if row == 0 { colors.secondary },
     table.header(..data.columns.map(column => text(weight: 600, fill: white, column.label))),
     ..data.rows.flatten().map(render-cell),

@@ -12,6 +12,22 @@ const FONT_FAMILIES = {
   'noto-sans-kr': 'NotoSansKR',
   'noto-sans-sc': 'NotoSansSC',
   'noto-sans-thai': 'NotoSansThai',
+  'noto-sans-armenian': 'NotoSansArmenian',
+  'noto-sans-bengali': 'NotoSansBengali',
+  'noto-sans-ethiopic': 'NotoSansEthiopic',
+  'noto-sans-georgian': 'NotoSansGeorgian',
+  'noto-sans-gujarati': 'NotoSansGujarati',
+  'noto-sans-hebrew': 'NotoSansHebrew',
+  'noto-sans-kannada': 'NotoSansKannada',
+  'noto-sans-khmer': 'NotoSansKhmer',
+  'noto-sans-lao': 'NotoSansLao',
+  'noto-sans-malayalam': 'NotoSansMalayalam',
+  'noto-sans-myanmar': 'NotoSansMyanmar',
+  'noto-sans-sinhala': 'NotoSansSinhala',
+  'noto-sans-syriac': 'NotoSansSyriac',
+  'noto-sans-tamil': 'NotoSansTamil',
+  'noto-sans-telugu': 'NotoSansTelugu',
+  'noto-serif-tibetan': 'NotoSerifTibetan',
 };
 const FONT_WEIGHTS = ['400Regular', '600SemiBold'];
 

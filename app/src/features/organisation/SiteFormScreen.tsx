@@ -13,7 +13,7 @@ import { useCallable } from '../../data/useCallable';
 import { DiscardChangesDialog } from '../../navigation/DiscardChangesDialog';
 import type { RootScreenProps } from '../../navigation/types';
 import { useManagedOrganisation } from '../../session/SessionContext';
-import { SaveFooter } from './components/SaveFooter';
+import { SaveFooter } from '../../data/SaveFooter';
 import { useRequestId } from './hooks/useRequestId';
 
 /** A site is edited from its own screen, which has loaded it already. */

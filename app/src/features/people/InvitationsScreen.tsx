@@ -13,7 +13,7 @@ import { useCallable } from '../../data/useCallable';
 import { useNow } from '../../data/useNow';
 import { useWorkforce } from '../../data/WorkforceProvider';
 import type { RootScreenProps } from '../../navigation/types';
-import { ConfirmActionDialog } from '../organisation/components/ConfirmActionDialog';
+import { ConfirmActionDialog } from '../../data/ConfirmActionDialog';
 import { InvitationRow } from './components/InvitationRow';
 import { useInvitations } from './hooks/useInvitations';
 

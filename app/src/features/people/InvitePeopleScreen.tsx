@@ -13,7 +13,7 @@ import { useCallable } from '../../data/useCallable';
 import { DiscardChangesDialog } from '../../navigation/DiscardChangesDialog';
 import type { RootScreenProps } from '../../navigation/types';
 import { useManagedOrganisation } from '../../session/SessionContext';
-import { SaveFooter } from '../organisation/components/SaveFooter';
+import { SaveFooter } from '../../data/SaveFooter';
 import { AccessFields, useAccessForm } from './components/AccessFields';
 import { useDirectory } from './hooks/useDirectory';
 import { useEmailList } from './hooks/useEmailList';

@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
-import { SaveFooter } from '../organisation/components/SaveFooter';
+import { SaveFooter } from '../../data/SaveFooter';
 
 export function ReportPreviewScreen({ route, navigation }: RootScreenProps<'ReportPreview'>) {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { useCallable } from '../../data/useCallable';
 import { DiscardChangesDialog } from '../../navigation/DiscardChangesDialog';
 import { useServices } from '../../services/ServicesContext';
 import { useManagedOrganisation } from '../../session/SessionContext';
-import { SaveFooter } from '../organisation/components/SaveFooter';
+import { SaveFooter } from '../../data/SaveFooter';
 import { CopyRow } from './CopyRow';
 import { getRedirectUri } from './getRedirectUri';
 

@@ -8,8 +8,8 @@ import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/showToast';
 import { useCallable } from '../../data/useCallable';
 import { useManagedOrganisation } from '../../session/SessionContext';
-import { ConfirmActionDialog } from '../organisation/components/ConfirmActionDialog';
-import { SaveFooter } from '../organisation/components/SaveFooter';
+import { ConfirmActionDialog } from '../../data/ConfirmActionDialog';
+import { SaveFooter } from '../../data/SaveFooter';
 import { CopyRow } from './CopyRow';
 
 interface SsoStatusProps {

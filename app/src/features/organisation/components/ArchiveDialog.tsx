@@ -2,7 +2,7 @@ import { setArchived } from '@lanyard/domain/api/organisation';
 import { useTranslation } from 'react-i18next';
 import { useCallable } from '../../../data/useCallable';
 import type { Group, GroupType } from '../hooks/useRestore';
-import { ConfirmActionDialog } from './ConfirmActionDialog';
+import { ConfirmActionDialog } from '../../../data/ConfirmActionDialog';
 
 interface ArchiveDialogProps {
   entityType: GroupType;

@@ -11,7 +11,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { useManagedOrganisation } from '../../../session/SessionContext';
 import { useRequestId } from '../hooks/useRequestId';
 import type { Group } from '../hooks/useRestore';
-import { SaveFooter } from './SaveFooter';
+import { SaveFooter } from '../../../data/SaveFooter';
 
 /** Where a list of crews or job roles belongs. */
 export type GroupScope = { entityType: 'crew'; siteId: string } | { entityType: 'jobRole' };

@@ -13,7 +13,7 @@ import { Screen } from '../../../components/Screen';
 import { SelectField } from '../../../components/SelectField';
 import { Stack } from '../../../components/Stack';
 import { DiscardChangesDialog } from '../../../navigation/DiscardChangesDialog';
-import { SaveFooter } from './SaveFooter';
+import { SaveFooter } from '../../../data/SaveFooter';
 
 export type OrganisationFields = z.output<typeof organisationFieldsSchema>;
 

@@ -13,7 +13,7 @@ import { useCallable } from '../../../data/useCallable';
 import { useServices } from '../../../services/ServicesContext';
 import { useManagedOrganisation } from '../../../session/SessionContext';
 import { useSitePoster } from '../hooks/useSitePoster';
-import { ConfirmActionDialog } from './ConfirmActionDialog';
+import { ConfirmActionDialog } from '../../../data/ConfirmActionDialog';
 
 export function SiteCodeSection({ site, code }: { site: Site; code: string }) {
   const { t } = useTranslation();

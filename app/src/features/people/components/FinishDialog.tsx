@@ -2,7 +2,7 @@ import type { Membership } from '@lanyard/domain/entities/membership';
 import type { Site } from '@lanyard/domain/entities/site';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
-import { ConfirmActionDialog } from '../../organisation/components/ConfirmActionDialog';
+import { ConfirmActionDialog } from '../../../data/ConfirmActionDialog';
 import { useMemberName } from '../hooks/useMemberName';
 import { useMemberUpdate } from '../hooks/useMemberUpdate';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { OptionSheet, type SelectOption } from '../../../components/OptionSheet';
 import { showToast } from '../../../components/showToast';
-import { SaveFooter } from '../../organisation/components/SaveFooter';
+import { SaveFooter } from '../../../data/SaveFooter';
 import { useMemberUpdate } from '../hooks/useMemberUpdate';
 
 interface MemberOptionSheetProps {

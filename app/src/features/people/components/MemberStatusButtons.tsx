@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { useCallable } from '../../../data/useCallable';
 import { useSession } from '../../../session/SessionContext';
-import { ConfirmActionDialog } from '../../organisation/components/ConfirmActionDialog';
-import { SaveFooter } from '../../organisation/components/SaveFooter';
+import { ConfirmActionDialog } from '../../../data/ConfirmActionDialog';
+import { SaveFooter } from '../../../data/SaveFooter';
 import { useMemberName } from '../hooks/useMemberName';
 
 export function RemoveMemberButton({ member }: { member: Membership }) {

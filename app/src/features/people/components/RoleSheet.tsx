@@ -8,7 +8,7 @@ import { Sheet } from '../../../components/Sheet';
 import { showToast } from '../../../components/showToast';
 import { useCallable } from '../../../data/useCallable';
 import { useSession } from '../../../session/SessionContext';
-import { SaveFooter } from '../../organisation/components/SaveFooter';
+import { SaveFooter } from '../../../data/SaveFooter';
 import { AccessFields, useAccessForm } from './AccessFields';
 
 interface RoleSheetProps {

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { showToast } from '../../../components/showToast';
-import { useErrorMessage } from '../../../data/useErrorMessage';
+import { ConfirmDialog } from '../components/ConfirmDialog';
+import { showToast } from '../components/showToast';
+import { useErrorMessage } from './useErrorMessage';
 
 interface ConfirmActionDialogProps {
   title: string;

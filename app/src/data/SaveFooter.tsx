@@ -1,7 +1,7 @@
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { Stack } from '../../../components/Stack';
-import { useErrorMessage } from '../../../data/useErrorMessage';
+import { Banner } from '../components/Banner';
+import { Button } from '../components/Button';
+import { Stack } from '../components/Stack';
+import { useErrorMessage } from './useErrorMessage';
 
 interface SaveFooterProps {
   label: string;
