@@ -86,7 +86,7 @@ it("offers the organisation's language first when the module lacks the worker's"
 
   await renderPlayer({ version, preferredLanguage: 'sm', defaultLanguage: 'es' });
 
-  expect(await screen.findByRole('heading', { name: /^Not in .*Samoa yet$/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: /^Not in Gagana Sāmoa yet$/ })).toBeOnTheScreen();
   await waitFor(() => expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('Español, Spanish'));
 });
 

@@ -69,7 +69,7 @@ export function ResultView({ answers, onOpenStep, onRetry, onSign }: ResultViewP
           />
           {passed && (
             <View style={styles.badge}>
-              <Picture pictureId="thumbs-up" size={64} />
+              <Picture pictureId="tick" size={48} />
             </View>
           )}
         </View>
@@ -103,6 +103,6 @@ export function ResultView({ answers, onOpenStep, onRetry, onSign }: ResultViewP
 
 const styles = StyleSheet.create({
   summary: { paddingBottom: spacing.sm },
-  badge: { position: 'absolute', end: -28, bottom: -4 },
+  badge: { position: 'absolute', end: -8, bottom: 0 },
   fullHeight: { flexGrow: 1 },
 });
