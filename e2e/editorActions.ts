@@ -1,5 +1,5 @@
+import { buildPhoto } from '@lanyard/dev/testing/documents/buildImage';
 import type { Page } from '@playwright/test';
-import sharp from 'sharp';
 import { signInAs } from './support';
 
 export async function openModules(page: Page, adminId: string): Promise<void> {
@@ -37,6 +37,5 @@ export async function chooseFile(
 }
 
 export async function buildPhotoFile() {
-  const image = sharp({ create: { width: 640, height: 480, channels: 3, background: 'steelblue' } });
-  return { name: 'ladder.jpg', mimeType: 'image/jpeg', buffer: await image.jpeg().toBuffer() };
+  return { name: 'ladder.jpg', mimeType: 'image/jpeg', buffer: await buildPhoto() };
 }
