@@ -1,5 +1,5 @@
 import { hashKey } from '@tanstack/react-query';
-import { createContext, type ReactNode, useEffect, useEffectEvent, useMemo } from 'react';
+import { createContext, type ReactNode, useDeferredValue, useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { type QueryResult, withData } from '../../data/queryResult';
@@ -51,5 +51,7 @@ export function MyTrainingProvider({ children }: { children: ReactNode }) {
     updateTargets();
   }, [targetsHash]);
 
-  return <MyTrainingContext value={withData(plan, training)}>{children}</MyTrainingContext>;
+  // Each step of the player saves progress; the screens behind it must not delay its paint.
+  const result = useDeferredValue(withData(plan, training));
+  return <MyTrainingContext value={result}>{children}</MyTrainingContext>;
 }
