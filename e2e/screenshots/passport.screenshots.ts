@@ -174,6 +174,11 @@ test('Arabic', async ({ page }) => {
   await captureScreen(page, 'passport/passport-arabic');
   await page.getByRole('tab').nth(3).click();
   await captureScreen(page, 'passport/profile-arabic');
-  await page.goto(createVerifyLink(backend.origin, (await createShare(...completions)).token));
+
+  const link = createVerifyLink(backend.origin, (await createShare(...completions)).token);
+  await openApp(page, toAppLink(link));
+  await expect(page.getByText(/riverina\.example/)).toBeVisible();
+  await captureScreen(page, 'passport/verify-arabic-app', { height: 1050 });
+  await page.goto(link);
   await captureScreen(page, 'passport/verify-arabic-page');
 });

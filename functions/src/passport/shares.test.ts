@@ -2,11 +2,12 @@ import { createPassportFixtures } from '@lanyard/dev/testing/backend/passportFix
 import { useTestBackend } from '@lanyard/dev/testing/backend/useTestBackend';
 import { checkPassport, createPassportShare, revokePassportShare } from '@lanyard/domain/api/passport';
 import { removeMember } from '@lanyard/domain/api/people';
+import { getRecordDetail } from '@lanyard/domain/api/records';
 import { describe, expect, it } from 'vitest';
 
 const backend = await useTestBackend();
 const { callAs } = backend;
-const { createTrainedWorker, createShare } = createPassportFixtures(backend);
+const { createEmployer, createTrainedWorker, createShare } = createPassportFixtures(backend);
 const { user, employer, completion } = await createTrainedWorker();
 const request = { requestId: 'request1', completionIds: [completion.id] };
 
@@ -70,5 +71,18 @@ describe('checkPassport', () => {
 
   it('refuses a signed-out caller', async () => {
     await expect(callAs(null, checkPassport, {})).rejects.toMatchObject({ code: 'unauthenticated' });
+  });
+});
+
+describe("the worker's second employer", async () => {
+  const { adminId, orgId } = await createEmployer(user);
+
+  it.each([
+    ['its own', orgId, 'not-found'],
+    ["the first employer's", employer.orgId, 'permission-denied'],
+  ])("cannot read the first employer's record under %s orgId", async (_owner, requestedOrgId, code) => {
+    await expect(
+      callAs(adminId, getRecordDetail, { orgId: requestedOrgId, completionId: completion.id }),
+    ).rejects.toMatchObject({ code });
   });
 });

@@ -73,7 +73,7 @@ export function PassCard({ name, passport }: { name: string; passport: Passport 
             </AppText>
           </Stack>
         </Row>
-        <Row wrap gap="sm" align="flex-start" style={styles.figures}>
+        <Row wrap gap="xl" align="flex-start">
           <Figure value={formatNumber(currentEntries.length)} label={t('passport.card.verified')} />
           <Figure
             value={formatNumber(groups.length)}
@@ -102,5 +102,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   content: { paddingHorizontal: spacing.screen, paddingVertical: 14 },
-  figures: { columnGap: spacing.xl },
 });
