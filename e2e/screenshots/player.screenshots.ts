@@ -1,4 +1,5 @@
 import path from 'node:path';
+import arabic from '@lanyard/app/src/locales/ar.json' with { type: 'json' };
 import { siteInductionModule, workingAtHeightsModule } from '@lanyard/dev/demo/modules/index';
 import { ROOT_DIRECTORY } from '@lanyard/dev/stack/paths';
 import { answerQuiz, drawSignature, getButton, readSteps } from '../playerActions';
@@ -122,4 +123,15 @@ test('missing language and voice', async ({ page, backend }) => {
   await getButton(page, 'Continue').click();
   await getButton(page, 'Listen').click();
   await captureScreen(page, 'player/no-voice');
+});
+
+test('Arabic interface', async ({ page, backend }) => {
+  const { workerId } = await createDemoTraining(siteInductionModule);
+  await backend.firestore.doc(`users/${workerId}`).update({ preferredLanguage: 'ar' });
+  await signInAs(page, workerId);
+  await page.getByRole('button', { name: arabic.training.card.start }).click();
+  for (let stepIndex = 1; stepIndex < 6; stepIndex += 1) await getButton(page, arabic.common.next).click();
+  await captureScreen(page, 'player/rtl-step');
+  await getButton(page, arabic.player.startQuiz).click();
+  await captureScreen(page, 'player/rtl-question');
 });
