@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
 
@@ -48,5 +49,7 @@ export default {
   projects: [createProject('ios', iosPreset), createProject('android', androidPreset)],
   // React Native loads its components on first use, so a file's first test includes compilation.
   testTimeout: 60_000,
+  // The default leaves one core idle, which halves the speed on two.
+  maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: '1500MB',
 };
