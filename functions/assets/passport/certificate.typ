@@ -108,7 +108,7 @@
   columns: 100%,
   rows: (auto, 1fr, auto, auto, auto),
   header,
-  pad(y: 4mm, fit-height(statement)),
+  grid.cell(align: horizon, inset: (y: 4mm), fit-height(statement)),
   facts,
   pad(x: 7mm, y: 9mm, grid(columns: (1fr, 1fr), column-gutter: 12mm, align: bottom, signature, issuer)),
   notes,
