@@ -11,11 +11,11 @@ import { assertNoDevSources } from './findDevSources';
 const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'app');
 const PLATFORMS = ['ios', 'android'];
 
-/** Exports both Hermes bundles to app/dist, and checks that they hold nothing from dev/. */
-export async function buildApp(): Promise<void> {
-  const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+/** Exports the Hermes bundles to app/dist, and checks that they hold nothing from dev/. */
+export async function buildApp(platforms = PLATFORMS): Promise<void> {
+  const platformArguments = platforms.flatMap((platform) => ['--platform', platform]);
   await runExpo(APP_DIRECTORY, ['export', ...platformArguments, '--source-maps'], getBuildSettings());
-  for (const platform of PLATFORMS) await verifyBundle(platform);
+  for (const platform of platforms) await verifyBundle(platform);
 }
 
 /** Without any setting the build only proves that the app compiles. A partial set fails in app.config.ts. */
@@ -27,15 +27,17 @@ function getBuildSettings(): Environment {
   return readEnvironmentFile(path.join(APP_DIRECTORY, '.env.example'));
 }
 
-async function verifyBundle(platform: string) {
+export async function findBundlePath(platform: string): Promise<string> {
   const directory = path.join(APP_DIRECTORY, 'dist/_expo/static/js', platform);
   const fileName = (await readdir(directory)).find((name) => name.endsWith('.hbc'));
   if (!fileName) throw new Error(`No Hermes bundle was written to ${directory}.`);
+  return path.join(directory, fileName);
+}
 
-  const bytecode = await readFile(path.join(directory, fileName));
-  const { sources }: { sources: string[] } = JSON.parse(
-    await readFile(path.join(directory, `${fileName}.map`), 'utf8'),
-  );
+async function verifyBundle(platform: string) {
+  const bundlePath = await findBundlePath(platform);
+  const bytecode = await readFile(bundlePath);
+  const { sources }: { sources: string[] } = JSON.parse(await readFile(`${bundlePath}.map`, 'utf8'));
   // The check below is void unless the source map names files from the repository root.
   if (!sources.includes('/app/src/App.tsx'))
     throw new Error(`The ${platform} source map lacks /app/src/App.tsx.`);

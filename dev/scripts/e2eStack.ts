@@ -1,14 +1,11 @@
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
-import express from 'express';
 
-import { startHttpServer } from '../servers/localServer';
-import { writeBrowserAssets } from '../services/writeBrowserAssets';
 import { LOOPBACK_HOST } from '../stack/constants';
-import { DATA_DIRECTORY, DEV_DIRECTORY } from '../stack/paths';
+import { DATA_DIRECTORY } from '../stack/paths';
 import { getPorts } from '../stack/ports';
 import { assertPortsFree } from '../stack/prerequisites';
-import { runExpo } from '../stack/runExpo';
+import { exportPreview, servePreview } from '../stack/previewExport';
 import { createShutdown } from '../stack/shutdown';
 import { startBackend } from '../stack/startBackend';
 import { runScript } from './runScript';
@@ -23,7 +20,6 @@ await runScript(async () => {
   await assertPortsFree(LOOPBACK_HOST, Object.values(ports));
   await rm(dataDirectory, { recursive: true, force: true });
 
-  await writeBrowserAssets();
   const shutdown = createShutdown();
   await Promise.all([
     startBackend({
@@ -34,11 +30,9 @@ await runScript(async () => {
       shutdown,
       isDevStack: false,
     }),
-    runExpo(DEV_DIRECTORY, ['export', '--platform', 'web', '--no-minify', '--output-dir', exportDirectory]),
+    exportPreview(exportDirectory, ['--no-minify']),
   ]);
 
   // Playwright waits for this port, so it opens last.
-  const app = express().use(express.static(exportDirectory, { dotfiles: 'allow' }));
-  app.use((_request, response) => response.sendFile('index.html', { root: exportDirectory }));
-  shutdown.add(await startHttpServer({ host: LOOPBACK_HOST, port: ports.preview }, app));
+  shutdown.add(await servePreview(exportDirectory, ports.preview));
 });

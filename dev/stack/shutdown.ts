@@ -18,6 +18,7 @@ export function createShutdown() {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopAll(0));
 
   return {
+    stopAll,
     add(resource: { stop(): Promise<unknown> }) {
       stopFunctions.push(resource.stop);
     },

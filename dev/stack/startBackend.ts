@@ -87,6 +87,8 @@ export async function startBackend(options: BackendOptions) {
   });
 
   return {
+    /** The functions' settings and secrets, and the emulators' addresses. */
+    environment,
     /** Seeds once: the seed script writes `loginsPath` as its last step. */
     async seedDemoData() {
       if (existsSync(loginsPath)) return;

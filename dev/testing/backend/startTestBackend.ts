@@ -10,6 +10,7 @@ import { createInProcessCaller } from '../../functionHost/createInProcessCaller'
 import { createLocalDependencies } from '../../functionHost/createLocalDependencies';
 import { startHttpServer } from '../../servers/localServer';
 import { startLocalServers } from '../../servers/startLocalServers';
+import { clearFirestore } from '../../stack/clearFirestore';
 import { LOOPBACK_HOST } from '../../stack/constants';
 import type { Ports } from '../../stack/derivePorts';
 import { getEmulatorEnvironment } from '../../stack/environment';
@@ -43,11 +44,6 @@ export async function startTestBackend(emulatorPorts: Ports) {
   handlers = createHandlers(dependencies);
   const context = { ...createContext(dependencies, 'test', []), getSecret: dependencies.getSecret };
 
-  async function clearFirestore() {
-    const url = `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}`;
-    await fetch(`${url}/databases/(default)/documents`, { method: 'DELETE' });
-  }
-
   return {
     projectId,
     callAs: createInProcessCaller(() => handlers),
@@ -63,13 +59,13 @@ export async function startTestBackend(emulatorPorts: Ports) {
     servers,
     inbox: servers.inbox,
     setFault: servers.setFault,
-    clearFirestore,
+    clearFirestore: () => clearFirestore(projectId),
     /** Rebuilds the handlers with other settings or secrets. Without `overrides`, restores the local ones. */
     setSettings(overrides: Record<string, string> = {}) {
       handlers = createHandlers(createLocalDependencies(app, { ...environment, ...overrides }, clock.getNow));
     },
     async stop() {
-      await Promise.all([webServer.stop(), servers.stop(), clearFirestore()]);
+      await Promise.all([webServer.stop(), servers.stop(), clearFirestore(projectId)]);
       await Promise.all([deleteApp(app), rm(objectDirectory, { recursive: true, force: true })]);
     },
   };
