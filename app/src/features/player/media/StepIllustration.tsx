@@ -1,14 +1,23 @@
 import { getPicture } from '@lanyard/domain/pictures/pictureLibrary';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Picture } from '../../../components/Picture';
 import { colors, tints } from '../../../theme/colors';
 import { radii } from '../../../theme/radii';
-import { usePlayer } from '../PlayerContext';
 import { ZoomView } from './ZoomView';
 
-/** A library picture in a circle, with the module's own picture as a badge. */
-export function StepIllustration({ pictureId, size }: { pictureId: string | null; size: number }) {
-  const modulePictureId = usePlayer().content.pictureId;
+interface StepIllustrationProps {
+  pictureId: string | null;
+  modulePictureId: string | null;
+  size: number;
+}
+
+/** A library picture in a circle, with the module's picture as a badge. Memoised, because it is preloaded. */
+export const StepIllustration = memo(function StepIllustration({
+  pictureId,
+  modulePictureId,
+  size,
+}: StepIllustrationProps) {
   const diameter = size * 0.76;
   const badgeSize = size * 0.27;
 
@@ -28,7 +37,7 @@ export function StepIllustration({ pictureId, size }: { pictureId: string | null
       </ZoomView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

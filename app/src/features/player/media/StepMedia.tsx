@@ -1,4 +1,5 @@
 import type { Step } from '@lanyard/domain/entities/moduleVersion';
+import { useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors } from '../../../theme/colors';
 import { radii } from '../../../theme/radii';
@@ -14,6 +15,9 @@ const MAX_SCREEN_HEIGHT_FRACTION = 0.39;
 /** Mounts the next step's media unseen, under the key that it will keep, so that it is loaded when shown. */
 export function StepMedia({ step, nextStep }: { step: Step; nextStep?: Step }) {
   const { content, getText } = usePlayer();
+  // Deferred, so that preloading does not delay the paint of `step`.
+  const preloadedStep = useDeferredValue(nextStep);
+  const mountedSteps = preloadedStep && preloadedStep !== step ? [preloadedStep, step] : [step];
   const { width, height } = useWindowDimensions();
   const frameHeight = Math.min(
     (width - 2 * spacing.screen) / FRAME_ASPECT_RATIO,
@@ -21,7 +25,14 @@ export function StepMedia({ step, nextStep }: { step: Step; nextStep?: Step }) {
   );
 
   function renderMedia({ mediaKey, mediaType, pictureId, title, body }: Step, isActive: boolean) {
-    if (!mediaKey) return <StepIllustration pictureId={pictureId ?? content.pictureId} size={frameHeight} />;
+    if (!mediaKey)
+      return (
+        <StepIllustration
+          pictureId={pictureId ?? content.pictureId}
+          modulePictureId={content.pictureId}
+          size={frameHeight}
+        />
+      );
     if (mediaType === 'video')
       return <StepVideo mediaKey={mediaKey} caption={getText(body)} isActive={isActive} />;
     return <StepPhoto mediaKey={mediaKey} description={getText(title)} isActive={isActive} />;
@@ -29,7 +40,7 @@ export function StepMedia({ step, nextStep }: { step: Step; nextStep?: Step }) {
 
   return (
     <View style={[styles.frame, { height: frameHeight }]}>
-      {(nextStep ? [nextStep, step] : [step]).map((mountedStep) => {
+      {mountedSteps.map((mountedStep) => {
         const isActive = mountedStep === step;
         return (
           <View
