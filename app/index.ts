@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from './src/App';
 import { createEncryptedPersistence } from './src/services/auth/createEncryptedPersistence';
@@ -31,4 +32,6 @@ const services: Services = {
   mediaStore: createSignedUrlMediaStore({ api: firebaseServices.api, upload: uploadFileBlob }),
 };
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() =>
+  createElement(SafeAreaProvider, { initialMetrics: initialWindowMetrics }, createElement(App, { services })),
+);

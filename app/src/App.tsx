@@ -18,6 +18,7 @@ function SignedInApp() {
   return profile.displayName === '' ? <NameScreen /> : <RootNavigator />;
 }
 
+/** The entry point renders this inside a `SafeAreaProvider`. */
 export function App({ services }: { services: Services }) {
   const areFontsLoaded = useAppFonts();
   const isSessionRead = useAuthUserId(services.auth) !== undefined;

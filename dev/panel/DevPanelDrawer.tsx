@@ -1,18 +1,14 @@
 import { useState } from 'react';
-import { Linking, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Linking, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { createURL } from 'expo-linking';
 
 import { DevPanel } from './DevPanel';
 import { panelColors } from './panelColors';
 import { PanelButton } from './PanelControls';
 
-// Inside the desktop preview's iframe, the panel is already beside the app.
-const isInDesktopPreview = Platform.OS === 'web' && window.parent !== window;
-
 /** A handle at the screen's edge that opens the dev panel on a phone or a narrow window. */
 export function DevPanelDrawer() {
   const [isOpen, setIsOpen] = useState(false);
-  if (isInDesktopPreview) return null;
 
   function openLink(url: string) {
     const { pathname, hash } = new URL(url);

@@ -24,6 +24,8 @@ export function DesktopPreview() {
           allow="camera; microphone; geolocation; autoplay; clipboard-write"
           style={{ flex: 1, border: 0 }}
         />
+        <View style={[styles.hardware, styles.notch]} />
+        <View style={[styles.hardware, styles.homeIndicator]} />
       </View>
       <View style={styles.panel}>
         <DevPanel
@@ -51,9 +53,18 @@ const styles = StyleSheet.create({
     maxHeight: 864,
     overflow: 'hidden',
     borderWidth: 10,
-    borderRadius: 28,
+    borderRadius: 52,
     borderColor: panelColors.text,
     backgroundColor: panelColors.surface,
   },
+  hardware: {
+    position: 'absolute',
+    alignSelf: 'center',
+    borderRadius: 16,
+    backgroundColor: panelColors.text,
+    pointerEvents: 'none',
+  },
+  notch: { top: 10, width: 112, height: 30 },
+  homeIndicator: { bottom: 8, width: 134, height: 5 },
   panel: { width: 320, height: '100%', maxHeight: 864 },
 });

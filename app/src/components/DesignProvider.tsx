@@ -4,7 +4,6 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { colors } from '../theme/colors';
 import { paperTheme } from '../theme/paperTheme';
 import { subscribeToReducedMotion } from '../theme/useReducedMotion';
@@ -22,17 +21,15 @@ export function DesignProvider({ direction, children }: { direction: TextDirecti
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <DirectionProvider direction={direction} style={styles.root}>
-          <StatusBar style="dark" />
-          <PaperProvider theme={paperTheme}>
-            <View aria-hidden={hasOpenOverlay} collapsable={false} style={styles.root}>
-              {children}
-            </View>
-          </PaperProvider>
-          <ToastHost />
-        </DirectionProvider>
-      </SafeAreaProvider>
+      <DirectionProvider direction={direction} style={styles.root}>
+        <StatusBar style="dark" />
+        <PaperProvider theme={paperTheme}>
+          <View aria-hidden={hasOpenOverlay} collapsable={false} style={styles.root}>
+            {children}
+          </View>
+        </PaperProvider>
+        <ToastHost />
+      </DirectionProvider>
     </GestureHandlerRootView>
   );
 }

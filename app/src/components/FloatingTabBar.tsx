@@ -1,7 +1,6 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors } from '../theme/colors';
 import { playHaptic } from '../theme/haptics';
 import { radii } from '../theme/radii';
@@ -17,7 +16,7 @@ const NARROW_SCREEN_WIDTH = 360;
 export function FloatingTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const isKeyboardVisible = useKeyboardVisible();
-  const { width } = useSafeAreaFrame();
+  const { width } = useWindowDimensions();
   if (isKeyboardVisible) return null;
 
   // Five labels fit only when each tab takes the width of its own label.
@@ -33,6 +32,7 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
         { paddingBottom: Math.max(insets.bottom, spacing.md) },
       ]}
     >
+      <View style={styles.backdrop} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const { title = route.name, tabBarIcon } = descriptors[route.key]?.options ?? {};
@@ -86,6 +86,15 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   narrowContainer: { paddingHorizontal: spacing.xs },
+  // Hides scrolled content beside and under the bar, from below its rounded top corners.
+  backdrop: {
+    position: 'absolute',
+    top: radii.media,
+    bottom: 0,
+    start: 0,
+    end: 0,
+    backgroundColor: colors.background,
+  },
   bar: {
     flexDirection: 'row',
     paddingHorizontal: spacing.xs,

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { colors } from '../theme/colors';
 import { radii } from '../theme/radii';
 import { sizes, spacing } from '../theme/spacing';
@@ -18,8 +17,8 @@ const MIN_WIDTH_FOR_ALL_LABELS = 360;
 
 export function Stepper({ labels, currentIndex, onSelect }: StepperProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const showsAllLabels = useSafeAreaFrame().width / fontScale >= MIN_WIDTH_FOR_ALL_LABELS;
+  const { width, fontScale } = useWindowDimensions();
+  const showsAllLabels = width / fontScale >= MIN_WIDTH_FOR_ALL_LABELS;
 
   return (
     <View role="tablist" style={styles.stepper}>

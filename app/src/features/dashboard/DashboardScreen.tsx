@@ -68,9 +68,9 @@ function AdminSections({ figures, groups }: SectionProps) {
   return (
     <>
       <GroupProgress figures={figures} groups={groups} />
+      <SiteClearanceSection figures={figures} groups={groups} />
       <LatestEvents />
       <SetupChecklist hasWorkers />
-      <SiteClearanceSection figures={figures} groups={groups} />
       <QuizResultLinks />
     </>
   );

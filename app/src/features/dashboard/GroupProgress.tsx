@@ -31,7 +31,7 @@ function GroupRow({ name, scope, counts }: { name: string; scope: Scope; counts:
 
   return (
     <View style={styles.row}>
-      <Row gap="sm">
+      <Row gap="sm" justify="end" wrap style={styles.labels}>
         <Touchable aria-label={label} onPress={openAll} style={[styles.target, styles.name]}>
           <AppText variant="bodyStrong">{name}</AppText>
         </Touchable>
@@ -94,8 +94,9 @@ export function GroupProgress({ groups, figures }: { groups: Groups; figures: Fi
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.lg },
   row: { paddingBottom: spacing.xs },
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  name: { flex: 1 },
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.sm },
+  labels: { rowGap: 0 },
+  name: { flexGrow: 1, flexShrink: 1 },
   // The bar lies inside the 48 pt touch targets above it.
   bar: { marginTop: -spacing.sm, pointerEvents: 'none' },
 });

@@ -12,6 +12,7 @@ import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { useModules } from '../../data/organisationQueries';
+import { useManagedOrganisation } from '../../session/SessionContext';
 import { colors, tones } from '../../theme/colors';
 import { radii } from '../../theme/radii';
 import { sizes, spacing } from '../../theme/spacing';
@@ -55,6 +56,7 @@ function ClearanceFigure({
 export function SiteClearanceCard({ site, figures }: { site: Group; figures: Figures }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isAdmin } = useManagedOrganisation();
   const modules = useModules().data;
   const statuses = useTrainingFigures().statuses.data;
   const counts = getCounts(figures, { type: 'site', id: site.id });
@@ -64,8 +66,9 @@ export function SiteClearanceCard({ site, figures }: { site: Group; figures: Fig
       statuses ? listWorkers(statuses.workers, statuses.plan, { type: 'site', id: site.id }, 'all') : [],
     [statuses, site.id],
   );
+  // An admin scans many sites, so their cards name only today's joiners.
   const previewWorkers = workers
-    .filter((worker) => worker.hasJoinedToday || worker.clearance !== 'cleared')
+    .filter((worker) => worker.hasJoinedToday || (!isAdmin && worker.clearance !== 'cleared'))
     .slice(0, PREVIEW_ROW_COUNT);
   const membersToRemind = workers
     .filter(({ clearance }) => clearance !== 'cleared')

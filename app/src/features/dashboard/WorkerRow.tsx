@@ -6,6 +6,7 @@ import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
 import { StatusChip } from '../../components/StatusChip';
+import { useMemberName } from '../people/hooks/useMemberName';
 import { RemindIconButton } from '../reminders/RemindIconButton';
 
 const CLEARANCE_CHIPS = {
@@ -25,14 +26,15 @@ export function WorkerRow({ worker, modules = [], statusLabel }: WorkerRowProps)
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { member, clearance, outstandingModuleIds, hasJoinedToday } = worker;
+  const name = useMemberName(member);
   const outstandingTitles = modules
     .filter(({ id }) => outstandingModuleIds.includes(id))
     .map(({ title }) => title);
 
   return (
     <ListRow
-      leading={<Avatar name={member.displayName} />}
-      title={member.displayName}
+      leading={<Avatar name={name} />}
+      title={name}
       subtitle={[member.companyName, outstandingTitles.join(', ')].filter(Boolean).join(' · ')}
       action={clearance === 'cleared' ? undefined : <RemindIconButton member={member} />}
       onPress={() => navigation.navigate('MemberDetail', { userId: member.userId })}

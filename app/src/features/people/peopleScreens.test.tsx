@@ -50,10 +50,10 @@ describe('PeopleScreen', () => {
     expect(screen.queryByText('Sione Taufa')).toBeNull();
   });
 
-  it('lists only the workers without a crew or job role under "Not sure"', async () => {
+  it('lists only the workers without a crew or job role under "Crew or role not sure"', async () => {
     await renderScreen(PeopleScreen, { documents: buildDocuments() });
 
-    await user.press(await screen.findByRole('radio', { name: 'Not sure 1' }));
+    await user.press(await screen.findByRole('radio', { name: 'Crew or role not sure 1' }));
 
     expect(screen.getByText('Crew and job role: not sure')).toBeVisible();
     expect(screen.queryByText('Sione Taufa')).toBeNull();

@@ -8,7 +8,6 @@ import {
 } from '@lanyard/domain/modules/sourceTexts';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { spacing } from '../../../theme/spacing';
@@ -22,8 +21,8 @@ const MIN_SIDE_BY_SIDE_WIDTH = 350;
 /** Every source text with its editable translation, grouped by step and question. */
 export function ReviewList({ session, language }: { session: DraftSession; language: string }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const isSideBySide = useSafeAreaFrame().width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isSideBySide = width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
   const { title, steps, questions, sourceLanguage } = useDraftContent(
     session,
     ({ translations: _translations, ...source }) => source,
