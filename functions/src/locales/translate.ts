@@ -1,11 +1,16 @@
 import { createInstance } from 'i18next';
 import ar from './ar.json';
 import en from './en.json';
+import es from './es.json';
+import hi from './hi.json';
+import ko from './ko.json';
+import pa from './pa.json';
+import pt from './pt.json';
 import vi from './vi.json';
 import zhHans from './zh-Hans.json';
 
 /** Mail and poster strings by language code. */
-export const LOCALES: Record<string, object> = { en, 'zh-Hans': zhHans, vi, ar };
+export const LOCALES: Record<string, object> = { en, 'zh-Hans': zhHans, vi, ar, pa, es, ko, pt, hi };
 
 const i18n = createInstance();
 // The HTML and PDF renderers escape text themselves.
