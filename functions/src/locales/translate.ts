@@ -2,15 +2,31 @@ import { createInstance } from 'i18next';
 import ar from './ar.json';
 import en from './en.json';
 import es from './es.json';
+import fil from './fil.json';
 import hi from './hi.json';
 import ko from './ko.json';
+import ne from './ne.json';
 import pa from './pa.json';
 import pt from './pt.json';
 import vi from './vi.json';
 import zhHans from './zh-Hans.json';
+import zhHant from './zh-Hant.json';
 
 /** Mail and poster strings by language code. */
-export const LOCALES: Record<string, object> = { en, 'zh-Hans': zhHans, vi, ar, pa, es, ko, pt, hi };
+export const LOCALES: Record<string, object> = {
+  en,
+  'zh-Hans': zhHans,
+  vi,
+  ar,
+  pa,
+  es,
+  'zh-Hant': zhHant,
+  ko,
+  pt,
+  hi,
+  fil,
+  ne,
+};
 
 const i18n = createInstance();
 // The HTML and PDF renderers escape text themselves.
