@@ -2,16 +2,19 @@ import { LINK_PATHS } from '@lanyard/domain/links';
 import type { ExpoConfig } from 'expo/config';
 
 import { withAsyncStorageSize } from './withAsyncStorageSize';
+import { withoutIosBackup } from './withoutIosBackup';
 import { withoutMlKitTelemetry } from './withoutMlKitTelemetry';
 
 const BRAND_COLOR = '#FF8A37';
 
 const PERMISSION_TEXTS = {
   cameraPermission:
-    'Lanyard uses the camera to scan site QR codes, and to take photos and videos for training.',
-  microphonePermission: 'Lanyard uses the microphone when you record narration or a video for training.',
+    'Lanyard uses the camera to scan QR codes, and to take photos of documents and for training.',
+  microphonePermission: 'Lanyard uses the microphone when you record narration for training.',
   photosPermission: 'Lanyard opens your photos when you choose a picture or video for training.',
   location: 'Lanyard adds your location to your record when you sign. You can sign without it.',
+  // App Store Connect rejects a build without this text, because expo-location links Core Motion.
+  motion: 'Lanyard does not use your motion or fitness activity.',
 };
 
 interface AppConfigOptions {
@@ -25,7 +28,7 @@ interface AppConfigOptions {
 
 export function createAppConfig(options: AppConfigOptions): ExpoConfig {
   const { applicationId, assetDirectory, linkHost, scheme = 'lanyard' } = options;
-  const { cameraPermission, microphonePermission, photosPermission, location } = PERMISSION_TEXTS;
+  const { cameraPermission, microphonePermission, photosPermission, location, motion } = PERMISSION_TEXTS;
 
   const config: ExpoConfig = {
     name: 'Lanyard',
@@ -67,7 +70,7 @@ export function createAppConfig(options: AppConfigOptions): ExpoConfig {
           locationWhenInUsePermission: location,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          motionUsagePermission: motion,
         },
       ],
       ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
@@ -75,7 +78,7 @@ export function createAppConfig(options: AppConfigOptions): ExpoConfig {
       require.resolve('../plugins/withPdfViewer'),
     ],
   };
-  return withAsyncStorageSize(withoutMlKitTelemetry(config));
+  return withAsyncStorageSize(withoutMlKitTelemetry(withoutIosBackup(config)));
 }
 
 /** The verification view and the privacy notice stay in the browser. */

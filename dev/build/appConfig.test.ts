@@ -45,13 +45,14 @@ describe('the app config', () => {
 });
 
 describe('the iOS project', () => {
-  it('explains only the permissions that the app uses', () => {
+  it('explains the permissions that the app uses, and motion, which expo-location links', () => {
     const descriptions = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
 
     expect(Object.fromEntries(descriptions)).toEqual({
       NSCameraUsageDescription: expect.stringMatching(/^Lanyard /),
       NSLocationWhenInUseUsageDescription: expect.stringMatching(/^Lanyard /),
       NSMicrophoneUsageDescription: expect.stringMatching(/^Lanyard /),
+      NSMotionUsageDescription: expect.stringMatching(/^Lanyard does not /),
       NSPhotoLibraryUsageDescription: expect.stringMatching(/^Lanyard /),
     });
   });

@@ -12,3 +12,11 @@ export function createSearchMatcher(query: string): (text: string) => boolean {
     return words.every((word) => foldedText.includes(word));
   };
 }
+
+/** Sorts a copy by folded text. Suits long lists, because on Hermes each collator comparison is a native call. */
+export function sortByText<Item>(items: readonly Item[], getText: (item: Item) => string): Item[] {
+  return items
+    .map((item) => ({ item, key: foldText(getText(item)) }))
+    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .map(({ item }) => item);
+}

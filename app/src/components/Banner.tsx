@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Touchable } from './Touchable';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 export interface Action {
   label: string;
@@ -32,6 +33,7 @@ const defaultIcons: Record<Tone, IconName> = {
 
 export function Banner({ tone, message, title, icon = defaultIcons[tone], action }: BannerProps) {
   const { text, surface } = tones[tone];
+  useIosAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}

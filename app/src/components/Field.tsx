@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Stack } from './Stack';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -19,6 +20,7 @@ export interface FieldProps {
 
 /** The label above an input, and the hint or error under it. */
 export function Field({ label, hideLabel, hint, error, children }: FieldProps & { children: ReactNode }) {
+  useIosAnnouncement(error);
   return (
     <Stack gap="xs">
       {!hideLabel && <AppText variant="label">{label}</AppText>}

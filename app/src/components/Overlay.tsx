@@ -68,6 +68,9 @@ function OverlayPanel({
   const [maxHeight, setMaxHeight] = useState<number>();
   const translateY = useAnimatedNumber(0, position === 'bottom' ? 120 : 16);
 
+  // A tap outside a field is how people hide the keyboard, so it must not discard what they typed.
+  const dismissKeyboardOrClose = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
+
   return (
     <KeyboardAvoidingView aria-hidden={isCovered} behavior="padding" style={styles.fill}>
       <View
@@ -76,7 +79,7 @@ function OverlayPanel({
       >
         <Modal
           visible
-          onDismiss={onClose}
+          onDismiss={dismissKeyboardOrClose}
           overlayAccessibilityLabel={t('common.dismiss')}
           style={styles[position]}
           contentContainerStyle={styles.surface}

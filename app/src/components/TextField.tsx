@@ -57,6 +57,8 @@ export function TextField({
             placeholderTextColor={colors.textMuted}
             cursorColor={colors.primaryText}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
+            // iOS keeps the caret above the keyboard only when the enclosing view does the scrolling.
+            scrollEnabled={false}
             {...inputProps}
             onFocus={(event) => {
               setIsFocused(true);

@@ -1,5 +1,6 @@
 import { DAY_MS, getLocalDate } from '../dates';
 import type { Membership } from '../entities/membership';
+import { sortByText } from '../search';
 import {
   getScopeKey,
   type Clearance,
@@ -17,8 +18,6 @@ export interface ListedWorker extends ScopeStatus {
 }
 
 const CLEARANCE_ORDER: Clearance[] = ['overdue', 'toDo', 'cleared'];
-
-const nameCollator = new Intl.Collator('en');
 
 export function matchesFilter(clearance: Clearance, filter: WorkerFilter): boolean {
   return filter === 'all' || filter === clearance || (filter === 'notCleared' && clearance !== 'cleared');
@@ -43,16 +42,14 @@ export function listWorkers(
   const scopeKey = getScopeKey(scope);
   const sites = scope.type === 'site' ? plan.sites.filter(({ site }) => site.id === scope.id) : plan.sites;
 
-  return workers
-    .flatMap(({ member, statusesByScopeKey }) => {
-      const status = statusesByScopeKey.get(scopeKey);
-      if (!status || !matchesFilter(status.clearance, filter)) return [];
-      return { ...status, member, hasJoinedToday: hasJoinedToday(member, sites) };
-    })
-    .sort(
-      (first, second) =>
-        Number(second.hasJoinedToday) - Number(first.hasJoinedToday) ||
-        CLEARANCE_ORDER.indexOf(first.clearance) - CLEARANCE_ORDER.indexOf(second.clearance) ||
-        nameCollator.compare(first.member.displayName, second.member.displayName),
-    );
+  const listedWorkers = workers.flatMap(({ member, statusesByScopeKey }) => {
+    const status = statusesByScopeKey.get(scopeKey);
+    if (!status || !matchesFilter(status.clearance, filter)) return [];
+    return { ...status, member, hasJoinedToday: hasJoinedToday(member, sites) };
+  });
+  return sortByText(listedWorkers, ({ member }) => member.displayName).sort(
+    (first, second) =>
+      Number(second.hasJoinedToday) - Number(first.hasJoinedToday) ||
+      CLEARANCE_ORDER.indexOf(first.clearance) - CLEARANCE_ORDER.indexOf(second.clearance),
+  );
 }

@@ -1,6 +1,6 @@
 import { createVersionContent, type VersionContent } from '@lanyard/domain/modules/createVersionContent';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Screen } from '../../components/Screen';
@@ -54,8 +54,12 @@ function VersionPreview({ moduleVersionId }: { moduleVersionId: string }) {
   return <Preview result={withData(result, result.data ?? undefined)} />;
 }
 
-export function ModulePreviewScreen({ route }: RootScreenProps<'ModulePreview'>) {
+export function ModulePreviewScreen({ navigation, route }: RootScreenProps<'ModulePreview'>) {
   const { moduleId, moduleVersionId } = route.params;
+
+  // From iOS 26 the back swipe starts anywhere on the screen, so it would take the swipes between steps.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+
   return moduleVersionId ? (
     <VersionPreview moduleVersionId={moduleVersionId} />
   ) : (

@@ -1,4 +1,5 @@
 import { listFormerNames } from '@lanyard/domain/api/reports';
+import { sortByText } from '@lanyard/domain/search';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SelectOption } from '../../components/OptionSheet';
@@ -25,21 +26,19 @@ export function useWorkerOptions(): SelectOption[] {
     for (const { userId, name } of formerNames?.people ?? [])
       namesByUserId.set(userId, [...(namesByUserId.get(userId) ?? []), name]);
 
-    const { compare } = new Intl.Collator('en');
-    return (members ?? [])
-      .flatMap(({ userId, displayName, companyName, status }) => {
-        const [label, ...otherNames] = new Set(
-          [displayName, ...(namesByUserId.get(userId) ?? [])].filter(Boolean),
-        );
-        const notes = [
-          companyName,
-          status === 'removed' && t(displayName === '' ? 'reports.deletedWorker' : 'reports.removedWorker'),
-          otherNames.length > 0 && t('reports.formerName', { name: otherNames.join(', ') }),
-        ];
-        return label === undefined
-          ? []
-          : { value: userId, label, description: notes.filter(Boolean).join(' · ') };
-      })
-      .sort((first, second) => compare(first.label, second.label));
+    const options = (members ?? []).flatMap(({ userId, displayName, companyName, status }) => {
+      const [label, ...otherNames] = new Set(
+        [displayName, ...(namesByUserId.get(userId) ?? [])].filter(Boolean),
+      );
+      const notes = [
+        companyName,
+        status === 'removed' && t(displayName === '' ? 'reports.deletedWorker' : 'reports.removedWorker'),
+        otherNames.length > 0 && t('reports.formerName', { name: otherNames.join(', ') }),
+      ];
+      return label === undefined
+        ? []
+        : { value: userId, label, description: notes.filter(Boolean).join(' · ') };
+    });
+    return sortByText(options, ({ label }) => label);
   }, [members, formerNames, t]);
 }

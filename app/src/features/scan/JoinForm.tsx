@@ -15,6 +15,7 @@ import { Stack } from '../../components/Stack';
 import { Toggle } from '../../components/Toggle';
 import { useErrorMessage } from '../../data/useErrorMessage';
 import { useFormatters } from '../../i18n/useFormatters';
+import { DiscardChangesDialog } from '../../navigation/DiscardChangesDialog';
 import { sumSizeBytes } from '../../sync/downloads/versionSummary';
 import { spacing } from '../../theme/spacing';
 import { ChoiceField } from './ChoiceField';
@@ -34,14 +35,11 @@ export function JoinForm({ code, lookup, onBack, onOpenTraining }: JoinFormProps
   const { formatSize } = useFormatters();
   const getErrorMessage = useErrorMessage('scan');
   const scrollRef = useRef<ScrollView>(null);
-  const { control, asksForCrew, asksForJobRole, modules, submit, isJoining, error } = useJoinForm(
-    code,
-    lookup,
-    () => {
+  const { control, asksForCrew, asksForJobRole, modules, hasTypedText, submit, isJoining, error } =
+    useJoinForm(code, lookup, () => {
       showToast(t('scan.join.joined', { site: lookup.site.name }));
       onOpenTraining();
-    },
-  );
+    });
   const sizeBytes = sumSizeBytes(modules);
 
   const scrollToFields = () => scrollRef.current?.scrollTo({ y: 0 });
@@ -118,6 +116,7 @@ export function JoinForm({ code, lookup, onBack, onOpenTraining }: JoinFormProps
           </Stack>
         )}
       </RequiredModules>
+      <DiscardChangesDialog hasChanges={hasTypedText} />
     </HeaderScreen>
   );
 }

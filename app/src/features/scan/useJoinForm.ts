@@ -38,7 +38,7 @@ export function useJoinForm(code: string, lookup: SiteLookup, onJoined: () => vo
   // Joining never replaces a job role.
   const asksForJobRole = !isJoined && lookup.jobRoles.length > 0 && choices.jobRoleId === null;
 
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(joinFormSchema),
     defaultValues: {
       crewId: choices.crewId ?? (asksForCrew ? null : NOT_SURE),
@@ -71,6 +71,7 @@ export function useJoinForm(code: string, lookup: SiteLookup, onJoined: () => vo
     asksForCrew,
     asksForJobRole,
     modules,
+    hasTypedText: Boolean(formState.dirtyFields.companyName) && !isJoined,
     submit: (onInvalid: () => void) => handleSubmit(join, onInvalid)(),
     isJoining: joining.isPending,
     error: joining.error,

@@ -21,7 +21,8 @@ export async function runSsoSignIn(
     extraParams: { nonce, login_hint: email },
   });
 
-  const result = await request.promptAsync({ authorizationEndpoint });
+  // On iOS an ephemeral session leaves no provider cookie in Safari, and needs no system consent alert.
+  const result = await request.promptAsync({ authorizationEndpoint }, { preferEphemeralSession: true });
   if (result.type === 'error') throw new ApiError('sso-refused', `provider answered "${result.error?.code}"`);
   if (result.type !== 'success') return null;
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { getInfoAsync } from 'expo-file-system/legacy';
 
 import { mapWriteError } from '../storage/mapWriteError';
 import type { Files } from './Files';
@@ -42,9 +43,9 @@ export const expoFiles: Files = {
   },
 
   async getInfo(path, { shouldComputeMd5 = false } = {}) {
-    const file = getFile(path);
-    if (!file.exists) return null;
-    return { sizeBytes: file.size, md5: shouldComputeMd5 ? file.md5 : null };
+    // `File.md5` would block the JavaScript thread while it hashes a video.
+    const info = await getInfoAsync(resolveUri(path), { md5: shouldComputeMd5 });
+    return info.exists && !info.isDirectory ? { sizeBytes: info.size, md5: info.md5 ?? null } : null;
   },
 
   getUri: async (path) => resolveUri(path),

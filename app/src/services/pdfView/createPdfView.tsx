@@ -31,6 +31,7 @@ export function createPdfView(files: Files) {
             onMessage={() => onError?.()}
             onError={() => onError?.()}
             onRenderProcessGone={() => onError?.()}
+            onContentProcessDidTerminate={() => onError?.()}
           />
         )}
       </View>

@@ -1,4 +1,4 @@
-import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useMediaUri } from '../../media/useMediaUri';
 
 export function useNarrationPlayback(mediaKey: string | null) {
@@ -7,6 +7,8 @@ export function useNarrationPlayback(mediaKey: string | null) {
   const { playing } = useAudioPlayerStatus(player);
 
   async function playFromStart() {
+    // By default, the silent switch of an iPhone mutes the player.
+    await setAudioModeAsync({ playsInSilentMode: true });
     await player.seekTo(0);
     player.play();
   }

@@ -1,3 +1,4 @@
+import { sortByText } from '@lanyard/domain/search';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
@@ -13,14 +14,13 @@ function usePersonOptions() {
   const members = useWorkforce().data;
   return useMemo(
     () =>
-      (members ?? [])
+      sortByText(members ?? [], ({ displayName }) => displayName)
         .filter(({ displayName }) => displayName !== '')
         .map(({ userId, displayName, companyName }) => ({
           value: userId,
           label: displayName,
           description: companyName ?? undefined,
-        }))
-        .sort((first, second) => first.label.localeCompare(second.label)),
+        })),
     [members],
   );
 }
