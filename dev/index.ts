@@ -8,6 +8,7 @@ import { DesktopPreview } from './preview/DesktopPreview';
 import { DevApp } from './preview/DevApp';
 import { reportFontScaleInDimensions, setFontScale } from './preview/fontScale';
 import { host, ports, publicOrigin } from './preview/stackAddress';
+import { enableTextAreaGrowth } from './preview/textAreaSizing';
 import { createDevServices } from './services/createDevServices';
 import { createDevSwitches } from './services/devSwitches';
 import { APP_SCHEME, PROJECT_ID } from './stack/constants';
@@ -44,6 +45,7 @@ function startBrowserPreview() {
     return;
   }
   reportFontScaleInDimensions();
+  enableTextAreaGrowth();
   startApp();
 }
 

@@ -37,6 +37,8 @@ export function ScreenBody({
       {scrollable ? (
         <ScrollView
           ref={scrollRef}
+          // Lets a hardware keyboard scroll a screen that has no controls.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContent}
           refreshControl={

@@ -13,8 +13,8 @@ import { Touchable } from './Touchable';
 
 const toneIcons = { success: 'check-circle', danger: 'alert-circle', info: 'information' } as const;
 
-/** Clears the floating tab bar and a footer's primary button. */
-const BOTTOM_OFFSET = 92;
+/** Clears the floating tab bar with a primary button above it, or a footer of two buttons. */
+const BOTTOM_OFFSET = 156;
 
 function renderNotice({
   props: { message, tone, action },

@@ -3,7 +3,9 @@ import { TEXT_LIMITS } from '@lanyard/domain/modules/draftContent';
 import { checkText } from '@lanyard/domain/modules/publishChecks';
 import { isBlank, type TextKind } from '@lanyard/domain/modules/sourceTexts';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { TextField, type TextFieldProps } from '../../../components/TextField';
+import { sizes } from '../../../theme/spacing';
 
 interface SourceTextFieldProps extends TextFieldProps {
   kind: TextKind;
@@ -12,7 +14,7 @@ interface SourceTextFieldProps extends TextFieldProps {
 }
 
 /** A field of a draft's source text, with the publishing rule for its `kind` as its error. */
-export function SourceTextField({ kind, showsMissingText, ...fieldProps }: SourceTextFieldProps) {
+export function SourceTextField({ kind, showsMissingText, multiline, ...fieldProps }: SourceTextFieldProps) {
   const { t } = useTranslation();
   const isMissing = isBlank(fieldProps.value);
   const hasError = isMissing ? showsMissingText : checkText(kind, fieldProps.value).length > 0;
@@ -23,6 +25,10 @@ export function SourceTextField({ kind, showsMissingText, ...fieldProps }: Sourc
   return (
     <TextField
       hideLabel
+      // A title or an answer takes no line breaks, but wraps so that all of it can be read.
+      multiline
+      submitBehavior={multiline ? 'newline' : 'blurAndSubmit'}
+      style={!multiline && styles.oneParagraph}
       placeholder={fieldProps.label}
       maxLength={MAX_DRAFT_TEXT_LENGTH}
       error={hasError ? error : undefined}
@@ -30,3 +36,7 @@ export function SourceTextField({ kind, showsMissingText, ...fieldProps }: Sourc
     />
   );
 }
+
+const styles = StyleSheet.create({
+  oneParagraph: { minHeight: sizes.input - 2, textAlignVertical: 'center' },
+});
