@@ -36,8 +36,8 @@ export async function answerQuiz(
   }
 }
 
-export async function drawSignature(page: Page): Promise<void> {
-  const canvas = page.getByRole('img', { name: /^Signature box/ });
+export async function drawSignature(page: Page, canvasLabel = 'Signature box'): Promise<void> {
+  const canvas = page.getByRole('img', { name: canvasLabel });
   await canvas.scrollIntoViewIfNeeded();
   const box = await canvas.boundingBox();
   if (!box) throw new Error('The signature canvas has no bounding box');

@@ -49,6 +49,19 @@ test('Scan with the camera denied', async ({ page, backend }) => {
   await captureScreen(page, 'scan/denied', { variants: true });
 });
 
+test('Scan when the camera does not start', async ({ page, backend }) => {
+  const { workerId } = await backend.fixtures.createOrganisation();
+  await page.context().grantPermissions(['camera']);
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('The camera is in use', 'NotReadableError'));
+  });
+  await signInAs(page, workerId);
+  await page.getByRole('tab', { name: 'Scan' }).click();
+  await expect(page.getByText("The camera didn't start")).toBeVisible();
+  await captureScreen(page, 'scan/camera-failed');
+});
+
 test('Join', async ({ page, backend }) => {
   const { fixtures } = backend;
   const { orgId, site, siteCode } = await fixtures.createOrganisationWithTraining({

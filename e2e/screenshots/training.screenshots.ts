@@ -76,6 +76,35 @@ test('My Training when empty', async ({ page }) => {
   await captureScreen(page, 'training/no-training');
 });
 
+test('My Training after a failure, and while loading', async ({ page }) => {
+  const { orgId } = await fixtures.createOrganisation();
+  // The rules deny a read of a missing document.
+  await signInAs(page, (await fixtures.createMember(orgId, { siteIds: ['missing-site'] })).userId);
+  await expect(page.getByText("That didn't load")).toBeVisible();
+  await captureScreen(page, 'training/error');
+
+  await holdRequests(page, 'firestore');
+  await getButton(page, 'Retry').click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'training/loading');
+});
+
+test('the crash screen', async ({ page }) => {
+  const { userId, assign, complete } = await createWorker();
+  await complete(await assign('Site induction', 'hard-hat'));
+  await signInAs(page, userId);
+  await expect(page.getByText('Read again')).toBeVisible();
+  // The pass card calls toLocaleString while it renders.
+  await page.evaluate(() => {
+    Number.prototype.toLocaleString = () => {
+      throw new Error('Fault injection is enabled');
+    };
+  });
+  await page.getByRole('tab', { name: 'Passport' }).click();
+  await expect(getButton(page, 'Restart Lanyard')).toBeVisible();
+  await captureScreen(page, 'training/crash');
+});
+
 test('My Training with every status that the server sets', async ({ page }) => {
   const { orgId, adminId, userId, membership, getDate, assign, complete } = await createWorker();
   await assign('Working at heights', 'ladder', { dueDate: getDate(-2) });

@@ -36,3 +36,6 @@ export function getTextStyle(variant: TextVariant, text = '') {
   }
   return { fontSize, lineHeight, fontFamily: fontFamilies[weight] };
 }
+
+/** For a field that takes a site code or a sign-in code, which is copied one character at a time. */
+export const codeInputStyle = { ...getTextStyle('heading'), letterSpacing: 6, textAlign: 'center' } as const;

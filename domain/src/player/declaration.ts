@@ -1,4 +1,5 @@
 const ENGLISH_DECLARATION = 'I understood this induction';
+const LINE_SEPARATOR = ' / ';
 
 /** Model-translated. They are not interface strings, because training exists in more languages. */
 const TRANSLATED_DECLARATIONS: Record<string, string> = {
@@ -52,5 +53,10 @@ export function getDeclarationLines(languages: string[]): [DeclarationLine, ...D
 
 /** Returns the lines as the one line of text that a completion stores. */
 export function formatDeclaration(lines: DeclarationLine[]): string {
-  return lines.map(({ text }) => text).join(' / ');
+  return lines.map(({ text }) => text).join(LINE_SEPARATOR);
+}
+
+/** Returns the lines of a declaration that `formatDeclaration` joined. */
+export function splitDeclaration(declaration: string): string[] {
+  return declaration.split(LINE_SEPARATOR);
 }

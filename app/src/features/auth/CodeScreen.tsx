@@ -11,6 +11,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { HeaderScreen } from '../../components/HeaderScreen';
 import { Row } from '../../components/Row';
 import { showToast } from '../../components/showToast';
+import { codeInputStyle } from '../../theme/typography';
 import { BrandHeader } from '../onboarding/BrandHeader';
 import { SignInBanner } from './SignInBanner';
 import type { SignIn } from './useSignIn';
@@ -66,6 +67,7 @@ export function CodeScreen({ signIn, request }: { signIn: SignIn; request: NonNu
         autoCorrect={false}
         enterKeyHint="go"
         onSubmitEditing={() => void submit()}
+        style={codeInputStyle}
       />
       <SignInBanner error={signIn.error} />
       <Row gap="none" justify="space-around" wrap>

@@ -80,7 +80,7 @@ export function EmailScreen({ signIn, language, onChangeLanguage }: EmailScreenP
       />
       <SignInBanner error={signIn.error} />
       <Button
-        variant="secondary"
+        variant="text"
         icon="domain"
         label={t('auth.useSso')}
         loading={signIn.pendingStep === 'sso'}

@@ -38,10 +38,11 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const { profile, selectWorkspace } = useSession();
   const signOut = useSignOut();
+  const [firstName] = profile.displayName.split(' ');
 
   return (
     <HeaderScreen
-      title={t('onboarding.welcomeTitle', { name: profile.displayName })}
+      title={t('onboarding.welcomeTitle', { name: firstName })}
       footer={<Button variant="text" label={t('auth.useAnotherAccount')} onPress={() => void signOut()} />}
     >
       <AppText variant="heading">{t('onboarding.welcomeQuestion')}</AppText>

@@ -1,5 +1,6 @@
 import type { Completion } from '@lanyard/domain/entities/completion';
 import { signatureSchema } from '@lanyard/domain/entities/signature';
+import { splitDeclaration } from '@lanyard/domain/player/declaration';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -17,13 +18,21 @@ export function EntrySignature({ completion }: { completion: Completion }) {
   const { formatInstant } = useFormatters();
   const { id, declaration, language, completedAt, timeZone } = completion;
   const { status, data: signature } = useDocument('signatures', id, signatureSchema, { isImmutable: true });
+  const [declarationText, englishText] = splitDeclaration(declaration);
   const signerName = completion.workerName ?? '';
 
   return (
     <Card>
-      <AppText variant="bodyStrong" language={language}>
-        {declaration}
-      </AppText>
+      <Stack gap="none">
+        <AppText variant="bodyStrong" accessibilityLanguage={language}>
+          {declarationText}
+        </AppText>
+        {englishText && (
+          <AppText color="textMuted" accessibilityLanguage="en">
+            {englishText}
+          </AppText>
+        )}
+      </Stack>
       {status === 'loading' && <Skeleton height={SIGNATURE_HEIGHT} />}
       {status === 'error' && <AppText color="textMuted">{t('passport.entry.signatureUnavailable')}</AppText>}
       {signature && (

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -7,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { useKeyboardVisible } from '../../components/useKeyboardVisible';
 import { useServices } from '../../services/ServicesContext';
-import { getTextStyle } from '../../theme/typography';
+import { codeInputStyle } from '../../theme/typography';
 import { useCameraPermission } from './useCameraPermission';
 import { useCodeEntry } from './useCodeEntry';
 import { Viewfinder } from './Viewfinder';
@@ -59,12 +58,8 @@ export function ScanScreen() {
         returnKeyType="go"
         onChangeText={changeText}
         onSubmitEditing={submitText}
-        style={styles.code}
+        style={codeInputStyle}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { ...getTextStyle('heading'), letterSpacing: 6, textAlign: 'center' },
-});

@@ -36,7 +36,9 @@ export function DownloadNotice({ download, title, onDownloadNow, onRetry }: Down
             accessibilityLabel={t('training.download.progress', { title })}
           />
           <AppText variant="caption" color="textMuted">
-            {sizeBytes === 0 ? t('training.download.starting') : t('training.download.downloading', { size })}
+            {remainingBytes === 0
+              ? t('training.download.starting')
+              : t('training.download.downloading', { size })}
           </AppText>
         </Stack>
       );

@@ -43,7 +43,7 @@ export function TrainingCard({ item, isNext, siteNames, onOpen }: TrainingCardPr
       <Touchable accessibilityHint={actionLabel} onPress={() => onOpen()} style={styles.heading}>
         <PictureTile pictureId={summary?.pictureId ?? null} />
         <Stack gap="none" fill>
-          <AppText variant="cardTitle" language={language}>
+          <AppText variant="cardTitle" accessibilityLanguage={language}>
             {title}
           </AppText>
           {[...details, siteNames].filter(Boolean).map((line) => (

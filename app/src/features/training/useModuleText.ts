@@ -6,6 +6,8 @@ import { estimateDurationMinutes } from '@lanyard/domain/modules/duration';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useSession } from '../../session/SessionContext';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** Words a module for a list: its title in the worker's language where it has one, and its length. */
 export function useModuleText() {
   const { t } = useTranslation();
@@ -18,13 +20,15 @@ export function useModuleText() {
       return { title: getLocalisedText(title, language, sourceLanguage), language };
     },
 
-    /** Returns "6 steps · 5 min · 3.2 MB". */
+    /** Returns "6 steps · 5 min · 3.2 MB", which wraps only between the parts. */
     formatLength(counts: { stepCount: number; questionCount: number }, sizeBytes: number): string {
       return [
         t('training.card.steps', { count: counts.stepCount }),
         t('training.card.minutes', { value: estimateDurationMinutes(counts) }),
         ...(sizeBytes > 0 ? [formatSize(sizeBytes)] : []),
-      ].join(' · ');
+      ]
+        .map((part) => part.replaceAll(' ', NO_BREAK_SPACE))
+        .join(' · ');
     },
   };
 }

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Picture } from '../../../components/Picture';
+import { Icon } from '../../../components/Icon';
 import { ProgressRing } from '../../../components/ProgressRing';
 import { Stack } from '../../../components/Stack';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { colors } from '../../../theme/colors';
+import { radii } from '../../../theme/radii';
 import { spacing } from '../../../theme/spacing';
 import { createSegments } from '../listen/script';
 import { OutcomeFrame } from '../OutcomeFrame';
@@ -69,7 +71,7 @@ export function ResultView({ answers, onOpenStep, onRetry, onSign }: ResultViewP
           />
           {passed && (
             <View style={styles.badge}>
-              <Picture pictureId="tick" size={48} />
+              <Icon name="check-bold" size={26} color="textInverse" />
             </View>
           )}
         </View>
@@ -103,6 +105,15 @@ export function ResultView({ answers, onOpenStep, onRetry, onSign }: ResultViewP
 
 const styles = StyleSheet.create({
   summary: { paddingBottom: spacing.sm },
-  badge: { position: 'absolute', end: -8, bottom: 0 },
+  badge: {
+    position: 'absolute',
+    end: -4,
+    bottom: 0,
+    padding: spacing.sm,
+    borderRadius: radii.full,
+    borderWidth: 4,
+    borderColor: colors.background,
+    backgroundColor: colors.successText,
+  },
   fullHeight: { flexGrow: 1 },
 });

@@ -115,4 +115,4 @@ export function SignView({ onBack, ...options }: SigningOptions & { onBack: () =
   );
 }
 
-const styles = StyleSheet.create({ declaration: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({ declaration: { paddingVertical: spacing.xs } });
