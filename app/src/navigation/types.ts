@@ -53,7 +53,6 @@ export type Screens<Routes> = {
 
 declare global {
   // React Navigation reads the type of `useNavigation` from this namespace.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends RootStackParamList {}

@@ -3,7 +3,7 @@ import { html } from '@lanyard/functions/src/core/html';
 import express from 'express';
 import type Provider from 'oidc-provider';
 
-import { startHttpServer, type ListenOptions, type LocalServer } from '../localServer';
+import { startHttpServer, type ListenOptions } from '../localServer';
 import { LOCAL_CLIENT } from './localClient';
 
 function renderLoginPage(email: string): string {
@@ -52,7 +52,7 @@ async function createProvider(issuer: string): Promise<Provider> {
 }
 
 /** Starts an OpenID Connect provider. It is built on the first request, because most runs never use it. */
-export async function startIdentityProvider(options: ListenOptions): Promise<LocalServer> {
+export async function startIdentityProvider(options: ListenOptions) {
   const app = express();
   const server = await startHttpServer(options, app);
   let providerPromise: Promise<Provider> | undefined;
@@ -74,5 +74,5 @@ export async function startIdentityProvider(options: ListenOptions): Promise<Loc
   });
   app.use(async (request, response) => (await getProvider()).callback()(request, response));
 
-  return server;
+  return { ...server, client: LOCAL_CLIENT };
 }

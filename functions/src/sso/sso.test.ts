@@ -1,4 +1,3 @@
-import { LOCAL_CLIENT } from '@lanyard/dev/servers/identityProvider/localClient';
 import { createUniqueId } from '@lanyard/dev/testing/backend/fixtures';
 import { useTestBackend } from '@lanyard/dev/testing/backend/useTestBackend';
 import { redeemMagicLink, redeemSignInCode } from '@lanyard/domain/api/auth';
@@ -15,11 +14,11 @@ import { calculatePKCECodeChallenge, randomPKCECodeVerifier } from 'openid-clien
 import { describe, expect, it } from 'vitest';
 
 const backend = await useTestBackend();
-const issuer = backend.servers.identityProvider.url;
+const { url: issuer, client } = backend.servers.identityProvider;
 
 async function configureSso(domain = `${createUniqueId('employer')}.example`) {
   const { orgId, adminId, supervisorId } = await backend.fixtures.createOrganisation();
-  const request = { orgId, domain, issuer, ...LOCAL_CLIENT };
+  const request = { orgId, domain, issuer, ...client };
   const callAsAdmin = (callable, fields = {}) => backend.callAs(adminId, callable, { ...request, ...fields });
   await callAsAdmin(saveSsoSettings);
   return { domain, supervisorId, request, callAsAdmin };
@@ -85,7 +84,7 @@ describe('settings', () => {
   it('never returns the client secret', async () => {
     const { callAsAdmin } = await configureSso();
 
-    expect(JSON.stringify(await callAsAdmin(getSsoSettings))).not.toContain(LOCAL_CLIENT.clientSecret);
+    expect(JSON.stringify(await callAsAdmin(getSsoSettings))).not.toContain(client.clientSecret);
   });
 
   it('drops the stored secret when the client changes', async () => {
