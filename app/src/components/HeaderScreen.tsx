@@ -45,7 +45,11 @@ export function HeaderScreen({
               />
             )}
             <Stack gap="none" fill>
-              {eyebrow ? <AppText numberOfLines={1}>{eyebrow}</AppText> : null}
+              {eyebrow ? (
+                <AppText numberOfLines={1} maxFontSizeMultiplier={1.5}>
+                  {eyebrow}
+                </AppText>
+              ) : null}
               {title ? (
                 <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
                   {title}

@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string;
-  /** The language of `title`. */
+  /** The language in which a screen reader speaks `title`. */
   language?: string;
   pictureId?: string | null;
   icon?: IconName;
@@ -48,7 +48,11 @@ export function ListRow({
       {pictureId !== undefined && <PictureTile pictureId={pictureId} size={44} />}
       {icon && <IconTile icon={icon} tone={destructive ? 'danger' : 'neutral'} />}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={destructive ? 'dangerText' : 'text'} language={language}>
+        <AppText
+          variant="bodyStrong"
+          color={destructive ? 'dangerText' : 'text'}
+          accessibilityLanguage={language}
+        >
           {title}
         </AppText>
         {subtitle ? (

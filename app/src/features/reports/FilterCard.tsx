@@ -50,14 +50,14 @@ function useChoiceFilters(): ChoiceFilter[] {
   ];
 }
 
-function useDatesLabel({ fromDate, toDate }: ReportFilters): string {
+function useDatesLabel({ fromDate, toDate }: ReportFilters): string | null {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const from = fromDate && formatDate(fromDate);
   const to = toDate && formatDate(toDate);
   if (from && to) return t('reports.dateRange', { from, to });
   if (from) return t('reports.dateFrom', { from });
-  return to ? t('reports.dateTo', { to }) : t('reports.allDates');
+  return to && t('reports.dateTo', { to });
 }
 
 export function FilterCard({
@@ -71,8 +71,7 @@ export function FilterCard({
   const choiceFilters = useChoiceFilters();
   const datesLabel = useDatesLabel(filters);
   const choiceLabels = choiceFilters.map(
-    ({ name, options, placeholder }) =>
-      options.find(({ value }) => value === filters[name])?.label ?? placeholder,
+    ({ name, options }) => options.find(({ value }) => value === filters[name])?.label,
   );
   const rowCount = preview.data?.rowCount;
 
@@ -95,7 +94,9 @@ export function FilterCard({
       <ListRow
         icon="tune-variant"
         title={t('reports.filters')}
-        subtitle={[...choiceLabels, datesLabel].join(' · ')}
+        subtitle={
+          isFiltered ? [...choiceLabels, datesLabel].filter(Boolean).join(' · ') : t('reports.filtersHint')
+        }
         onPress={() => setIsOpen(true)}
       />
       <Sheet visible={isOpen} title={t('reports.filters')} footer={footer} onClose={() => setIsOpen(false)}>
