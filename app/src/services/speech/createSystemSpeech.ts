@@ -6,6 +6,15 @@ import type { Speech, SpeechOutcome } from './Speech';
 
 export function createSystemSpeech(): Speech {
   let activeController: AbortController | undefined;
+  const voicesByLanguage = new Map<string, ExpoSpeech.Voice | undefined>();
+
+  /** Listing every voice for each sentence would delay it. A missing voice may be installed later. */
+  async function findVoice(language: string) {
+    const voice =
+      voicesByLanguage.get(language) ?? selectVoice(await ExpoSpeech.getAvailableVoicesAsync(), language);
+    voicesByLanguage.set(language, voice);
+    return voice;
+  }
 
   async function stop() {
     activeController?.abort();
@@ -31,10 +40,6 @@ export function createSystemSpeech(): Speech {
       return speakWithVoice(text, voice, signal);
     },
   };
-}
-
-async function findVoice(language: string) {
-  return selectVoice(await ExpoSpeech.getAvailableVoicesAsync(), language);
 }
 
 function speakWithVoice(text: string, voice: ExpoSpeech.Voice, signal: AbortSignal) {
