@@ -26,9 +26,8 @@ function withErrorMessages(callable: BoundCallable): BoundCallable {
   };
 }
 
-const handlers = createHandlers(
-  createLocalDependencies(initializeApp({ projectId: PROJECT_ID }), process.env),
-);
+const projectId = process.env.FUNCTIONS_PROJECT_ID ?? PROJECT_ID;
+const handlers = createHandlers(createLocalDependencies(initializeApp({ projectId }), process.env));
 handlers.callables = handlers.callables.map(withErrorMessages);
 const { callables } = createCloudFunctions(() => handlers);
 

@@ -38,10 +38,16 @@ export async function fetchIdToken(
 
 /** Returns a function that calls a callable over HTTP as any user, and rejects with an `ApiError`. */
 export function createHttpCaller(ports: Pick<Ports, 'auth' | 'functions'>, host = LOOPBACK_HOST): CallAs {
+  return createTokenCaller(`http://${host}:${ports.functions}`, (userId) =>
+    fetchIdToken(ports.auth, createTestToken(userId), host),
+  );
+}
+
+export function createTokenCaller(origin: string, getIdToken: (userId: string) => Promise<string>): CallAs {
   return async (userId, callable, request) => {
-    const idToken = userId && (await fetchIdToken(ports.auth, createTestToken(userId), host));
+    const idToken = userId && (await getIdToken(userId));
     const { result, error } = await postJson(
-      `http://${host}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/${callable.name}`,
+      `${origin}/${PROJECT_ID}/${FUNCTIONS_REGION}/${callable.name}`,
       { data: request },
       idToken ? { Authorization: `Bearer ${idToken}` } : {},
     );

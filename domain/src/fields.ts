@@ -23,9 +23,13 @@ export const languageCodeSchema = z.string().regex(/^[a-z]{2,3}(-[A-Z][a-z]{3})?
 /** `<orgId>/<mediaId>` */
 export const mediaKeySchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}\/[A-Za-z0-9][\w-]{0,127}$/);
 
-/** Composes accents and replaces control characters, zero-width spaces and runs of white space. */
+/** Half of a surrogate pair. UTF-8 cannot hold one, so text with it would not match its hash once stored. */
+export const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
+
+/** Composes accents, drops lone surrogates, and replaces control characters, zero-width spaces and runs of white space. */
 export function normaliseLine(text: string): string {
   return text
+    .replace(LONE_SURROGATE_PATTERN, '')
     .normalize('NFC')
     .replace(/[\s\p{Cc}\u200B]+/gu, ' ')
     .trim();

@@ -46,6 +46,8 @@ export async function startTestBackend(emulatorPorts: Ports) {
 
   return {
     projectId,
+    /** The deployment settings and secrets. */
+    environment,
     callAs: createInProcessCaller(() => handlers),
     runSchedule: (name: string) => findByName(handlers.schedules, name).run(),
     /** The origin of the public pages. */

@@ -2,7 +2,7 @@ import { buildDocx, buildParagraphXml, DOCX_PAGE_BREAK } from '@lanyard/dev/test
 import { buildBlankImage } from '@lanyard/dev/testing/documents/buildImage';
 import { buildTextPdf } from '@lanyard/dev/testing/documents/buildPdf';
 import fc from 'fast-check';
-import { strToU8, zipSync } from 'fflate';
+import { strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { checkDocument } from './checkDocument';
 import { findDocumentRefusal } from './documentRefusal';
@@ -149,5 +149,45 @@ describe('an image', () => {
     png.writeUInt32BE(6000, 20);
 
     expect(getRefusal(png)).toEqual({ reason: 'too-many-pixels', megapixels: 54 });
+  });
+});
+
+describe('a file at a limit', () => {
+  async function buildPng(width: number, height: number, sizeBytes = 1000) {
+    const png = Buffer.concat([await buildBlankImage(1, 1).png().toBuffer()], sizeBytes);
+    png.writeUInt32BE(width, 16);
+    png.writeUInt32BE(height, 20);
+    return png;
+  }
+
+  /** Declares the size of an added picture, so that the parts together unzip to `sizeBytes`. */
+  function buildDocxOfUnzippedSize(sizeBytes: number) {
+    const parts = unzipSync(buildDocx(buildParagraphXml('Wear a harness.')));
+    const partsSizeBytes = Object.values(parts).reduce((total, part) => total + part.length, 0);
+    const docx = Buffer.from(
+      zipSync({ ...parts, 'word/media/image.png': new Uint8Array(400_000) }, { level: 0 }),
+    );
+    docx.writeUInt32LE(sizeBytes - partsSizeBytes, docx.lastIndexOf('PK\x01\x02') + 24);
+    return docx;
+  }
+
+  it('is accepted at 25 MB', async () => {
+    expect(getRefusal(await buildPng(1, 1, 26_214_400))).toBeNull();
+  });
+
+  it('is accepted at 50 megapixels', async () => {
+    expect(getRefusal(await buildPng(10_000, 5000))).toBeNull();
+  });
+
+  it('is refused one row over 50 megapixels', async () => {
+    expect(getRefusal(await buildPng(10_000, 5001))).toMatchObject({ reason: 'too-many-pixels' });
+  });
+
+  it('is accepted at 200 MB unzipped', () => {
+    expect(getRefusal(buildDocxOfUnzippedSize(209_715_200))).toBeNull();
+  });
+
+  it('is refused one byte over 200 MB unzipped', () => {
+    expect(getRefusal(buildDocxOfUnzippedSize(209_715_201))).toEqual({ reason: 'too-large-unzipped' });
   });
 });

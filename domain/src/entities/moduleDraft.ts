@@ -55,10 +55,13 @@ export const draftQuestionSchema = z.object({
   narrationKeys: narrationKeysSchema,
 });
 
+/** A key is a Firestore field name, which cannot be empty or of the form `__x__`. */
+const textKeySchema = z.string().regex(/^[a-z][\w:-]{0,299}$/);
+
 const translationSchema = z.object({
   isReviewed: z.boolean(),
   /** By text key. `sourceHash` identifies the source text that was translated. */
-  texts: z.record(z.string().max(300), z.object({ text: draftTextSchema, sourceHash: z.string().max(64) })),
+  texts: z.record(textKeySchema, z.object({ text: draftTextSchema, sourceHash: z.string().max(64) })),
 });
 
 /** Every text outside `translations` is in `sourceLanguage`. */

@@ -88,7 +88,8 @@ export function listLanguages({ sourceLanguage, translations }: DraftContent): s
 
 export function summariseDraft(content: DraftContent): ModuleSummary {
   return {
-    title: normaliseLine(content.title).slice(0, TEXT_LIMITS.moduleTitle),
+    // The cut can split a surrogate pair, so the result is normalised again.
+    title: normaliseLine(normaliseLine(content.title).slice(0, TEXT_LIMITS.moduleTitle)),
     pictureId: content.pictureId ?? content.steps.find((step) => step.pictureId)?.pictureId ?? null,
     languageCount: listLanguages(content).length,
   };

@@ -4,9 +4,9 @@ import { SCHEMA_VERSION } from '@lanyard/domain/fields';
 import { requireAdmin } from '../core/access';
 import { findDocument, getOrganisationDocument, listDocuments } from '../core/documents';
 import { createRefusal, defineHandler } from '../core/feature';
-import { writeAssignmentEvent } from './assignmentEvents';
 import { resolveTerms } from './assignmentTerms';
 import { getTarget } from './getTarget';
+import { endAssignments, saveAssignments } from './saveAssignments';
 
 export const createAssignmentHandler = defineHandler(createAssignment, async (request, context) => {
   const { orgId, assignmentId, targetType, targetId } = request;
@@ -52,8 +52,7 @@ export const createAssignmentHandler = defineHandler(createAssignment, async (re
       status: 'active',
       createdAt: context.getNow().toISOString(),
     };
-    await writeAssignmentEvent(context, transaction, 'assignment.created', assignment, admin);
-    transaction.create(assignments.doc(assignmentId), assignment);
+    await saveAssignments(context, transaction, 'assignment.created', [assignment], admin);
   });
   return {};
 });
@@ -75,14 +74,7 @@ export const updateAssignmentHandler = defineHandler(updateAssignment, async (re
         `moduleVersionId "${terms.moduleVersionId}" is of another module`,
       );
     }
-    await writeAssignmentEvent(
-      context,
-      transaction,
-      'assignment.updated',
-      { ...assignment, ...terms },
-      admin,
-    );
-    transaction.update(reference, terms);
+    await saveAssignments(context, transaction, 'assignment.updated', [{ ...assignment, ...terms }], admin);
   });
   return {};
 });
@@ -94,8 +86,7 @@ export const endAssignmentHandler = defineHandler(endAssignment, async ({ orgId,
     const admin = await requireAdmin(context, orgId, transaction);
     const assignment = await getOrganisationDocument(reference, orgId, transaction);
     if (assignment.status === 'ended') return;
-    await writeAssignmentEvent(context, transaction, 'assignment.ended', assignment, admin);
-    transaction.update(reference, { status: 'ended' });
+    await endAssignments(context, transaction, [assignment], admin);
   });
   return {};
 });

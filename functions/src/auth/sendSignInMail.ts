@@ -5,7 +5,7 @@ import { hashText } from '@lanyard/domain/hash';
 import { createSignInLink } from '@lanyard/domain/links';
 import type { Context } from '../core/context';
 import { createCode, createToken } from '../core/random';
-import { consumeRateLimit } from '../core/rateLimit';
+import { consumeRateLimit, refundRateLimit } from '../core/rateLimit';
 import { getTranslator, resolveLanguage } from '../locales/translate';
 import { sendMail } from '../mail/sendMail';
 import { getSignInRequests, type SignInRequest } from './signInRequests';
@@ -50,6 +50,9 @@ export async function sendSignInMail(
     },
     code: { label: translate('signIn.codeLabel'), value: `${code.slice(0, 4)} ${code.slice(4)}` },
     footer: translate('signIn.footer'),
+  }).catch(async (error: unknown) => {
+    await refundRateLimit(context, SIGN_IN_MAIL_LIMIT, email);
+    throw error;
   });
   return requestToken;
 }

@@ -5,9 +5,10 @@ import {
   type Membership,
   type Role,
 } from '@lanyard/domain/entities/membership';
+import type { User } from '@lanyard/domain/entities/user';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { UserContext } from './context';
-import { findDocument } from './documents';
+import { findDocument, getDocument } from './documents';
 
 /** Returns the caller's active membership, if it has one of `roles`. */
 export async function requireRole(
@@ -47,4 +48,13 @@ export async function requireSiteManager(
     throw new ApiError('permission-denied', `caller does not supervise siteId "${siteId}"`);
   }
   return membership;
+}
+
+/** Returns the caller's profile. A session can outlast the start of its account's deletion by an hour. */
+export async function requireActiveUser(context: UserContext, transaction: Transaction): Promise<User> {
+  const user = await getDocument(context.collections.users.doc(context.userId), transaction);
+  if (user.deletionRequestedAt !== null) {
+    throw new ApiError('permission-denied', "caller's account is being deleted");
+  }
+  return user;
 }

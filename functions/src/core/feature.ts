@@ -7,8 +7,8 @@ import {
   type ResponseOf,
 } from '@lanyard/domain/api/callable';
 import type { Router } from 'express';
-import { z } from 'zod';
 import type { Context, UserContext } from './context';
+import { parseRequest } from './parseRequest';
 import type { SecretName } from './settings';
 
 export interface RuntimeOptions {
@@ -38,15 +38,6 @@ export interface Feature {
   schedules?: ScheduleHandler[];
   /** Public pages. They receive no secrets. */
   createRouter?(context: Context): Router;
-}
-
-function parseRequest<C extends Callable>(callable: C, data: unknown): ParsedRequestOf<C> {
-  const result = callable.request.safeParse(data);
-  if (result.success) return result.data as ParsedRequestOf<C>;
-  throw new ApiError(
-    'invalid-request',
-    `invalid ${callable.name} request: ${z.prettifyError(result.error).slice(0, 500)}`,
-  );
 }
 
 /** Defines a callable that needs a signed-in caller. */

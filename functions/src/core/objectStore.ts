@@ -12,29 +12,56 @@ export interface SignedUrlOptions {
   query?: Record<string, string>;
 }
 
+/** Rejects with `unavailable` when `operation` fails, or is aborted through `controller` after `timeoutMs`. */
+function awaitStore<T>(
+  operation: Promise<T>,
+  controller: AbortController,
+  timeoutMs: number,
+  requestLabel: string,
+): Promise<T> {
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  return operation
+    .catch(() => {
+      throw new ApiError('unavailable', `object store did not answer ${requestLabel}`);
+    })
+    .finally(() => clearTimeout(timer));
+}
+
+/** Returns the response with a body that fails as `unavailable` when it stalls or is cut off. */
+function guardBody(response: Response, controller: AbortController, requestLabel: string): Response {
+  const reader = response.body?.getReader();
+  if (!reader) return response;
+  const body = new ReadableStream<Uint8Array>({
+    async pull(stream) {
+      const { done, value } = await awaitStore(reader.read(), controller, RESPONSE_TIMEOUT_MS, requestLabel);
+      if (done) stream.close();
+      else stream.enqueue(value);
+    },
+    cancel: (reason) => reader.cancel(reason),
+  });
+  return new Response(body, { status: response.status, headers: response.headers });
+}
+
 /** Returns a client for the deployment's S3-protocol bucket. Needs the secret `OBJECT_STORE_SECRET_ACCESS_KEY`. */
 export function getObjectStore(context: Context) {
   const { bucketUrl, region, accessKeyId } = context.settings.objectStore;
   const secretAccessKey = context.getSecret('OBJECT_STORE_SECRET_ACCESS_KEY');
   const client = new AwsClient({ accessKeyId, secretAccessKey, region, service: 's3', retries: 0 });
 
-  /** Resolves with a successful or a 404 response. The timeout ends when the response headers arrive. */
+  /** Resolves with a successful or a 404 response. */
   async function sendRequest(method: string, path: string, init: RequestInit = {}): Promise<Response> {
+    const requestLabel = `${method} "${path}"`;
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), init.body ? TRANSFER_TIMEOUT_MS : RESPONSE_TIMEOUT_MS);
-    const response = await client
-      .fetch(`${bucketUrl}/${path}`, { ...init, method, signal: controller.signal })
-      .catch(() => {
-        throw new ApiError('unavailable', `object store did not answer ${method} "${path}"`);
-      })
-      .finally(() => clearTimeout(timer));
+    const response = await awaitStore(
+      client.fetch(`${bucketUrl}/${path}`, { ...init, method, signal: controller.signal }),
+      controller,
+      init.body ? TRANSFER_TIMEOUT_MS : RESPONSE_TIMEOUT_MS,
+      requestLabel,
+    );
 
     const isMissing = response.status === 404 && method !== 'PUT';
-    if (response.ok || isMissing) return response;
-    throw new ApiError(
-      'unavailable',
-      `object store answered ${method} "${path}" with status ${response.status}`,
-    );
+    if (response.ok || isMissing) return guardBody(response, controller, requestLabel);
+    throw new ApiError('unavailable', `object store answered ${requestLabel} with status ${response.status}`);
   }
 
   return {

@@ -38,7 +38,7 @@ export async function checkRateLimit(
   );
   const counter = await findDocument(reference, transaction);
   const isWindowOpen = counter !== undefined && Date.parse(counter.resetAt) > now;
-  const count = (isWindowOpen ? counter.count : 0) + cost;
+  const count = Math.max(0, (isWindowOpen ? counter.count : 0) + cost);
   const resetAt = new Date(isWindowOpen ? counter.resetAt : now + limit.windowMs);
 
   if (count > limit.maxCount) {
@@ -67,4 +67,14 @@ export async function consumeRateLimit(
     const countUse = await checkRateLimit(context, transaction, limit, subject, cost);
     countUse();
   });
+}
+
+/** Gives back uses that failed on the server's side, so that an outage does not lock `subject` out after it. */
+export function refundRateLimit(
+  context: Context,
+  limit: RateLimit,
+  subject: string,
+  cost = 1,
+): Promise<void> {
+  return consumeRateLimit(context, limit, subject, -cost);
 }

@@ -21,11 +21,17 @@ export async function sendMails(context: Context, mails: Mail[]): Promise<boolea
   });
   const results = await Promise.allSettled(
     mails.map((mail) =>
-      transport.sendMail({
-        from: context.settings.mailFrom,
-        to: { name: '', address: mail.to },
-        ...renderMail(mail),
-      }),
+      transport
+        .sendMail({
+          from: context.settings.mailFrom,
+          to: { name: '', address: mail.to },
+          ...renderMail(mail),
+        })
+        .catch((error: { code?: string }) => {
+          // Closing fails the queued mails at once. Each would otherwise wait for a timeout of its own.
+          if (error.code === 'ETIMEDOUT') transport.close();
+          throw error;
+        }),
     ),
   );
   transport.close();

@@ -1,5 +1,6 @@
 import { archiveModule, deleteModule, restoreModule } from '@lanyard/domain/api/modules';
 import type { Module } from '@lanyard/domain/entities/module';
+import { endAssignments } from '../assignments/saveAssignments';
 import { writeAuditEvent } from '../audit/writeAuditEvent';
 import { createRefusal, defineHandler } from '../core/feature';
 import { listActiveAssignments } from './activeAssignments';
@@ -15,8 +16,7 @@ export const archiveModuleHandler = defineHandler(archiveModule, (request, conte
     if (module.status === 'archived') return {};
 
     const assignments = await listActiveAssignments(context, transaction, request);
-    for (const { id } of assignments)
-      transaction.update(context.collections.assignments.doc(id), { status: 'ended' });
+    await endAssignments(context, transaction, assignments, actor);
     transaction.update(reference, { status: 'archived' });
     writeAuditEvent(context, transaction, {
       type: 'module.archived',

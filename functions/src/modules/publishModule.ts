@@ -12,6 +12,7 @@ import { createVersionContent } from '@lanyard/domain/modules/createVersionConte
 import { summariseDraft } from '@lanyard/domain/modules/draftContent';
 import { listPublishBlockers } from '@lanyard/domain/modules/publishChecks';
 import type { Transaction } from 'firebase-admin/firestore';
+import { saveAssignments } from '../assignments/saveAssignments';
 import { writeAuditEvent } from '../audit/writeAuditEvent';
 import type { Context, UserContext } from '../core/context';
 import { createRefusal, defineHandler } from '../core/feature';
@@ -84,12 +85,13 @@ async function createNextVersion(
   };
 }
 
-function getAssignmentUpdate(
-  { minVersion }: Assignment,
+function moveAssignment(
+  assignment: Assignment,
   { id, version }: ModuleVersion,
   policy: AssignmentPolicy,
-) {
-  return { moduleVersionId: id, version, minVersion: policy === 'retrain' ? version : minVersion };
+): Assignment {
+  const minVersion = policy === 'retrain' ? version : assignment.minVersion;
+  return { ...assignment, moduleVersionId: id, version, minVersion };
 }
 
 export const publishModuleHandler = defineHandler(publishModule, (request, context) =>
@@ -106,10 +108,14 @@ export const publishModuleHandler = defineHandler(publishModule, (request, conte
 
     checkPublishable(context, module, draft, draftHash);
     const { version, files } = await createNextVersion(context, transaction, module, draft);
-    const movedAssignments =
+    const assignments =
       assignmentPolicy === 'keep' ? [] : await listActiveAssignments(context, transaction, request);
+    const movedAssignments = assignments.map((assignment) =>
+      moveAssignment(assignment, version, assignmentPolicy),
+    );
     const summary = summariseDraft(draft.content);
 
+    await saveAssignments(context, transaction, 'assignment.updated', movedAssignments, actor);
     transaction.create(context.collections.moduleVersions.doc(version.id), version);
     transaction.update(getDraftReference(context, moduleId), { publishedDraftHash: draftHash });
     transaction.update(reference, {
@@ -121,12 +127,6 @@ export const publishModuleHandler = defineHandler(publishModule, (request, conte
       updatedAt: version.publishedAt,
     });
     markMediaPublished(context, transaction, files);
-    for (const assignment of movedAssignments) {
-      transaction.update(
-        context.collections.assignments.doc(assignment.id),
-        getAssignmentUpdate(assignment, version, assignmentPolicy),
-      );
-    }
     writeAuditEvent(context, transaction, {
       orgId,
       type: 'module.published',

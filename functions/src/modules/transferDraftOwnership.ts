@@ -1,9 +1,30 @@
 import { transferDraftOwnership } from '@lanyard/domain/api/modules';
 import { getMembershipId } from '@lanyard/domain/entities/membership';
-import { writeAuditEvent } from '../audit/writeAuditEvent';
+import type { Module } from '@lanyard/domain/entities/module';
+import type { Transaction } from 'firebase-admin/firestore';
+import { writeAuditEvent, type Person } from '../audit/writeAuditEvent';
+import type { Context } from '../core/context';
 import { findDocument, getDocument } from '../core/documents';
 import { createRefusal, defineHandler } from '../core/feature';
 import { getDraftReference, getManagedModule } from './drafts';
+
+export function writeDraftOwner(
+  context: Context,
+  transaction: Transaction,
+  module: Module,
+  actor: Person,
+  owner: Person,
+): void {
+  transaction.update(getDraftReference(context, module.id), { ownerId: owner.userId });
+  writeAuditEvent(context, transaction, {
+    orgId: module.orgId,
+    type: 'draft.transferred',
+    entityId: module.id,
+    actor,
+    subject: owner,
+    details: { moduleTitle: module.title },
+  });
+}
 
 /** Any admin may call it, so that a draft outlasts an owner who is away or has left. */
 export const transferDraftOwnershipHandler = defineHandler(transferDraftOwnership, (request, context) =>
@@ -22,19 +43,8 @@ export const transferDraftOwnershipHandler = defineHandler(transferDraftOwnershi
       );
     }
 
-    const reference = getDraftReference(context, moduleId);
-    const draft = await getDocument(reference, transaction);
-    if (draft.ownerId === ownerId) return {};
-
-    transaction.update(reference, { ownerId });
-    writeAuditEvent(context, transaction, {
-      orgId,
-      type: 'draft.transferred',
-      entityId: moduleId,
-      actor,
-      subject: owner,
-      details: { moduleTitle: module.title },
-    });
+    const draft = await getDocument(getDraftReference(context, moduleId), transaction);
+    if (draft.ownerId !== ownerId) writeDraftOwner(context, transaction, module, actor, owner);
     return {};
   }),
 );

@@ -2,6 +2,7 @@ import { joinSite } from '@lanyard/domain/api/organisation';
 import type { Membership } from '@lanyard/domain/entities/membership';
 import { addToSite } from '@lanyard/domain/people/memberChange';
 import { writeAuditEvent } from '../audit/writeAuditEvent';
+import { requireActiveUser } from '../core/access';
 import type { Context } from '../core/context';
 import { findDocument, getDocument } from '../core/documents';
 import { defineHandler } from '../core/feature';
@@ -28,7 +29,7 @@ export const joinSiteHandler = defineHandler(
     if (jobRoleId) await getActiveGroup(context.collections.jobRoles.doc(jobRoleId), orgId);
 
     await context.firestore.runTransaction(async (transaction) => {
-      const user = await getDocument(context.collections.users.doc(context.userId), transaction);
+      const user = await requireActiveUser(context, transaction);
       const existing = await findDocument(getMembershipReference(context, orgId, user.id), transaction);
       requireNotRemoved(existing);
       if (existing?.siteIds.includes(site.id)) return;

@@ -2,7 +2,7 @@ import { createOrganisation, updateOrganisation } from '@lanyard/domain/api/orga
 import { DAY_MS } from '@lanyard/domain/dates';
 import { getEmailDomain, SCHEMA_VERSION } from '@lanyard/domain/fields';
 import { writeAuditEvent } from '../audit/writeAuditEvent';
-import { requireAdmin } from '../core/access';
+import { requireActiveUser, requireAdmin } from '../core/access';
 import { findDocument, getDocument } from '../core/documents';
 import { defineHandler } from '../core/feature';
 import { checkRateLimit, type RateLimit } from '../core/rateLimit';
@@ -20,7 +20,7 @@ export const createOrganisationHandler = defineHandler(
       const reference = context.collections.organisations.doc(orgId);
       if (await findDocument(reference, transaction)) return { orgId };
 
-      const user = await getDocument(context.collections.users.doc(context.userId), transaction);
+      const user = await requireActiveUser(context, transaction);
       const countCreation = await checkRateLimit(context, transaction, CREATION_LIMIT, context.userId);
       const admin = createMembership(context, orgId, user, 'admin');
 

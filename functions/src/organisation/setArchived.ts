@@ -1,4 +1,5 @@
 import { setArchived } from '@lanyard/domain/api/organisation';
+import { endAssignments } from '../assignments/saveAssignments';
 import { writeAuditEvent } from '../audit/writeAuditEvent';
 import { requireAdmin } from '../core/access';
 import { getCollection } from '../core/collections';
@@ -33,8 +34,8 @@ export const setArchivedHandler = defineHandler(
       const endedAssignments = archived ? await listDocuments(activeAssignments, transaction) : [];
       const siteId = entityType === 'site' ? entityId : group.siteId;
 
+      await endAssignments(context, transaction, endedAssignments, admin);
       transaction.update(reference, { archived });
-      for (const { id } of endedAssignments) transaction.update(assignments.doc(id), { status: 'ended' });
       writeAuditEvent(context, transaction, {
         orgId,
         type: `${entityType}.${archived ? 'archived' : 'restored'}`,

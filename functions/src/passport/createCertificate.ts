@@ -1,6 +1,6 @@
 import { createCertificate } from '@lanyard/domain/api/passport';
 import type { Completion } from '@lanyard/domain/entities/completion';
-import { getSignaturePath, type SignatureContent } from '@lanyard/domain/entities/signature';
+import { type SignatureContent } from '@lanyard/domain/entities/signature';
 import { formatDate, formatInstant } from '@lanyard/domain/format';
 import { getLanguage, getTextDirection } from '@lanyard/domain/languages';
 import { formatAbn } from '@lanyard/domain/organisation/abn';
@@ -11,18 +11,14 @@ import { getDocument } from '../core/documents';
 import { createRefusal, defineHandler } from '../core/feature';
 import { readAssetText } from '../pages/pageAssets';
 import { renderPdf } from '../pdf/renderPdf';
+import { renderSignatureSvg } from '../pdf/renderSignatureSvg';
 import { getRecordCollections } from '../records/collections';
 import { checkRecords } from './checkRecords';
 import { STATUS_LABELS } from './statusLabels';
 
 function describeSignature(content: SignatureContent) {
   if (content.type === 'typed') return { typedName: content.name, svg: null };
-  const stroke =
-    'fill="none" stroke="#1B365D" stroke-width="3" stroke-linecap="round" stroke-linejoin="round"';
-  return {
-    typedName: null,
-    svg: `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${content.width} ${content.height}"><path d="${getSignaturePath(content)}" ${stroke}/></svg>`,
-  };
+  return { typedName: null, svg: renderSignatureSvg(content, 3) };
 }
 
 function listFacts(completion: Completion, { status, validUntil }: Standing) {

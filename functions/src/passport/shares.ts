@@ -2,9 +2,10 @@ import { createPassportShare, revokePassportShare } from '@lanyard/domain/api/pa
 import { DAY_MS } from '@lanyard/domain/dates';
 import { SHARE_LIFETIME_DAYS, type PassportShare } from '@lanyard/domain/entities/passportShare';
 import { SCHEMA_VERSION } from '@lanyard/domain/fields';
+import { requireActiveUser } from '../core/access';
 import { getCollection } from '../core/collections';
 import type { Context, UserContext } from '../core/context';
-import { findDocument, getDocument } from '../core/documents';
+import { findDocument } from '../core/documents';
 import { createRefusal, defineHandler } from '../core/feature';
 import { createCode } from '../core/random';
 import { checkRateLimit, type RateLimit } from '../core/rateLimit';
@@ -42,8 +43,7 @@ export const createPassportShareHandler = defineHandler(createPassportShare, asy
   return context.firestore.runTransaction(async (transaction) => {
     const [storedShare] = await Promise.all([
       findDocument(reference, transaction),
-      // A session can outlast its account by an hour.
-      getDocument(context.collections.users.doc(context.userId), transaction),
+      requireActiveUser(context, transaction),
     ]);
     if (storedShare) return { share: storedShare };
 

@@ -15,6 +15,7 @@ function acceptInvitation(context: Context, userId: string, invitationId: string
 
     const { orgId, invitedByUserId } = invitation;
     const user = await getDocument(context.collections.users.doc(userId), transaction);
+    if (user.deletionRequestedAt !== null) return null;
     const sender = await findDocument(getMembershipReference(context, orgId, invitedByUserId), transaction);
     const existing = await findDocument(getMembershipReference(context, orgId, userId), transaction);
     const now = context.getNow();

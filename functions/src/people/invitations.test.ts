@@ -119,6 +119,17 @@ describe('acceptInvitations', () => {
     expect(await acceptInvitations()).toEqual({ orgIds: [] });
   });
 
+  it("puts the acceptance in the new member's history", async () => {
+    await invitePeople();
+    await acceptInvitations();
+
+    const events = await backend.collections.auditEvents
+      .where('orgId', '==', org.orgId)
+      .where('type', '==', 'invitation.accepted')
+      .get();
+    expect(events.docs[0].get('subject.userId')).toBe(events.docs[0].get('actor.userId'));
+  });
+
   it('ignores an invitation that is 14 days old', async () => {
     await invitePeople();
     backend.clock.advance(14 * DAY_MS);

@@ -28,6 +28,8 @@ export function deleteInvitation(
     type: `invitation.${outcome}`,
     entityId: orgId,
     actor,
+    // An audit archive finds a person's membership history by `subject`.
+    ...(outcome === 'accepted' && actor && { subject: actor }),
     details: { role },
   });
 }

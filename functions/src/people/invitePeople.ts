@@ -7,9 +7,10 @@ import { hashText } from '@lanyard/domain/hash';
 import { PEOPLE_LIMITS } from '@lanyard/domain/people/limits';
 import type { ParsedRequestOf } from '@lanyard/domain/api/callable';
 import { writeAuditEvent } from '../audit/writeAuditEvent';
+import { findUserByEmail } from '../auth/accounts';
 import { requireAdmin } from '../core/access';
 import type { Context, UserContext } from '../core/context';
-import { findDocument, getDocument, listDocuments } from '../core/documents';
+import { findDocument, getDocument } from '../core/documents';
 import { defineHandler } from '../core/feature';
 import { checkRateLimit, type RateLimit } from '../core/rateLimit';
 import { getTranslator, resolveLanguage } from '../locales/translate';
@@ -31,7 +32,7 @@ const BODY_KEYS = {
 };
 
 async function hasMembership(context: Context, orgId: string, email: string): Promise<boolean> {
-  const [user] = await listDocuments(context.collections.users.where('email', '==', email).limit(1));
+  const user = await findUserByEmail(context, email);
   return (
     user !== undefined && (await findDocument(getMembershipReference(context, orgId, user.id))) !== undefined
   );

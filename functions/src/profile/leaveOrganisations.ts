@@ -3,10 +3,11 @@ import type { Membership } from '@lanyard/domain/entities/membership';
 import type { Transaction } from 'firebase-admin/firestore';
 import { writeAuditEvent } from '../audit/writeAuditEvent';
 import type { UserContext } from '../core/context';
-import { listDocuments } from '../core/documents';
+import { findDocument, getDocument, listDocuments } from '../core/documents';
 import { createRefusal } from '../core/feature';
+import { writeDraftOwner } from '../modules/transferDraftOwnership';
 import { saveMembership } from '../people/memberships';
-import { getSsoConnections } from '../sso/ssoConnections';
+import { deleteSsoConnection, getSsoConnections } from '../sso/ssoConnections';
 import { listSuccessions } from './succession';
 
 /** The document stays until the person's records are pseudonymised, with nothing in it that names them. */
@@ -44,23 +45,32 @@ type Write = () => void;
 async function prepareDraftHandover(
   context: UserContext,
   transaction: Transaction,
+  admin: Membership,
   successor: Membership,
 ): Promise<Write> {
   const query = context.firestore
     .collection('moduleDrafts')
-    .where('orgId', '==', successor.orgId)
-    .where('ownerId', '==', context.userId);
+    .where('orgId', '==', admin.orgId)
+    .where('ownerId', '==', admin.userId);
   const { docs } = await transaction.get(query.select());
-  return () => docs.forEach(({ ref }) => transaction.update(ref, { ownerId: successor.userId }));
+  const modules = await Promise.all(
+    docs.map(({ id }) => getDocument(context.collections.modules.doc(id), transaction)),
+  );
+  return () => modules.forEach((module) => writeDraftOwner(context, transaction, module, admin, successor));
 }
 
 /** Voids the site codes and single sign-on, so that nobody joins an organisation without an admin. */
-async function prepareClosure(context: UserContext, transaction: Transaction, orgId: string): Promise<Write> {
-  const query = context.collections.siteCodes.where('orgId', '==', orgId).where('isActive', '==', true);
+async function prepareClosure(
+  context: UserContext,
+  transaction: Transaction,
+  admin: Membership,
+): Promise<Write> {
+  const query = context.collections.siteCodes.where('orgId', '==', admin.orgId).where('isActive', '==', true);
   const { docs } = await transaction.get(query);
+  const connection = await findDocument(getSsoConnections(context).doc(admin.orgId), transaction);
   return () => {
     for (const { ref } of docs) transaction.update(ref, { isActive: false });
-    transaction.delete(getSsoConnections(context).doc(orgId));
+    if (connection) deleteSsoConnection(context, transaction, connection, admin);
   };
 }
 
@@ -77,8 +87,8 @@ export async function leaveOrganisations(context: UserContext, transaction: Tran
   const writes = await Promise.all(
     successions.map((succession) =>
       succession.type === 'continues'
-        ? prepareDraftHandover(context, transaction, succession.successor)
-        : prepareClosure(context, transaction, succession.orgId),
+        ? prepareDraftHandover(context, transaction, succession.admin, succession.successor)
+        : prepareClosure(context, transaction, succession.admin),
     ),
   );
   for (const write of writes) write();

@@ -4,24 +4,25 @@ import type { Context } from '../core/context';
 import { listDocuments } from '../core/documents';
 
 /** What becomes of an organisation when one of its admins leaves. */
-export type Succession =
-  | { orgId: string; type: 'continues'; successor: Membership }
-  | { orgId: string; type: 'needsHandover' | 'closes' };
+export type Succession = { orgId: string; admin: Membership } & (
+  { type: 'continues'; successor: Membership } | { type: 'needsHandover' | 'closes' }
+);
 
 async function findSuccession(
   context: Context,
-  { orgId, userId }: Membership,
+  admin: Membership,
   transaction?: Transaction,
 ): Promise<Succession> {
+  const { orgId } = admin;
   const activeMembers = context.collections.memberships
     .where('orgId', '==', orgId)
     .where('status', '==', 'active');
   const admins = await listDocuments(activeMembers.where('role', '==', 'admin').limit(2), transaction);
-  const successor = admins.find((admin) => admin.userId !== userId);
-  if (successor) return { orgId, type: 'continues', successor };
+  const successor = admins.find(({ userId }) => userId !== admin.userId);
+  if (successor) return { orgId, admin, type: 'continues', successor };
 
   const members = await listDocuments(activeMembers.limit(2), transaction);
-  return { orgId, type: members.length > 1 ? 'needsHandover' : 'closes' };
+  return { orgId, admin, type: members.length > 1 ? 'needsHandover' : 'closes' };
 }
 
 /** Returns a succession for each of one person's `memberships` that is an active admin's. */

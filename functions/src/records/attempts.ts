@@ -1,7 +1,7 @@
 import { ApiError } from '@lanyard/domain/api/callable';
 import type { AttemptSubmission } from '@lanyard/domain/api/records';
 import type { Attempt } from '@lanyard/domain/entities/attempt';
-import { getMembershipId, type Membership } from '@lanyard/domain/entities/membership';
+import { type Membership } from '@lanyard/domain/entities/membership';
 import { getLocalisedText, type ModuleVersion } from '@lanyard/domain/entities/moduleVersion';
 import { SCHEMA_VERSION } from '@lanyard/domain/fields';
 import { hashAttempt, hashAttemptPersonalFields } from '@lanyard/domain/records/recordHashes';
@@ -11,10 +11,6 @@ import { writeAuditEvent } from '../audit/writeAuditEvent';
 import type { UserContext } from '../core/context';
 import { createToken } from '../core/random';
 import { getRecordCollections } from './collections';
-
-export function getCallerMembershipReference(context: UserContext, orgId: string) {
-  return context.collections.memberships.doc(getMembershipId(orgId, context.userId));
-}
 
 /** A removed member is accepted: they may have trained offline before their removal. */
 export function requirePastOrPresentMember(membership: Membership | undefined, orgId: string): Membership {

@@ -1,10 +1,10 @@
 import { submitAttempt } from '@lanyard/domain/api/records';
 import { findDocument } from '../core/documents';
 import { defineHandler } from '../core/feature';
+import { getMembershipReference } from '../people/memberships';
 import {
   checkStoredAttempt,
   createAttempt,
-  getCallerMembershipReference,
   requirePastOrPresentMember,
   requireSubmittedVersion,
   writeAttempt,
@@ -16,7 +16,7 @@ export const submitAttemptHandler = defineHandler(submitAttempt, (submission, co
   context.firestore.runTransaction(async (transaction) => {
     const [[storedMembership, storedAttempt], storedVersion] = await Promise.all([
       readDocuments(transaction, [
-        getCallerMembershipReference(context, submission.orgId),
+        getMembershipReference(context, submission.orgId, context.userId),
         getRecordCollections(context).attempts.doc(submission.id),
       ]),
       findDocument(context.collections.moduleVersions.doc(submission.moduleVersionId)),

@@ -15,10 +15,10 @@ import { writeAuditEvent } from '../audit/writeAuditEvent';
 import type { UserContext } from '../core/context';
 import { listDocuments } from '../core/documents';
 import { createRefusal, defineHandler } from '../core/feature';
+import { getMembershipReference } from '../people/memberships';
 import {
   checkStoredAttempt,
   createAttempt,
-  getCallerMembershipReference,
   requirePastOrPresentMember,
   requireSubmittedVersion,
   writeAttempt,
@@ -82,7 +82,7 @@ async function acceptCompletion(
   const [[storedMembership, storedCompletion, storedAttempt], [storedVersion, organisation]] =
     await Promise.all([
       readDocuments(transaction, [
-        getCallerMembershipReference(context, orgId),
+        getMembershipReference(context, orgId, context.userId),
         completions.doc(submission.id),
         attempts.doc(attemptId),
       ]),

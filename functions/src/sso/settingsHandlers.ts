@@ -6,7 +6,12 @@ import { findDocument, getDocument } from '../core/documents';
 import { createRefusal, defineHandler } from '../core/feature';
 import { createToken } from '../core/random';
 import { discoverProvider } from './discoverProvider';
-import { findVerifiedConnection, getDnsRecord, getSsoConnections } from './ssoConnections';
+import {
+  deleteSsoConnection,
+  findVerifiedConnection,
+  getDnsRecord,
+  getSsoConnections,
+} from './ssoConnections';
 
 export const getSsoSettingsHandler = defineHandler(getSsoSettings, async ({ orgId }, context) => {
   await requireAdmin(context, orgId);
@@ -106,15 +111,7 @@ export const removeSsoSettingsHandler = defineHandler(removeSsoSettings, async (
   await context.firestore.runTransaction(async (transaction) => {
     const admin = await requireAdmin(context, orgId, transaction);
     const connection = await findDocument(reference, transaction);
-    if (!connection) return;
-    transaction.delete(reference);
-    writeAuditEvent(context, transaction, {
-      orgId,
-      type: 'sso.removed',
-      entityId: orgId,
-      actor: admin,
-      details: { domain: connection.domain },
-    });
+    if (connection) deleteSsoConnection(context, transaction, connection, admin);
   });
   return {};
 });

@@ -1,5 +1,6 @@
 import type { SsoSettings } from '@lanyard/domain/api/sso';
 import type { Transaction } from 'firebase-admin/firestore';
+import { writeAuditEvent, type Person } from '../audit/writeAuditEvent';
 import { getCollection } from '../core/collections';
 import type { Context } from '../core/context';
 import { listDocuments } from '../core/documents';
@@ -33,4 +34,20 @@ export async function findVerifiedConnection(
 
 export function getDnsRecord({ domain, verificationToken }: SsoConnection): SsoSettings['dnsRecord'] {
   return { name: `_lanyard.${domain}`, value: `lanyard-verification=${verificationToken}` };
+}
+
+export function deleteSsoConnection(
+  context: Context,
+  transaction: Transaction,
+  { id: orgId, domain }: SsoConnection,
+  actor: Person,
+): void {
+  transaction.delete(getSsoConnections(context).doc(orgId));
+  writeAuditEvent(context, transaction, {
+    orgId,
+    type: 'sso.removed',
+    entityId: orgId,
+    actor,
+    details: { domain },
+  });
 }
