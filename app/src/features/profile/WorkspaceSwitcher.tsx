@@ -11,12 +11,15 @@ import { Stack } from '../../components/Stack';
 import { useDocument } from '../../data/useDocuments';
 import { isManager } from '../../session/resolveWorkspace';
 import { useSession } from '../../session/SessionContext';
+import { useMyTraining } from '../../sync/useMyTraining';
 
 function useMembershipText({ orgId, role }: Membership) {
   const { t } = useTranslation();
   const organisation = useDocument('organisations', orgId, organisationSchema).data;
+  // Offline, before this screen has ever loaded, only My Training holds the name.
+  const siteTraining = useMyTraining().data?.sites.find(({ site }) => site.orgId === orgId);
   return {
-    organisationName: organisation?.name ?? t('profile.workspace.unnamed'),
+    organisationName: organisation?.name ?? siteTraining?.organisationName ?? t('profile.workspace.unnamed'),
     roleName: t(`profile.workspace.roles.${role}`),
   };
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -45,16 +46,19 @@ export function SiteStatusCard({ training }: { training: SiteTraining }) {
             })}
           />
         )}
-        <Stack gap="none" fill>
-          <Row wrap gap="xs" justify="space-between">
+        <Row wrap fill gap="xs">
+          <Stack gap="none" style={styles.text}>
             <AppText variant="bodyStrong">{site.name}</AppText>
-            <ClearanceChip {...training} />
-          </Row>
-          <AppText variant="caption" color="textMuted">
-            {[crewName, jobRoleName].filter(Boolean).join(' · ') || organisationName}
-          </AppText>
-        </Stack>
+            <AppText variant="caption" color="textMuted">
+              {[crewName, jobRoleName].filter(Boolean).join(' · ') || organisationName}
+            </AppText>
+          </Stack>
+          <ClearanceChip {...training} />
+        </Row>
       </Row>
     </Card>
   );
 }
+
+// The chip moves under the text when less than `flexBasis` is left beside it.
+const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });
