@@ -2,9 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { createCrew, createJobRole, renameCrew, renameJobRole } from '@lanyard/domain/api/organisation';
 import { nameSchema } from '@lanyard/domain/fields';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { DiscardDialog } from '../../../components/DiscardDialog';
 import { FormTextField } from '../../../components/FormTextField';
 import { Sheet } from '../../../components/Sheet';
 import { useServices } from '../../../services/ServicesContext';
@@ -48,17 +50,18 @@ export function GroupNameSheet(props: GroupNameSheetProps) {
   const { scope, group, onClose } = props;
   const { t } = useTranslation();
   const mutation = useSaveName(props);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name: group?.name ?? '' },
   });
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const submit = () => void handleSubmit(({ name }) => mutation.mutate(name))();
 
   return (
     <Sheet
       visible
       title={t(`organisation.${scope.entityType}.${group ? 'rename' : 'add'}`)}
-      onClose={onClose}
+      onClose={formState.isDirty ? () => setIsConfirmingClose(true) : onClose}
       footer={
         <SaveFooter
           label={t('common.save')}
@@ -76,6 +79,11 @@ export function GroupNameSheet(props: GroupNameSheetProps) {
         autoFocus
         returnKeyType="done"
         onSubmitEditing={submit}
+      />
+      <DiscardDialog
+        visible={isConfirmingClose}
+        onDiscard={onClose}
+        onKeepEditing={() => setIsConfirmingClose(false)}
       />
     </Sheet>
   );
