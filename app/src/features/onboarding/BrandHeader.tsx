@@ -5,6 +5,7 @@ import { Logo } from '../../components/Logo';
 import { Picture } from '../../components/Picture';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useKeyboardVisible } from '../../components/useKeyboardVisible';
 import { colors } from '../../theme/colors';
 import { radii } from '../../theme/radii';
@@ -18,7 +19,7 @@ function Tile({ pictureId, size }: { pictureId: PictureId; size: number }) {
   );
 }
 
-/** The pictures make way for the keyboard, so that the field stays in view. */
+/** The pictures are hidden with the keyboard open and on a short screen, so that the form stays in view. */
 export function BrandHeader({
   pictureId = 'worker',
   trailing,
@@ -27,13 +28,14 @@ export function BrandHeader({
   trailing?: ReactNode;
 }) {
   const isKeyboardVisible = useKeyboardVisible();
+  const isShortScreen = useIsShortScreen();
   return (
     <Stack gap="lg">
       <Row justify="space-between" wrap>
         <Logo />
         {trailing}
       </Row>
-      {!isKeyboardVisible && (
+      {!isKeyboardVisible && !isShortScreen && (
         <Row aria-hidden align="flex-end" justify="center" style={styles.tiles}>
           <Tile pictureId="safety-vest" size={72} />
           <Tile pictureId={pictureId} size={116} />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { useServices } from '../../services/ServicesContext';
 import { colors } from '../../theme/colors';
@@ -30,12 +30,12 @@ export function Viewfinder({ hasPermission, isChecking, onScan }: ViewfinderProp
 
   if (hasFailed) {
     return (
-      <Banner
-        tone="warning"
-        icon="camera-off-outline"
+      <EmptyState
+        compact
+        pictureId="camera"
         title={t('scan.camera.failedTitle')}
         message={t('scan.camera.failedMessage')}
-        action={{ label: t('common.retry'), onPress: () => setHasFailed(false) }}
+        action={{ label: t('common.retry'), icon: 'refresh', onPress: () => setHasFailed(false) }}
       />
     );
   }

@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
+import { useIsShortScreen } from '../../../components/useIsShortScreen';
 import { colors } from '../../../theme/colors';
 import { playHaptic } from '../../../theme/haptics';
 import { radii } from '../../../theme/radii';
@@ -13,7 +14,6 @@ import { useNarrator } from '../listen/NarratorProvider';
 import { createSegments } from '../listen/script';
 import { useSpokenSentenceIndex } from '../listen/SpokenText';
 import { usePlayer } from '../PlayerContext';
-import { useIsShortScreen } from '../useIsShortScreen';
 import { OptionPicture, TILE_PICTURE_SIZE } from './OptionPicture';
 
 /** A `narrowTile` has its Listen button above the picture, which leaves its whole width to the text. */

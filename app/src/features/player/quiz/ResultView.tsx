@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { ProgressRing } from '../../../components/ProgressRing';
 import { Stack } from '../../../components/Stack';
+import { useIsShortScreen } from '../../../components/useIsShortScreen';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { colors } from '../../../theme/colors';
 import { radii } from '../../../theme/radii';
@@ -13,7 +14,6 @@ import { spacing } from '../../../theme/spacing';
 import { createSegments } from '../listen/script';
 import { OutcomeFrame } from '../OutcomeFrame';
 import { usePlayer } from '../PlayerContext';
-import { useIsShortScreen } from '../useIsShortScreen';
 import { IncorrectQuestionCard } from './IncorrectQuestionCard';
 
 interface ResultViewProps {

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
 import { Picture } from '../../../components/Picture';
+import { useIsShortScreen } from '../../../components/useIsShortScreen';
 import { colors } from '../../../theme/colors';
 import { radii } from '../../../theme/radii';
 import { useReducedMotion } from '../../../theme/useReducedMotion';
-import { useIsShortScreen } from '../useIsShortScreen';
 
 const DURATION_MS = 900;
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
 import { useIsOnline } from '../../../data/useIsOnline';
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { RootScreenProps } from '../../../navigation/types';
@@ -44,7 +45,9 @@ export function CompletionView({ version, siteId, completionId }: CompletionView
   const title = t(isRefused ? 'player.done.refused' : 'player.done.title');
   const clearedText = clearedSite && t('player.done.cleared', { site: clearedSite.name });
   const pendingMessage = t(isOnline ? 'player.done.pendingOnline' : 'player.done.pendingOffline');
-  const script = [{ segments: createSegments('title', `${title}\n${clearedText ?? ''}`, language) }];
+  const statusMessage = status === 'pending' ? pendingMessage : t(`player.done.${status}Message`);
+  const spokenLines = [title, isRefused ? statusMessage : clearedText].filter(Boolean);
+  const script = [{ segments: createSegments('title', spokenLines.join('\n'), language) }];
 
   function renderAction() {
     if (isRefused)
@@ -70,10 +73,16 @@ export function CompletionView({ version, siteId, completionId }: CompletionView
 
   return (
     <OutcomeFrame script={script} actions={renderAction()}>
-      {!isRefused && <Celebration />}
-      <AppText role="heading" variant="title" align="center">
-        {title}
-      </AppText>
+      {isRefused ? (
+        <EmptyState pictureId="raise-hand" title={title} />
+      ) : (
+        <>
+          <Celebration />
+          <AppText role="heading" variant="title" align="center">
+            {title}
+          </AppText>
+        </>
+      )}
       {clearedText && (
         <AppText variant="bodyLarge" color="successText" align="center">
           {clearedText}
@@ -83,7 +92,7 @@ export function CompletionView({ version, siteId, completionId }: CompletionView
         <Banner
           {...STATUS_STYLES[status]}
           title={isRefused ? undefined : t(`player.done.${status}`)}
-          message={status === 'pending' ? pendingMessage : t(`player.done.${status}Message`)}
+          message={statusMessage}
         />
       </ModuleCard>
       {nextItem && !isRefused && <NextModuleCard moduleVersionId={nextItem.versionId} />}
