@@ -66,7 +66,7 @@ test('dashboard and worker lists', async ({ page }) => {
   await goOffline(page);
   await page.reload();
   await expect(page.getByText(/Figures from/)).toBeVisible();
-  await captureScreen(page, 'dashboard/offline');
+  await captureScreen(page, 'dashboard/offline', { variants: true });
 });
 
 test('supervisor', async ({ page }) => {

@@ -97,10 +97,10 @@ export function SiteClearanceCard({ site, figures }: { site: Group; figures: Fig
           <ClearanceFigure site={site} filter="notCleared" value={counts.toDo + counts.overdue} />
         </Row>
       )}
+      {membersToRemind.length > 1 && <RemindButton variant="secondary" compact members={membersToRemind} />}
       {previewWorkers.map((worker) => (
         <WorkerRow key={worker.member.id} worker={worker} modules={modules} />
       ))}
-      {membersToRemind.length > 1 && <RemindButton variant="secondary" compact members={membersToRemind} />}
     </Card>
   );
 }

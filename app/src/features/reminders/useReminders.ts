@@ -28,7 +28,7 @@ export function useReminders() {
       return totals;
     },
     onSuccess({ sent, skipped, failed }) {
-      if (failed > 0) showToast(t('reminders.failed', { failed, total: sent + failed }), { tone: 'danger' });
+      if (failed > 0) showToast(t('reminders.failed', { failed, count: sent + failed }), { tone: 'danger' });
       else if (sent > 0 && skipped > 0) showToast(t('reminders.sentAndSkipped', { sent, skipped }));
       else if (sent > 0) showToast(t('reminders.sent', { count: sent }));
       else

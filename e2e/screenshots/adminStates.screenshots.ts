@@ -1,0 +1,69 @@
+import type { Page } from '@playwright/test';
+import { captureScreen, expect, failRequests, goOffline, holdRequests, signInAs, test } from '../support';
+import { ports } from '../support/addresses';
+import { backend } from '../support/backend';
+
+/** `link` names the button on the tab that opens the screen. */
+const SCREENS = [
+  { name: 'dashboard/tab', tab: 'Dashboard' },
+  { name: 'modules/list', tab: 'Modules' },
+  { name: 'assignments/list', tab: 'Assignments' },
+  { name: 'reports/tab', tab: 'Reports' },
+  { name: 'organisation/tab', tab: 'Organisation' },
+  { name: 'people/list', tab: 'Organisation', link: /^People/ },
+  { name: 'records/log', tab: 'Organisation', link: /^Audit log/ },
+  { name: 'sso/settings', tab: 'Organisation', link: /^Single sign-on/ },
+];
+
+/** Lets the session load, and holds the organisation's queries and every callable. */
+async function signInWithHeldQueries(page: Page): Promise<void> {
+  const { adminId, orgId } = await backend.fixtures.createOrganisation();
+  await holdRequests(page, 'callables');
+  await page.route(
+    (url) => url.port === String(ports.firestore),
+    (route) => (route.request().postData()?.includes(orgId) ? undefined : route.fallback()),
+  );
+  await signInAs(page, adminId);
+  await expect(page.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
+}
+
+/** Captures each of `SCREENS` once its accessibility tree contains `marker`. */
+async function captureScreens(page: Page, stateName: string, marker: RegExp): Promise<void> {
+  for (const { name, tab, link } of SCREENS) {
+    await page.getByRole('tab', { name: tab }).click();
+    if (link) await page.getByRole('button', { name: link }).click();
+    await expect
+      .configure({ soft: true })
+      .poll(() => page.locator('body').ariaSnapshot(), name)
+      .toMatch(marker);
+    await captureScreen(page, `${name}-${stateName}`);
+    if (link) await page.getByRole('button', { name: 'Back' }).click();
+  }
+}
+
+test('admin screens while loading', async ({ page }) => {
+  await signInWithHeldQueries(page);
+  await captureScreens(page, 'loading', /progressbar "Loading"/);
+});
+
+test('admin screens offline, with nothing saved', async ({ page }) => {
+  await signInWithHeldQueries(page);
+  await goOffline(page);
+  await captureScreens(page, 'offline-unsaved', /You're offline/);
+});
+
+test('admin screens after an error', async ({ page }) => {
+  const { adminId, orgId } = await backend.fixtures.createOrganisation();
+  // Firestore retries a failed request without reporting it, so malformed documents cause the error.
+  const documents = ['sites', 'modules', 'auditEvents'].map((name) =>
+    backend.firestore.doc(`${name}/${orgId}`),
+  );
+  await Promise.all(documents.map((document) => document.set({ orgId, id: orgId, at: '', name: '' })));
+  await failRequests(page, 'callables');
+  await signInAs(page, adminId);
+  try {
+    await captureScreens(page, 'error', /Something went wrong/);
+  } finally {
+    await Promise.all(documents.map((document) => document.delete()));
+  }
+});
