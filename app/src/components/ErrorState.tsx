@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
@@ -18,8 +19,18 @@ export function ErrorState({ message, title, onRetry, offline, compact }: ErrorS
       pictureId={offline ? 'antenna' : 'barrier'}
       title={title ?? (offline ? t('common.offlineTitle') : t('common.errorTitle'))}
       message={message ?? (offline ? t('common.offlineMessage') : t('common.errorMessage'))}
-      action={onRetry && { label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
       compact={compact}
-    />
+    >
+      {/* Secondary, because the screen's footer keeps the primary action. */}
+      {onRetry && (
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label={t('common.retry')}
+          compact={compact}
+          onPress={onRetry}
+        />
+      )}
+    </EmptyState>
   );
 }

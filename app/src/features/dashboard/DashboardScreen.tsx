@@ -111,7 +111,7 @@ export function DashboardScreen() {
     <AdminHeader
       {...refresh}
       title={t('tabs.Dashboard')}
-      trailing={<LiveStatus status={status} />}
+      trailing={result.status !== 'error' && <LiveStatus status={status} />}
       headerContent={
         <>
           {figures.status === 'loading' && <SummaryCardSkeleton />}

@@ -31,7 +31,7 @@ function GroupRow({ name, scope, counts }: { name: string; scope: Scope; counts:
 
   return (
     <View style={styles.row}>
-      <Row gap="sm" justify="end" wrap style={styles.labels}>
+      <Row gap="sm" justify="flex-end" wrap style={styles.labels}>
         <Touchable aria-label={label} onPress={openAll} style={[styles.target, styles.name]}>
           <AppText variant="bodyStrong">{name}</AppText>
         </Touchable>
