@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ExpandableList } from '../../components/ExpandableList';
 import { SearchField } from '../../components/SearchField';
 import { QueryContent } from '../../data/QueryContent';
 import { useRefresh } from '../../data/useRefresh';
 import { AdminHeader } from '../../navigation/AdminHeader';
 import { useManagedOrganisation } from '../../session/SessionContext';
-import { ExpandableList } from '../dashboard/ExpandableList';
 import { AssignmentCard } from './AssignmentCard';
 import { useAssignmentSummaries, type AssignmentSummary } from './useAssignmentSummaries';
 

@@ -13,12 +13,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { ExpandableList } from '../../components/ExpandableList';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Touchable } from '../../components/Touchable';
 import { sizes, spacing } from '../../theme/spacing';
-import { ExpandableList } from './ExpandableList';
 import { getCompletionTone } from './getCompletionTone';
 import { getGroupLabel, type Groups } from './useGroups';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
+import { ExpandableList } from '../../components/ExpandableList';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useModules } from '../../data/organisationQueries';
-import { ExpandableList } from './ExpandableList';
 
 export function QuizResultLinks() {
   const { t } = useTranslation();

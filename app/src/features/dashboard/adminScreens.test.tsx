@@ -11,6 +11,7 @@ import {
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { AssignmentFormScreen } from '../assignments/AssignmentFormScreen';
 import { DashboardScreen } from './DashboardScreen';
+import { QuizResultsScreen } from './QuizResultsScreen';
 import { WorkerListScreen } from './WorkerListScreen';
 
 const admin = buildMembership({ role: 'admin', displayName: 'Alex Carter', siteIds: [] });
@@ -94,5 +95,13 @@ describe('assignment form', () => {
     expect(
       await screen.findByText('They already have this module. Edit that assignment instead.'),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('Quiz results', () => {
+  it('stops loading when the module is not listed', async () => {
+    await renderScreen(QuizResultsScreen, { documents, params: { moduleId: 'module2' } });
+
+    expect(await screen.findByText('No results yet')).toBeOnTheScreen();
   });
 });

@@ -3,13 +3,12 @@ import { mediaKeySchema } from '@lanyard/domain/fields';
 import { checkMediaSize, getDeclaredKind, getMediaFileId } from '@lanyard/domain/media/mediaKey';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { runWithStallTimeout } from '../../data/runWithStallTimeout';
 import type { Services } from '../../services/Services';
 import type { JsonStorage } from '../../storage/jsonStorage';
 
 const STORAGE_PREFIX = 'uploads/';
 const RETRY_INTERVAL_MS = 30_000;
-/** A transfer that reports no progress for this long is aborted, and queued again. */
-const STALL_TIMEOUT_MS = 45_000;
 
 /** The media players of iOS choose a decoder by the extension of a local file. */
 const EXTENSIONS = { document: 'bin', photo: 'jpg', video: 'mp4', narration: 'm4a' };
@@ -130,7 +129,7 @@ export class UploadQueue {
     this.transfer = { key: upload.key, controller: new AbortController() };
     this.updateUpload(upload.key, { status: 'uploading', progress: 0, error: null });
     try {
-      await this.send(upload, this.transfer.controller);
+      await this.send(upload, this.transfer.controller.signal);
       await this.discard(upload.key);
     } catch (error) {
       this.updateUpload(upload.key, { status: isTemporaryError(error) ? 'queued' : 'refused', error });
@@ -139,24 +138,20 @@ export class UploadQueue {
     void this.sendNext();
   }
 
-  private async send({ key, mime, path }: Entry, controller: AbortController): Promise<void> {
+  private async send({ key, mime, path }: Entry, signal: AbortSignal): Promise<void> {
     const { files, mediaStore } = this.services;
     if (!(await files.getInfo(path)))
       throw new ApiError('media-missing', `path "${path}" of key "${key}" does not exist`);
 
-    const startStallTimer = () => setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
-    let stallTimer = startStallTimer();
-    try {
-      await mediaStore.put(key, await files.openBlob(path), mime, {
-        signal: controller.signal,
+    const blob = await files.openBlob(path);
+    await runWithStallTimeout(signal, (transferSignal, reportProgress) =>
+      mediaStore.put(key, blob, mime, {
+        signal: transferSignal,
         onProgress: ({ transferredBytes, totalBytes }) => {
-          clearTimeout(stallTimer);
-          stallTimer = startStallTimer();
+          reportProgress();
           if (totalBytes) this.updateUpload(key, { progress: transferredBytes / totalBytes });
         },
-      });
-    } finally {
-      clearTimeout(stallTimer);
-    }
+      }),
+    );
   }
 }

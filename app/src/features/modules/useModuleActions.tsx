@@ -39,7 +39,7 @@ export function useModuleActions(module: Module, title: string, onDeleted?: () =
   async function duplicate() {
     // The id is kept until the copy exists, so that a repeat after a lost response makes no second copy.
     const newModuleId = (duplicateId.current ??= randomUUID());
-    if (session.store.getState().hasUnsentEdits) await session.sync();
+    await session.flush();
     await duplication.mutateAsync({
       ...request,
       newModuleId,

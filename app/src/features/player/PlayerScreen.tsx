@@ -9,7 +9,7 @@ import { Stack } from '../../components/Stack';
 import { useErrorMessage } from '../../data/useErrorMessage';
 import type { RootScreenProps } from '../../navigation/types';
 import { useSession } from '../../session/SessionContext';
-import { useMediaUriResolver } from '../../sync/useMediaUri';
+import { useMediaUriResolver } from '../../sync/useMediaUriResolver';
 import { useModuleVersion } from '../../sync/useModuleVersion';
 import { radii } from '../../theme/radii';
 import { ModulePreview } from './ModulePreview';

@@ -1,6 +1,6 @@
 import type { ModuleVersion } from '@lanyard/domain/entities/moduleVersion';
 import { useState } from 'react';
-import { useMediaUriResolver } from '../../sync/useMediaUri';
+import { useMediaUriResolver } from '../../sync/useMediaUriResolver';
 import { LanguageChoiceView } from './LanguageChoiceView';
 import { Lesson } from './Lesson';
 import { PlayerProvider } from './PlayerContext';

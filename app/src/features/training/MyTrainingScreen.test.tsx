@@ -201,6 +201,24 @@ it('shows a dismissed reminder again only after a newer one', async () => {
   expect(await screen.findByText(/Reminder from Southbank Constructions/)).toBeOnTheScreen();
 });
 
+it('does not show an earlier reminder for training that is assigned later', async () => {
+  const completionSummary = {
+    module2_v1: {
+      completionId: 'completion1',
+      moduleId: 'module2',
+      version: 1,
+      completedAt: '2026-03-02T00:00:00.000Z',
+    },
+  };
+
+  await renderMyTraining(createPhone(), {
+    memberships: [buildMembership({ remindedAt: '2026-03-01T00:00:00.000Z', completionSummary })],
+  });
+  await screen.findByText('Not started');
+
+  expect(screen.queryByText(/Reminder from/)).not.toBeOnTheScreen();
+});
+
 it('frees the space that downloads use', async () => {
   const services = createPhone();
   const media = [await storeMedia(services, 'video', 'video/mp4', 512 * 1024)];

@@ -1,3 +1,4 @@
+import type { Membership } from '@lanyard/domain/entities/membership';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -10,7 +11,11 @@ import type { SiteTraining } from '../../sync/training/myTraining';
 /** The `remindedAt` that the worker dismissed, by organisation id. */
 const dismissedRemindersSchema = z.record(z.string(), z.string());
 
-/** Shows an employer's latest reminder while training is left there, until it is dismissed. */
+function hasCompletedSince({ completionSummary }: Membership, instant: string): boolean {
+  return Object.values(completionSummary).some(({ completedAt }) => completedAt > instant);
+}
+
+/** Shows an employer's latest reminder while training is left there, until it is dismissed or acted on. */
 export function ReminderBanner({ sites }: { sites: SiteTraining[] }) {
   const { t } = useTranslation();
   const { memberships } = useSession();
@@ -22,11 +27,13 @@ export function ReminderBanner({ sites }: { sites: SiteTraining[] }) {
   } = useStoredValue(storage, 'dismissedReminders', dismissedRemindersSchema);
   if (!isLoaded) return null;
 
-  return memberships.map(({ orgId, remindedAt }) => {
+  return memberships.map((membership) => {
+    const { orgId, remindedAt } = membership;
     const unfinishedSite = sites.find(
       ({ site, remainingCount }) => site.orgId === orgId && remainingCount > 0,
     );
     if (!unfinishedSite || remindedAt === null || dismissed?.[orgId] === remindedAt) return null;
+    if (hasCompletedSince(membership, remindedAt)) return null;
     return (
       <Banner
         key={orgId}

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ExpandableList } from '../../components/ExpandableList';
 import { SectionTitle } from '../../components/SectionTitle';
 import type { MyTraining, TrainingItem } from '../../sync/training/myTraining';
 import { TrainingCard } from './TrainingCard';
@@ -17,7 +17,7 @@ const FIRST_FRAME_CARD_COUNT = 3;
 export function TrainingList({ training }: { training: MyTraining }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [visibleCompletedCount, setVisibleCompletedCount] = useState(COMPLETED_PAGE_SIZE);
+
   const isFirstFrame = useDeferredValue(false, true);
   const { sites, nextItem } = training;
   const items = isFirstFrame ? training.items.slice(0, FIRST_FRAME_CARD_COUNT) : training.items;
@@ -70,14 +70,7 @@ export function TrainingList({ training }: { training: MyTraining }) {
     <>
       {openItems.map(renderCard)}
       {verifiedItems.length > 0 && <SectionTitle title={t('training.completedSection')} />}
-      {verifiedItems.slice(0, visibleCompletedCount).map(renderCard)}
-      {verifiedItems.length > visibleCompletedCount && (
-        <Button
-          variant="text"
-          label={t('common.showMore')}
-          onPress={() => setVisibleCompletedCount(visibleCompletedCount + 2 * COMPLETED_PAGE_SIZE)}
-        />
-      )}
+      <ExpandableList items={verifiedItems} pageSize={COMPLETED_PAGE_SIZE} renderItem={renderCard} />
     </>
   );
 }

@@ -126,6 +126,43 @@ describe('on mobile data', () => {
   });
 });
 
+describe('a transfer that stalls', () => {
+  async function setUpStalledTransfer() {
+    const context = await setUp();
+    await new Promise<void>((onStarted) => {
+      context.download.mockImplementationOnce(
+        (_url, _path, options) =>
+          new Promise((_resolve, reject) => {
+            options?.signal?.addEventListener('abort', () => reject(new Error('Aborted')));
+            onStarted();
+          }),
+      );
+      void context.sync.downloader.setTargets([toTarget(context.version)]);
+    });
+    return context;
+  }
+
+  it('is aborted and repeated', async () => {
+    const { sync, version } = await setUpStalledTransfer();
+
+    await jest.advanceTimersByTimeAsync(45_000);
+    await sync.downloader.resume();
+
+    expect(getState(sync, version).status).toBe('available');
+  });
+
+  it('does not delay the text of a newly assigned module', async () => {
+    const { services, sync, version } = await setUpStalledTransfer();
+    const newVersion = buildModuleVersion({ moduleId: 'module2' });
+    services.database.setDocuments({ moduleVersions: [newVersion] });
+
+    void sync.downloader.setTargets([toTarget(version), toTarget(newVersion)]);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(getState(sync, newVersion).status).toBe('available');
+  });
+});
+
 describe('a failed download', () => {
   it('is not available after a cut, and resumes with the missing file', async () => {
     const { services, sync, version, download, listDownloadedNames } = await setUp();

@@ -81,6 +81,8 @@ export class Downloader {
   /** `targets` are in download order. */
   setTargets(targets: DownloadTarget[]): Promise<void> {
     this.targets = targets;
+    // The run in progress can take minutes over a video, and a new module's text must not wait for it.
+    if (this.activeJob) void this.downloadVersions(new Set());
     return this.resume();
   }
 
@@ -126,25 +128,34 @@ export class Downloader {
   private async synchronise(): Promise<void> {
     if (!this.isStarted || this.targets === null) return;
     const failedIds = new Set<string>();
-    const runStep = async (target: DownloadTarget, download: () => Promise<void>) => {
-      const failure = await this.tryDownload(target, download);
-      if (failure) failedIds.add(target.versionId);
-      this.setFailure(target.versionId, failure);
-    };
-
-    const { versions } = this.dependencies;
-    await Promise.all(
-      this.targets
-        .filter((target) => this.needsVersion(target))
-        .map((target) => runStep(target, () => versions.downloadVersion(target.versionId))),
-    );
+    await this.downloadVersions(failedIds);
     await this.removeUnusedDownloads();
 
     for (let job = this.findNextJob(failedIds); job; job = this.findNextJob(failedIds)) {
       const currentJob = job;
-      await runStep(job.target, () => this.downloadFile(currentJob));
+      await this.runStep(job.target, failedIds, () => this.downloadFile(currentJob));
     }
     if (failedIds.size > 0 && this.isStarted) this.backoff.schedule();
+  }
+
+  private async downloadVersions(failedIds: Set<string>): Promise<void> {
+    const { versions } = this.dependencies;
+    await Promise.all(
+      (this.targets ?? [])
+        .filter((target) => this.needsVersion(target))
+        .map((target) => this.runStep(target, failedIds, () => versions.downloadVersion(target.versionId))),
+    );
+  }
+
+  /** Records a failure in the store, and adds its version to `failedIds`. */
+  private async runStep(
+    target: DownloadTarget,
+    failedIds: Set<string>,
+    download: () => Promise<void>,
+  ): Promise<void> {
+    const failure = await this.tryDownload(target, download);
+    if (failure) failedIds.add(target.versionId);
+    this.setFailure(target.versionId, failure);
   }
 
   private async tryDownload(

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { MediaReference } from '@lanyard/domain/entities/moduleVersion';
 
+import { runWithStallTimeout } from '../../data/runWithStallTimeout';
 import type { Files } from '../../services/files/Files';
 import type { MediaStore } from '../../services/media/MediaStore';
 import { StorageFullError } from '../../services/storage/StorageFullError';
@@ -52,10 +53,16 @@ export class MediaLibrary {
 
     const unverifiedPath = `${path}.unverified`;
     try {
-      await this.files.download(await this.mediaStore.getUrl(media.key), unverifiedPath, {
-        signal,
-        onProgress: ({ transferredBytes }) => this.reportProgress(path, transferredBytes, media.sizeBytes),
-      });
+      const url = await this.mediaStore.getUrl(media.key);
+      await runWithStallTimeout(signal, (transferSignal, reportProgress) =>
+        this.files.download(url, unverifiedPath, {
+          signal: transferSignal,
+          onProgress: ({ transferredBytes }) => {
+            reportProgress();
+            this.updateTransfer(path, transferredBytes, media.sizeBytes);
+          },
+        }),
+      );
       await this.verifyFile(unverifiedPath, media);
       await this.files.move(unverifiedPath, path);
       this.store.setState(({ storedPaths }) => ({
@@ -87,7 +94,7 @@ export class MediaLibrary {
     }
   }
 
-  private reportProgress(path: string, transferredBytes: number, sizeBytes: number): void {
+  private updateTransfer(path: string, transferredBytes: number, sizeBytes: number): void {
     const reportedBytes = this.store.getState().transfer?.transferredBytes ?? 0;
     if (transferredBytes - reportedBytes >= sizeBytes / PROGRESS_STEP_COUNT) {
       this.store.setState({ transfer: { path, transferredBytes } });

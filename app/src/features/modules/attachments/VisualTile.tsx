@@ -17,6 +17,7 @@ function PhotoTile({ mediaKey, size }: { mediaKey: string; size: number }) {
         source={{ uri, cacheKey: mediaKey }}
         accessibilityLabel=""
         contentFit="cover"
+        cachePolicy="memory"
         style={[styles.photo, { width: size, height: size }]}
       />
     </View>

@@ -1,10 +1,9 @@
 import type { Module } from '@lanyard/domain/entities/module';
 import { getModuleVersionId } from '@lanyard/domain/entities/moduleVersion';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { ExpandableList } from '../../../components/ExpandableList';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { SectionTitle } from '../../../components/SectionTitle';
@@ -50,27 +49,19 @@ function VersionRow({ module, version }: { module: Module; version: number }) {
 
 export function VersionHistory({ module }: { module: Module }) {
   const { t } = useTranslation();
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
-  const versions = Array.from(
-    { length: Math.min(shownCount, module.currentVersion) },
-    (_, index) => module.currentVersion - index,
-  );
+
+  const versions = Array.from({ length: module.currentVersion }, (_, index) => module.currentVersion - index);
 
   return (
     <>
       <SectionTitle title={t('modules.detail.history')} />
       <Card padding="list">
-        {versions.map((version) => (
-          <VersionRow key={version} module={module} version={version} />
-        ))}
-      </Card>
-      {module.currentVersion > shownCount && (
-        <Button
-          variant="text"
-          label={t('common.showMore')}
-          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+        <ExpandableList
+          items={versions}
+          pageSize={PAGE_SIZE}
+          renderItem={(version) => <VersionRow key={version} module={module} version={version} />}
         />
-      )}
+      </Card>
     </>
   );
 }

@@ -58,6 +58,15 @@ describe('DraftSession', () => {
     });
   });
 
+  it('rejects a flush while the server lacks an edit', async () => {
+    const { services, session, setTitle } = await openDraft();
+    services.network.disconnect();
+
+    setTitle('Ladders');
+
+    await expect(session.flush()).rejects.toMatchObject({ code: 'network' });
+  });
+
   it('does not take its own unacknowledged write for a conflict', async () => {
     const { services, session, setTitle, getServerDraft } = await openDraft();
     services.api.reject(refreshModuleSummary, 'timeout');

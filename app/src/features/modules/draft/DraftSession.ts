@@ -100,6 +100,14 @@ export class DraftSession {
     return this.queuedSync;
   }
 
+  /** Rejects unless the server has every edit. For a function that reads the server's copy. */
+  async flush(): Promise<void> {
+    await this.sync();
+    const { hasUnsentEdits, syncError } = this.store.getState();
+    if (hasUnsentEdits)
+      throw syncError ?? new ApiError('draft-not-saved', `moduleId "${this.moduleId}" has unsent edits`);
+  }
+
   async resolveConflict(keptCopy: 'device' | 'server'): Promise<void> {
     const { conflictingDraft } = this.store.getState();
     if (!conflictingDraft) return;

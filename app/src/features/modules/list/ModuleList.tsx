@@ -2,8 +2,8 @@ import type { Module } from '@lanyard/domain/entities/module';
 import { createSearchMatcher } from '@lanyard/domain/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { ExpandableList } from '../../../components/ExpandableList';
 import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useDraftSessionGetter } from '../draft/useDraftSession';
@@ -25,7 +25,7 @@ export function ModuleList({ modules }: { modules: Module[] }) {
   const getSession = useDraftSessionGetter();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>('active');
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+
   const isMatch = createSearchMatcher(query);
 
   function getSearchText({ id, title }: Module): string {
@@ -45,16 +45,11 @@ export function ModuleList({ modules }: { modules: Module[] }) {
         value={filter}
         onChange={setFilter}
       />
-      {matchingModules.slice(0, shownCount).map((module) => (
-        <ModuleCard key={module.id} module={module} />
-      ))}
-      {matchingModules.length > shownCount && (
-        <Button
-          variant="text"
-          label={t('common.showMore')}
-          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
-        />
-      )}
+      <ExpandableList
+        items={matchingModules}
+        pageSize={PAGE_SIZE}
+        renderItem={(module) => <ModuleCard key={module.id} module={module} />}
+      />
       {matchingModules.length === 0 && (
         <EmptyState
           compact

@@ -1,4 +1,3 @@
-import { ApiError } from '@lanyard/domain/api/callable';
 import { publishModule, type AssignmentPolicy } from '@lanyard/domain/api/modules';
 import { useMutation } from '@tanstack/react-query';
 import { useCallable } from '../../../data/useCallable';
@@ -12,10 +11,7 @@ export function usePublish(session: DraftSession, draftHash: string) {
   return useMutation({
     async mutationFn(assignmentPolicy: AssignmentPolicy) {
       const { moduleId } = session;
-      await session.sync();
-      const { hasUnsentEdits, syncError } = session.store.getState();
-      if (hasUnsentEdits)
-        throw syncError ?? new ApiError('draft-not-saved', `moduleId "${moduleId}" has unsent edits`);
+      await session.flush();
 
       const result = await callPublishModule({
         orgId: session.getDraft().orgId,

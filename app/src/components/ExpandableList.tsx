@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { Button } from './Button';
 
 interface ExpandableListProps<T> {
   items: T[];
@@ -8,7 +8,7 @@ interface ExpandableListProps<T> {
   renderItem: (item: T) => ReactNode;
 }
 
-/** Renders the first items only, so that the Dashboard stays short in a large organisation. */
+/** Renders the first items only, and doubles their number on request. */
 export function ExpandableList<T>({ items, pageSize, renderItem }: ExpandableListProps<T>) {
   const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(pageSize);
