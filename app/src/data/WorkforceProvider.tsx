@@ -27,12 +27,19 @@ export function WorkforceProvider({ children }: { children: ReactNode }) {
     if (!hasScope) return;
     const where: QueryFilter[] = [['orgId', '==', orgId]];
     if (!isAdmin) where.push(['siteIds', 'array-contains-any', supervisedSiteIds]);
-    const listener = startWorkforceListener(database, { collection: 'memberships', where }, (change) =>
-      setState((current) => ({ ...current, ...change })),
+    // A worker can leave a supervisor's query, which only a listener on the whole query reports.
+    const listener = startWorkforceListener(
+      database,
+      { collection: 'memberships', where, isLarge: isAdmin },
+      (change) => setState((current) => ({ ...current, ...change })),
     );
     listenerRef.current = listener;
     return listener.stop;
   }, [database, orgId, isAdmin, supervisedSiteIds, hasScope]);
+
+  useEffect(() => {
+    if (isOnline) listenerRef.current?.restartIfFailed();
+  }, [isOnline]);
 
   // A refusal means that the person's role has changed, so the session is read again.
   const queryClient = useQueryClient();

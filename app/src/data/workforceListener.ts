@@ -1,5 +1,6 @@
 import { membershipSchema, type Membership } from '@lanyard/domain/entities/membership';
-import type { Database, DatabaseQuery, QuerySnapshot } from '../services/database/Database';
+import type { BulkQuery, Database } from '../services/database/Database';
+import { subscribeToLargeQuery, type QueryChanges } from './subscribeToLargeQuery';
 
 const POLL_INTERVAL_MS = 30_000;
 
@@ -16,7 +17,7 @@ export interface WorkforceState {
 /** Keeps the memberships of `query` in memory, and restarts a listener that has failed or stalled. */
 export function startWorkforceListener(
   database: Database,
-  query: DatabaseQuery,
+  { isLarge, ...query }: BulkQuery & { isLarge?: boolean },
   onChange: (change: Partial<WorkforceState>) => void,
 ) {
   let membersById = new Map<string, Membership>();
@@ -25,29 +26,39 @@ export function startWorkforceListener(
   let isStopped = false;
   let graceTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function applySnapshot({ changes, isFromCache }: QuerySnapshot): void {
+  function applySnapshot({ changes, isFromCache }: QueryChanges): void {
     for (const change of changes) {
       if (change.type === 'removed') membersById.delete(change.id);
       else membersById.set(change.id, membershipSchema.parse(change.document));
     }
-    onChange(isFromCache ? { isLive: false } : { members: [...membersById.values()], isLive: true, error: null });
+    onChange(
+      isFromCache ? { isLive: false } : { members: [...membersById.values()], isLive: true, error: null },
+    );
+  }
+
+  function handleError(error: unknown): void {
+    hasFailed = true;
+    onChange({ isLive: false, error });
   }
 
   function restart(): void {
     unsubscribe();
     membersById = new Map();
     hasFailed = false;
-    unsubscribe = database.subscribeToQuery(query, applySnapshot, (error) => {
-      hasFailed = true;
-      onChange({ isLive: false, error });
-    });
+    unsubscribe = isLarge
+      ? subscribeToLargeQuery(database, query, applySnapshot, handleError)
+      : database.subscribeToQuery(query, applySnapshot, handleError);
   }
 
   /** Reads only the most recently changed membership. */
   async function poll(): Promise<void> {
     if (hasFailed) return restart();
     try {
-      const [document] = await database.listDocuments({ ...query, orderBy: [['updatedAt', 'desc']], limit: 1 });
+      const [document] = await database.listDocuments({
+        ...query,
+        orderBy: [['updatedAt', 'desc']],
+        limit: 1,
+      });
       if (document === undefined || isStopped) return;
       const latest = membershipSchema.parse(document);
       graceTimer = setTimeout(() => {
@@ -64,6 +75,9 @@ export function startWorkforceListener(
 
   return {
     poll,
+    restartIfFailed(): void {
+      if (hasFailed) restart();
+    },
     stop(): void {
       isStopped = true;
       clearInterval(pollTimer);

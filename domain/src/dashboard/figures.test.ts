@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { buildAssignment, buildCrew, buildMembership, buildSite } from '../testing/builders';
 import { calculateFigures, getCompletionPct, getCounts } from './figures';
 import { listWorkers } from './workerList';
-import { getSiteDates, getWorkerStatus } from './workerStatus';
+import { createStatusCalculator, getSiteDates } from './workerStatus';
 
 const plan = {
   sites: getSiteDates([buildSite(), buildSite({ id: 'site2' })], new Date('2027-01-10T20:00:00.000Z')),
@@ -11,7 +11,7 @@ const plan = {
 };
 
 function getStatuses(...members) {
-  return members.map((fields) => getWorkerStatus(buildMembership(fields), plan));
+  return members.map((fields) => createStatusCalculator(plan)(buildMembership(fields)));
 }
 
 it('counts a worker of two sites once for the organisation', () => {

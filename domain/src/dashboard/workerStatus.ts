@@ -4,6 +4,7 @@ import type { Crew } from '../entities/crew';
 import type { Membership } from '../entities/membership';
 import type { Site } from '../entities/site';
 import {
+  createValidityTest,
   evaluateAssignment,
   isAssignedAtSite,
   isSatisfied,
@@ -53,41 +54,60 @@ function addRequirement(status: ScopeStatus, requirement: Requirement): void {
     status.outstandingModuleIds.push(requirement.moduleId);
 }
 
-/** A crew's status counts only its own site; a role's and the organisation's count every site of the plan. */
-export function getWorkerStatus(member: Membership, plan: TrainingPlan): WorkerStatus {
-  const statusesByScopeKey = new Map<string, ScopeStatus>();
+/** What is the same for all of a site's workers, so that a worker's cost does not grow with the other sites. */
+function createSitePlans({ sites, crews, assignments }: TrainingPlan) {
+  return sites.map(({ site, today }) => ({
+    site,
+    today,
+    crews: crews.filter(({ siteId }) => siteId === site.id),
+    terms: assignments
+      .filter(({ siteId }) => siteId === null || siteId === site.id)
+      .map((assignment) => ({
+        assignment,
+        scopeKey: getScopeKey({ type: 'assignment', id: assignment.id }),
+        isClearlyValid: createValidityTest(assignment, today),
+      })),
+  }));
+}
 
-  function enterScope(scope: Scope): ScopeStatus {
-    const key = getScopeKey(scope);
+/** A crew's status counts only its own site; a role's and the organisation's count every site of the plan. */
+function getWorkerStatus(member: Membership, sitePlans: ReturnType<typeof createSitePlans>): WorkerStatus {
+  const statusesByScopeKey = new Map<string, ScopeStatus>();
+  const completions = Object.values(member.completionSummary);
+
+  function enterScope(key: string): ScopeStatus {
     const status = statusesByScopeKey.get(key) ?? { clearance: 'cleared', outstandingModuleIds: [] };
     statusesByScopeKey.set(key, status);
     return status;
   }
 
-  for (const { site, today } of plan.sites) {
+  for (const { site, today, crews, terms } of sitePlans) {
     if (!worksAtSite(member, site)) continue;
-    const crew = plan.crews.find(({ id, siteId }) => siteId === site.id && member.crewIds.includes(id));
-    const siteStatuses = [
-      enterScope({ type: 'organisation' }),
-      enterScope({ type: 'site', id: site.id }),
-      enterScope({ type: 'crew', id: crew?.id ?? null }),
-      enterScope({ type: 'role', id: member.jobRoleId }),
+    const crew = crews.find(({ id }) => member.crewIds.includes(id));
+    const siteScopes: Scope[] = [
+      { type: 'organisation' },
+      { type: 'site', id: site.id },
+      { type: 'crew', id: crew?.id ?? null },
+      { type: 'role', id: member.jobRoleId },
     ];
-    for (const assignment of plan.assignments) {
+    const siteStatuses = siteScopes.map((scope) => enterScope(getScopeKey(scope)));
+    for (const { assignment, scopeKey, isClearlyValid } of terms) {
       if (!isAssignedAtSite(assignment, member, site.id)) continue;
+      const assignmentStatus = enterScope(scopeKey);
+      if (completions.some(isClearlyValid)) continue;
       const requirement = evaluateAssignment(assignment, member, site, today);
-      addRequirement(enterScope({ type: 'assignment', id: assignment.id }), requirement);
-      for (const status of siteStatuses) addRequirement(status, requirement);
+      for (const status of [assignmentStatus, ...siteStatuses]) addRequirement(status, requirement);
     }
   }
   return { member, statusesByScopeKey };
 }
 
-/** Returns `getWorkerStatus` for one plan, which evaluates an unchanged membership only once. */
+/** Returns the function that evaluates a member against `plan`. It evaluates an unchanged membership only once. */
 export function createStatusCalculator(plan: TrainingPlan): (member: Membership) => WorkerStatus {
+  const sitePlans = createSitePlans(plan);
   const statusesByMember = new WeakMap<Membership, WorkerStatus>();
   return (member) => {
-    const status = statusesByMember.get(member) ?? getWorkerStatus(member, plan);
+    const status = statusesByMember.get(member) ?? getWorkerStatus(member, sitePlans);
     statusesByMember.set(member, status);
     return status;
   };

@@ -5,6 +5,9 @@ import type { Site } from '../entities/site';
 
 const REFRESHER_NOTICE_DAYS = 30;
 
+/** Covers a time zone's offset, and the days that clamping to a shorter month removes. */
+const EXPIRY_MARGIN_DAYS = 5;
+
 export type Trainee = Pick<Membership, 'status' | 'siteIds' | 'crewIds' | 'jobRoleId' | 'completionSummary'>;
 export type TrainingSite = Pick<Site, 'id' | 'timeZone' | 'archived'>;
 
@@ -48,11 +51,27 @@ export function getValidUntil(completedAt: string, validityMonths: number, timeZ
   return addMonthsToDate(getLocalDate(completedAt, timeZone), validityMonths);
 }
 
+function isAccepted(entry: CompletionSummaryEntry, assignment: Assignment): boolean {
+  return entry.moduleId === assignment.moduleId && entry.version >= assignment.minVersion;
+}
+
+/**
+ * Returns a test that passes only for a completion that satisfies `assignment` on `today`, in any time zone.
+ * It fails near the expiry, where `evaluateAssignment` must decide, and so needs no time zone conversion.
+ */
+export function createValidityTest(assignment: Assignment, today: string) {
+  const { validityMonths } = assignment;
+  const earliestDate =
+    validityMonths === null ? '' : addDaysToDate(addMonthsToDate(today, -validityMonths), EXPIRY_MARGIN_DAYS);
+  return (entry: CompletionSummaryEntry) =>
+    isAccepted(entry, assignment) && entry.completedAt >= earliestDate;
+}
+
 function findLatestCompletion(trainee: Trainee, assignment: Assignment): CompletionSummaryEntry | null {
   let latest: CompletionSummaryEntry | null = null;
   for (const entry of Object.values(trainee.completionSummary)) {
-    const isAccepted = entry.moduleId === assignment.moduleId && entry.version >= assignment.minVersion;
-    if (isAccepted && (latest === null || entry.completedAt > latest.completedAt)) latest = entry;
+    if (!isAccepted(entry, assignment)) continue;
+    if (latest === null || entry.completedAt > latest.completedAt) latest = entry;
   }
   return latest;
 }

@@ -5,7 +5,7 @@ import { joinSite } from '@lanyard/domain/api/organisation';
 import { updateMembers } from '@lanyard/domain/api/people';
 import { revokeCompletion, submitCompletion } from '@lanyard/domain/api/records';
 import { calculateFigures, getCounts } from '@lanyard/domain/dashboard/figures';
-import { getSiteDates, getWorkerStatus } from '@lanyard/domain/dashboard/workerStatus';
+import { createStatusCalculator, getSiteDates } from '@lanyard/domain/dashboard/workerStatus';
 import { buildCompletionSubmission } from '@lanyard/domain/testing/recordBuilders';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
@@ -123,7 +123,7 @@ it('equals a plain recount from completions after random joins, moves, assignmen
       const sites = fixture.sites.map(({ site }) => site);
       const plan = { sites: getSiteDates(sites, new Date()), crews: [], assignments };
 
-      const figures = calculateFigures(members.map((member) => getWorkerStatus(member, plan)));
+      const figures = calculateFigures(members.map(createStatusCalculator(plan)));
 
       expect(sites.map(({ id }) => getCounts(figures, { type: 'site', id }))).toEqual(
         sites.map(({ id }) => recountSite(id, members, assignments, completions)),

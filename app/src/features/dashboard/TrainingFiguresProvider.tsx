@@ -5,7 +5,8 @@ import {
   type TrainingPlan,
   type WorkerStatus,
 } from '@lanyard/domain/dashboard/workerStatus';
-import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { MINUTE_MS } from '@lanyard/domain/dates';
+import { createContext, useContext, useEffect, useMemo, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useAssignments, useCrews, useSites } from '../../data/organisationQueries';
 import { combineResults, withData, type QueryResult } from '../../data/queryResult';
@@ -15,6 +16,9 @@ import { useManagedOrganisation } from '../../session/SessionContext';
 import { useUserStorage } from '../../session/UserScope';
 import { CACHE_PREFIX } from '../../storage/jsonStorage';
 import { useStoredValue } from '../../storage/useStoredValue';
+
+/** In every time zone, a day starts on a quarter hour of UTC. */
+const PLAN_INTERVAL_MS = 15 * MINUTE_MS;
 
 const savedFiguresSchema = z.object({ figures: figuresSchema, updatedAt: z.string() });
 
@@ -30,23 +34,16 @@ interface TrainingFigures {
 
 const TrainingFiguresContext = createContext<TrainingFigures | null>(null);
 
-/** Keeps its identity until an input changes or a day ends at one of the sites. */
+/** Keeps its identity between the clock's ticks, because a new plan has every worker evaluated again. */
 function useTrainingPlan(now: Date): QueryResult<TrainingPlan> {
   const result = combineResults({ sites: useSites(), crews: useCrews(), assignments: useAssignments() });
   const { sites, crews, assignments } = result.data ?? {};
-  const [siteDates, setSiteDates] = useState<TrainingPlan['sites']>();
-
-  const currentDates = sites && getSiteDates(sites, now);
-  const isUnchanged =
-    currentDates?.length === siteDates?.length &&
-    (currentDates ?? []).every(
-      ({ site, today }, index) => siteDates?.[index]?.site === site && siteDates[index].today === today,
-    );
-  if (!isUnchanged) setSiteDates(currentDates);
+  const planTime = now.getTime() - (now.getTime() % PLAN_INTERVAL_MS);
 
   const plan = useMemo(
-    () => siteDates && crews && assignments && { sites: siteDates, crews, assignments },
-    [siteDates, crews, assignments],
+    () =>
+      sites && crews && assignments && { sites: getSiteDates(sites, new Date(planTime)), crews, assignments },
+    [sites, crews, assignments, planTime],
   );
   return withData(result, plan);
 }

@@ -15,9 +15,11 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 
 import { ApiError } from '@lanyard/domain/api/callable';
 
+import type { FirebaseClients } from '../firebase/initialiseFirebase';
 import { mapFirebaseError } from '../firebase/mapFirebaseError';
 import { runWithTimeout } from '../firebase/runWithTimeout';
 import type { Network } from '../network/Network';
@@ -25,8 +27,12 @@ import { applyDocumentChanges } from './applyDocumentChanges';
 import type { Database, DatabaseQuery } from './Database';
 
 const REQUEST_TIMEOUT_MS = 20_000;
+const BULK_TIMEOUT_MS = 120_000;
 
-export function createFirestoreDatabase(firestore: Firestore, network: Network): Database {
+export function createFirestoreDatabase(
+  { firestore, firestoreLite }: FirebaseClients,
+  network: Network,
+): Database {
   // On a phone the SDK gets no connectivity events, and would otherwise fail reads for up to a
   // minute of backoff after a reconnection.
   const updateConnection = () =>
@@ -34,12 +40,16 @@ export function createFirestoreDatabase(firestore: Firestore, network: Network):
   network.subscribe(updateConnection);
   if (!network.getState().isConnected) updateConnection();
 
-  async function sendRequest<Result>(operationName: string, request: () => Promise<Result>) {
+  async function sendRequest<Result>(
+    operationName: string,
+    request: () => Promise<Result>,
+    timeoutMs = REQUEST_TIMEOUT_MS,
+  ) {
     if (!network.getState().isConnected) {
       throw new ApiError('network', `${operationName} needs a connection`);
     }
     try {
-      return await runWithTimeout(operationName, REQUEST_TIMEOUT_MS, request);
+      return await runWithTimeout(operationName, timeoutMs, request);
     } catch (error) {
       throw mapFirebaseError(error);
     }
@@ -57,6 +67,15 @@ export function createFirestoreDatabase(firestore: Firestore, network: Network):
         const snapshot = await getDocsFromServer(buildQuery(firestore, databaseQuery));
         return snapshot.docs.map((document) => document.data());
       }),
+
+    // The full SDK files each document in several sorted trees. Lite is one REST request without a cache.
+    listDocumentsInBulk({ collection: collectionName, where: filters = [] }) {
+      const constraints = filters.map((filter) => lite.where(...filter));
+      const bulkQuery = lite.query(lite.collection(firestoreLite, collectionName), ...constraints);
+      const readDocuments = async () =>
+        (await lite.getDocs(bulkQuery)).docs.map((document) => document.data());
+      return sendRequest(`listDocumentsInBulk "${collectionName}"`, readDocuments, BULK_TIMEOUT_MS);
+    },
 
     subscribeToQuery(databaseQuery, onQuerySnapshot, onError) {
       let documents: unknown[] = [];

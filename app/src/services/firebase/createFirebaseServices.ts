@@ -11,6 +11,6 @@ export function createFirebaseServices(
   return {
     auth: createFirebaseAuth(firebase.auth, storage),
     api: createFirebaseApiClient(firebase.functions, firebase.auth),
-    database: createFirestoreDatabase(firebase.firestore, network),
+    database: createFirestoreDatabase(firebase, network),
   };
 }
