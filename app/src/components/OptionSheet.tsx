@@ -14,6 +14,10 @@ export interface SelectOption<Value extends string = string> {
   description?: string;
 }
 
+export function toOptions(entities: { id: string; name: string }[]): SelectOption[] {
+  return entities.map(({ id, name }) => ({ value: id, label: name }));
+}
+
 interface OptionSheetProps<Value extends string> {
   title: string;
   options: readonly SelectOption<Value>[];

@@ -6,13 +6,20 @@ import { useServices } from '../services/ServicesContext';
 import type { QueryResult } from './queryResult';
 import { useSavedQuery, type QueryOptions } from './useSavedQuery';
 
+/** Firestore never restarts a listener that has failed. */
+const LISTENER_RESTART_DELAY_MS = 30_000;
+
 interface DocumentsOptions extends QueryOptions {
   /** True keeps a listener open while the component is mounted. */
   isLive?: boolean;
 }
 
 /** `schema` describes one document, and must keep its identity between renders. */
-export function useDocuments<T>(query: DatabaseQuery, schema: z.ZodType<T>, options: DocumentsOptions = {}): QueryResult<T[]> {
+export function useDocuments<T>(
+  query: DatabaseQuery,
+  schema: z.ZodType<T>,
+  options: DocumentsOptions = {},
+): QueryResult<T[]> {
   const { database } = useServices();
   const queryClient = useQueryClient();
   const listSchema = useMemo(() => z.array(schema), [schema]);
@@ -20,7 +27,7 @@ export function useDocuments<T>(query: DatabaseQuery, schema: z.ZodType<T>, opti
   const queryHash = hashKey(queryKey);
   const isListening = options.isLive === true && options.isEnabled !== false;
 
-  const subscribe = useEffectEvent(() =>
+  const subscribe = useEffectEvent((onError: () => void) =>
     database.subscribeToQuery(
       query,
       ({ documents, isFromCache }: QuerySnapshot) => {
@@ -28,16 +35,45 @@ export function useDocuments<T>(query: DatabaseQuery, schema: z.ZodType<T>, opti
         const result = isFromCache ? undefined : listSchema.safeParse(documents);
         if (result?.success) queryClient.setQueryData(queryKey, result.data);
       },
-      () => void queryClient.invalidateQueries({ queryKey }),
+      () => {
+        void queryClient.invalidateQueries({ queryKey });
+        onError();
+      },
     ),
   );
-  useEffect(() => (isListening ? subscribe() : undefined), [isListening, queryHash]);
+  useEffect(() => {
+    if (!isListening) return;
+    let unsubscribe: () => void;
+    let restartTimer: ReturnType<typeof setTimeout> | undefined;
 
-  return useSavedQuery({ ...options, queryKey, schema: listSchema, queryFn: () => database.listDocuments(query) });
+    function startListener(): void {
+      unsubscribe = subscribe(() => {
+        restartTimer = setTimeout(startListener, LISTENER_RESTART_DELAY_MS);
+      });
+    }
+
+    startListener();
+    return () => {
+      clearTimeout(restartTimer);
+      unsubscribe();
+    };
+  }, [isListening, queryHash]);
+
+  return useSavedQuery({
+    ...options,
+    queryKey,
+    schema: listSchema,
+    queryFn: () => database.listDocuments(query),
+  });
 }
 
 /** The data is null when the document does not exist. */
-export function useDocument<T>(collection: string, id: string, schema: z.ZodType<T>, options: QueryOptions = {}): QueryResult<T | null> {
+export function useDocument<T>(
+  collection: string,
+  id: string,
+  schema: z.ZodType<T>,
+  options: QueryOptions = {},
+): QueryResult<T | null> {
   const { database } = useServices();
   const nullableSchema = useMemo(() => schema.nullable(), [schema]);
   return useSavedQuery({

@@ -44,6 +44,7 @@ export function useSavedQuery<T>(options: SavedQueryOptions<T>): QueryResult<T> 
   // Offline, `refetch` stays pending until the connection returns, which would hold a refresh spinner.
   const refetch = async () => (onlineManager.isOnline() ? remote.refetch() : undefined);
 
-  if (data !== undefined) return { status: 'success', data, error, refetch };
+  // A disabled query still holds the result of an earlier observer, such as from before a role change.
+  if (isEnabled && data !== undefined) return { status: 'success', data, error, refetch };
   return { status: error && !saved.isLoading ? 'error' : 'loading', data: undefined, error, refetch };
 }

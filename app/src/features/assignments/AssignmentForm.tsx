@@ -5,16 +5,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { DateField } from '../../components/DateField';
 import { Field } from '../../components/Field';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SelectField } from '../../components/SelectField';
 import { showToast } from '../../components/showToast';
-import { Stack } from '../../components/Stack';
 import { Toggle } from '../../components/Toggle';
-import { useErrorMessage } from '../../data/useErrorMessage';
+import { SaveFooter } from '../../data/SaveFooter';
 import { useNow } from '../../data/useNow';
 import { DiscardChangesDialog } from '../../navigation/DiscardChangesDialog';
 import { getGroupLabel, type Groups } from '../dashboard/useGroups';
@@ -37,7 +35,7 @@ export function AssignmentForm({ title, defaults, modules, groups }: AssignmentF
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const getErrorMessage = useErrorMessage('assignments');
+
   const { values, changeValues, errors, hasChanges, reachedWorkerCount, submit, save } =
     useAssignmentForm(defaults);
   const isEditing = defaults.assignment !== undefined;
@@ -55,15 +53,13 @@ export function AssignmentForm({ title, defaults, modules, groups }: AssignmentF
   }
 
   const footer = (
-    <Stack gap="sm">
-      {save.error && <Banner tone="danger" message={getErrorMessage(save.error)} />}
-      <Button
-        icon="check"
-        label={t(isEditing ? 'common.save' : 'assignments.form.submit')}
-        loading={save.isPending}
-        onPress={() => void submit()}
-      />
-    </Stack>
+    <SaveFooter
+      icon="check"
+      label={t(isEditing ? 'common.save' : 'assignments.form.submit')}
+      mutation={save}
+      errorNamespace="assignments"
+      onPress={() => void submit()}
+    />
   );
 
   return (

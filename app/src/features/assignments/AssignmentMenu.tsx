@@ -3,10 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../components/ActionMenu';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { showToast } from '../../components/showToast';
+import { ConfirmActionDialog } from '../../data/ConfirmActionDialog';
 import { useCallable } from '../../data/useCallable';
-import { useErrorMessage } from '../../data/useErrorMessage';
 import type { AssignmentSummary } from './useAssignmentSummaries';
 
 export function AssignmentMenu({
@@ -16,20 +14,14 @@ export function AssignmentMenu({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const getErrorMessage = useErrorMessage('assignments');
+
   const [isConfirming, setIsConfirming] = useState(false);
   const end = useCallable(endAssignment);
   const assignmentId = assignment.id;
 
-  // The menu unmounts when the assignment leaves the live list, and `mutate` would then drop its callback.
-  function confirmEnd(): void {
-    end.mutateAsync({ orgId: assignment.orgId, assignmentId }).then(
-      () => {
-        showToast(t('assignments.ended'));
-        if (navigation.isFocused()) navigation.goBack();
-      },
-      () => undefined,
-    );
+  async function endAndLeave(): Promise<void> {
+    await end.mutateAsync({ orgId: assignment.orgId, assignmentId });
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
@@ -55,17 +47,17 @@ export function AssignmentMenu({
           },
         ]}
       />
-      <ConfirmDialog
-        visible={isConfirming}
-        destructive
-        title={t('assignments.endTitle')}
-        message={t('assignments.endMessage', { target: targetName, title: module.title })}
-        confirmLabel={t('assignments.end')}
-        loading={end.isPending}
-        error={end.error && getErrorMessage(end.error)}
-        onConfirm={confirmEnd}
-        onCancel={() => setIsConfirming(false)}
-      />
+      {isConfirming && (
+        <ConfirmActionDialog
+          title={t('assignments.endTitle')}
+          message={t('assignments.endMessage', { target: targetName, title: module.title })}
+          confirmLabel={t('assignments.end')}
+          successMessage={t('assignments.ended')}
+          errorNamespace="assignments"
+          action={endAndLeave}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }

@@ -4,11 +4,11 @@ import { getCounts, getWorkerCount } from '@lanyard/domain/dashboard/figures';
 import { targetTypeSchema, type Assignment } from '@lanyard/domain/entities/assignment';
 import type { Module } from '@lanyard/domain/entities/module';
 import { getModuleVersionId } from '@lanyard/domain/entities/moduleVersion';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useCallable } from '../../data/useCallable';
+import { useRequestId } from '../../data/useRequestId';
 import { useManagedOrganisation } from '../../session/SessionContext';
 import { useTrainingFigures } from '../dashboard/TrainingFiguresProvider';
 
@@ -50,7 +50,8 @@ function getDefaultValues({ assignment, module, siteId = '' }: AssignmentFormDef
 export function useAssignmentForm(defaults: AssignmentFormDefaults) {
   const { orgId } = useManagedOrganisation();
   const figures = useTrainingFigures().figures.data;
-  const [assignmentId] = useState(() => defaults.assignment?.id ?? randomUUID());
+  const requestId = useRequestId();
+  const assignmentId = defaults.assignment?.id ?? requestId;
   const [defaultValues] = useState(() => getDefaultValues(defaults));
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues });
   const values = { ...defaultValues, ...useWatch({ control: form.control }) };

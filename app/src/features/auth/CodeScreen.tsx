@@ -1,9 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { signInCodeSchema } from '@lanyard/domain/api/auth';
-import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 import { z } from 'zod';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -11,6 +9,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { HeaderScreen } from '../../components/HeaderScreen';
 import { Row } from '../../components/Row';
 import { showToast } from '../../components/showToast';
+import { useHardwareBack } from '../../navigation/useHardwareBack';
 import { codeInputStyle } from '../../theme/typography';
 import { BrandHeader } from '../onboarding/BrandHeader';
 import { SignInBanner } from './SignInBanner';
@@ -26,13 +25,7 @@ export function CodeScreen({ signIn, request }: { signIn: SignIn; request: NonNu
     runStep({ type: 'redeemCode', requestToken: request.requestToken, code }),
   );
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      cancelRequest();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [cancelRequest]);
+  useHardwareBack(cancelRequest);
 
   function resendEmail(): void {
     runStep({ type: 'sendEmail', email: request.email }, { onSuccess: () => showToast(t('auth.resent')) });

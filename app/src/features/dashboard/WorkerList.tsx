@@ -2,8 +2,9 @@ import type { WorkerFilter } from '@lanyard/domain/dashboard/workerList';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { ChipScroller } from '../../components/ChipScroller';
 import { ChoiceChip } from '../../components/ChoiceChip';
 import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
@@ -40,8 +41,8 @@ export function WorkerList({ list, filters, wording, header }: WorkerListProps) 
             value={list.searchText}
             onChangeText={list.setSearchText}
           />
-          <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.filters}>
-            <Row role="radiogroup" gap="sm" style={styles.filterRow}>
+          <ChipScroller isInsidePadding>
+            <Row role="radiogroup" gap="sm">
               {filters.map((filter) => (
                 <ChoiceChip
                   key={filter}
@@ -51,7 +52,7 @@ export function WorkerList({ list, filters, wording, header }: WorkerListProps) 
                 />
               ))}
             </Row>
-          </ScrollView>
+          </ChipScroller>
           <AppText variant="captionStrong" color="textMuted" aria-live="polite">
             {t('dashboard.list.count', { count: workers.length })}
           </AppText>
@@ -94,7 +95,5 @@ export function WorkerList({ list, filters, wording, header }: WorkerListProps) 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
-  filters: { marginHorizontal: -spacing.screen },
-  filterRow: { paddingHorizontal: spacing.screen },
   header: { paddingVertical: spacing.xs },
 });

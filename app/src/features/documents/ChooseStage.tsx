@@ -29,7 +29,7 @@ function KindForm({
   const { t } = useTranslation();
   const getErrorMessage = useMediaErrorMessage();
   const [kind, setKind] = useState<DocumentKind>('swms');
-  const upload = useMutation({ networkMode: 'always', mutationFn: () => onUpload(file, kind) });
+  const upload = useMutation({ mutationFn: () => onUpload(file, kind) });
 
   return (
     <StageScreen

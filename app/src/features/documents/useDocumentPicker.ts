@@ -1,5 +1,9 @@
 import { MAX_FILE_NAME_LENGTH } from '@lanyard/domain/api/documents';
-import { checkDocument, checkDocumentSize, DOCUMENT_MIME_TYPES } from '@lanyard/domain/documents/checkDocument';
+import {
+  checkDocument,
+  checkDocumentSize,
+  DOCUMENT_MIME_TYPES,
+} from '@lanyard/domain/documents/checkDocument';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
@@ -13,7 +17,6 @@ export function useDocumentPicker() {
   const [file, setFile] = useState<CheckedFile | null>(null);
 
   const { mutate, isPending, error } = useMutation({
-    networkMode: 'always',
     async mutationFn(source: DocumentSource) {
       // Every type is offered, so that a .doc file gets an explanation instead of being greyed out.
       const picked = await (source === 'camera' ? pickers.takePhoto() : pickers.pickDocument());
@@ -23,7 +26,13 @@ export function useDocumentPicker() {
       const { uri, fileName, sizeBytes, blob } = picked;
       checkDocumentSize(sizeBytes);
       const { format, pageCount } = checkDocument(new Uint8Array(await blob.arrayBuffer()));
-      setFile({ uri, fileName: fileName.slice(-MAX_FILE_NAME_LENGTH), mime: DOCUMENT_MIME_TYPES[format], sizeBytes, pageCount });
+      setFile({
+        uri,
+        fileName: fileName.slice(-MAX_FILE_NAME_LENGTH),
+        mime: DOCUMENT_MIME_TYPES[format],
+        sizeBytes,
+        pageCount,
+      });
     },
   });
 

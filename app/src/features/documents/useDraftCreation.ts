@@ -30,12 +30,11 @@ export function useDraftCreation({ moduleId, onDocumentUsed, onOpenEditor }: Dra
   const { hasEdits, language, applyGeneratedDraft } = useGeneratedDraftTarget(moduleId);
 
   const generation = useMutation({
-    networkMode: 'always',
     mutationFn: (request: GenerationRequest) => api.call(generateDraft, { ...request, orgId, language }),
   });
   const saving = useMutation({
-    networkMode: 'always',
-    mutationFn: (result: GenerationResult | null) => applyGeneratedDraft(result?.content ?? null, result?.sourceDocumentId ?? null),
+    mutationFn: (result: GenerationResult | null) =>
+      applyGeneratedDraft(result?.content ?? null, result?.sourceDocumentId ?? null),
     onSuccess(_, result) {
       if (result) onDocumentUsed();
       void queryClient.invalidateQueries();
@@ -55,7 +54,9 @@ export function useDraftCreation({ moduleId, onDocumentUsed, onOpenEditor }: Dra
     generate(request: GenerationRequest): void {
       saving.reset();
       // This callback is dropped once the screen closes, so a late result never replaces later edits.
-      generation.mutate(request, { onSuccess: (content) => save({ content, sourceDocumentId: request.sourceDocumentId }) });
+      generation.mutate(request, {
+        onSuccess: (content) => save({ content, sourceDocumentId: request.sourceDocumentId }),
+      });
     },
     writeManually: () => save(null),
     retrySave: () => save(saving.variables ?? null),

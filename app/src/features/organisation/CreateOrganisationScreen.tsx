@@ -5,9 +5,9 @@ import { PictureTile } from '../../components/PictureTile';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { useCallable } from '../../data/useCallable';
+import { useRequestId } from '../../data/useRequestId';
 import { useSession } from '../../session/SessionContext';
 import { OrganisationForm, type OrganisationFields } from './components/OrganisationForm';
-import { useRequestId } from './hooks/useRequestId';
 
 export function CreateOrganisationScreen() {
   const { t } = useTranslation();

@@ -10,11 +10,11 @@ import { SelectField } from '../../components/SelectField';
 import { Stack } from '../../components/Stack';
 import { useSites } from '../../data/organisationQueries';
 import { useCallable } from '../../data/useCallable';
+import { useRequestId } from '../../data/useRequestId';
 import { DiscardChangesDialog } from '../../navigation/DiscardChangesDialog';
 import type { RootScreenProps } from '../../navigation/types';
 import { useManagedOrganisation } from '../../session/SessionContext';
 import { SaveFooter } from '../../data/SaveFooter';
-import { useRequestId } from './hooks/useRequestId';
 
 /** A site is edited from its own screen, which has loaded it already. */
 export function SiteFormScreen({ navigation, route }: RootScreenProps<'SiteForm'>) {

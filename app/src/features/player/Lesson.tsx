@@ -1,13 +1,13 @@
 import type { Answer } from '@lanyard/domain/training/scoring';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHardwareBack } from '../../navigation/useHardwareBack';
 import type { ModuleProgress, QuizProgress } from '../../sync/progress/moduleProgress';
 import { usePlayer } from './PlayerContext';
 import { QuestionView } from './quiz/QuestionView';
 import { createQuizProgress } from './quiz/quizProgress';
 import { ResultView } from './quiz/ResultView';
 import { StepView } from './steps/StepView';
-import { useHardwareBack } from './useHardwareBack';
 
 export type LessonPosition = Pick<ModuleProgress, 'stepIndex' | 'quiz'>;
 

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { DateField } from '../../components/DateField';
 import { ListRow } from '../../components/ListRow';
 import type { SelectOption } from '../../components/OptionSheet';
+import { toOptions } from '../../components/OptionSheet';
 import { SelectField } from '../../components/SelectField';
 import { Sheet } from '../../components/Sheet';
 import { useModules, useSites } from '../../data/organisationQueries';
@@ -33,7 +34,7 @@ function useChoiceFilters(): ChoiceFilter[] {
       label: t('reports.site'),
       placeholder: t('reports.allSites'),
       hint: t('reports.siteHint'),
-      options: sites.map(({ id, name }) => ({ value: id, label: name })),
+      options: toOptions(sites),
     },
     {
       name: 'moduleId',

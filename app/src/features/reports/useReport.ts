@@ -1,7 +1,8 @@
-import { NO_REPORT_FILTERS, previewReport, type ReportFilters } from '@lanyard/domain/api/reports';
+import { NO_REPORT_FILTERS, previewReport } from '@lanyard/domain/api/reports';
 import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
+import { useFilters } from '../../data/useFilters';
 import { useSavedQuery } from '../../data/useSavedQuery';
 import { useServices } from '../../services/ServicesContext';
 import { useManagedOrganisation } from '../../session/SessionContext';
@@ -12,7 +13,8 @@ export function useReport() {
   const { api } = useServices();
   const { orgId } = useManagedOrganisation();
   const queryClient = useQueryClient();
-  const [filters, setFilters] = useState(NO_REPORT_FILTERS);
+  const filterState = useFilters(NO_REPORT_FILTERS);
+  const { filters } = filterState;
   const preview = useSavedQuery({
     queryKey: [QUERY_NAME, orgId, filters],
     schema: previewReport.response,
@@ -27,13 +29,7 @@ export function useReport() {
     }, [queryClient]),
   );
 
-  return {
-    filters,
-    preview,
-    isFiltered: Object.values(filters).some((value) => value !== null),
-    changeFilters: (changes: Partial<ReportFilters>) => setFilters((current) => ({ ...current, ...changes })),
-    clearFilters: () => setFilters(NO_REPORT_FILTERS),
-  };
+  return { ...filterState, preview };
 }
 
 export type Report = ReturnType<typeof useReport>;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceChip } from '../../components/ChoiceChip';
 import { Field } from '../../components/Field';
+import { toOptions } from '../../components/OptionSheet';
 import { Row } from '../../components/Row';
 import { SelectField } from '../../components/SelectField';
 
@@ -21,10 +22,7 @@ interface ChoiceFieldProps {
 /** Offers `choices` and "Not sure": as chips when they are few, else as a searchable list. */
 export function ChoiceField({ label, choices, value, error, onChange }: ChoiceFieldProps) {
   const { t } = useTranslation();
-  const options = [
-    ...choices.map(({ id, name }) => ({ value: id, label: name })),
-    { value: NOT_SURE, label: t('scan.join.notSure') },
-  ];
+  const options = [...toOptions(choices), { value: NOT_SURE, label: t('scan.join.notSure') }];
 
   if (options.length > MAX_CHIP_COUNT) {
     return <SelectField label={label} options={options} value={value} error={error} onChange={onChange} />;

@@ -3,8 +3,6 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
-import { LIMITS } from '@lanyard/domain/limits';
-
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
@@ -91,7 +89,7 @@ export function JoinForm({ code, lookup, onBack, onOpenTraining }: JoinFormProps
           name="companyName"
           label={t('scan.join.company')}
           hint={t('scan.join.companyHint')}
-          errorValues={{ max: LIMITS.nameLength }}
+
           autoCapitalize="words"
           autoComplete="organization"
           returnKeyType="done"

@@ -11,6 +11,7 @@ import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
 import { StatusChip } from '../../../components/StatusChip';
+import { formatDuration } from '../../../i18n/formatDuration';
 import { colors } from '../../../theme/colors';
 import { radii } from '../../../theme/radii';
 import { spacing } from '../../../theme/spacing';
@@ -26,11 +27,6 @@ export interface NarrationProps {
   sources: SourceText[];
   narrationKeys: Record<string, string>;
   onChange: (narrationKeys: Record<string, string>) => void;
-}
-
-function formatDuration(durationMs: number): string {
-  const secondCount = Math.floor(durationMs / 1000);
-  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
 }
 
 /** Mount it only while it is open: it holds the recorder. */
@@ -74,7 +70,7 @@ export function NarrationSheet({
           <StatusChip
             tone="danger"
             icon="record-circle-outline"
-            label={t('modules.narration.recording', { duration: formatDuration(durationMs) })}
+            label={t('modules.narration.recording', { duration: formatDuration(durationMs / 1000) })}
           />
         </Row>
       )}

@@ -6,10 +6,10 @@ import {
   mergeGeneratedContent,
   type GeneratedContent,
 } from '@lanyard/domain/modules/draftContent';
-import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useOrganisation } from '../../../data/organisationQueries';
+import { useRequestId } from '../../../data/useRequestId';
 import { useServices } from '../../../services/ServicesContext';
 import { useManagedOrganisation } from '../../../session/SessionContext';
 import { useDraftSessionGetter } from './useDraftSession';
@@ -19,7 +19,7 @@ export function useGeneratedDraftTarget(moduleId?: string) {
   const { api } = useServices();
   const { orgId } = useManagedOrganisation();
   const organisation = useOrganisation();
-  const [newModuleId] = useState(randomUUID);
+  const newModuleId = useRequestId();
   const session = useDraftSessionGetter()(moduleId ?? newModuleId);
   const content = useStore(session.store, (state) => state.draft?.content);
   const language = content?.sourceLanguage ?? organisation.data?.defaultLanguage ?? 'en';

@@ -1,7 +1,5 @@
 import { createModule } from '@lanyard/domain/api/modules';
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
@@ -9,6 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { useCallable } from '../../../data/useCallable';
 import { useErrorMessage } from '../../../data/useErrorMessage';
+import { useRequestId } from '../../../data/useRequestId';
 import { useManagedOrganisation } from '../../../session/SessionContext';
 import { colors } from '../../../theme/colors';
 
@@ -18,7 +17,7 @@ export function NewModuleSheet({ onClose }: { onClose: () => void }) {
   const navigation = useNavigation();
   const { orgId } = useManagedOrganisation();
   const getErrorMessage = useErrorMessage('modules');
-  const [moduleId] = useState(randomUUID);
+  const moduleId = useRequestId();
   const creation = useCallable(createModule);
 
   function openDocumentFlow() {

@@ -9,9 +9,9 @@ import { z } from 'zod';
 import { DiscardDialog } from '../../../components/DiscardDialog';
 import { FormTextField } from '../../../components/FormTextField';
 import { Sheet } from '../../../components/Sheet';
+import { useRequestId } from '../../../data/useRequestId';
 import { useServices } from '../../../services/ServicesContext';
 import { useManagedOrganisation } from '../../../session/SessionContext';
-import { useRequestId } from '../hooks/useRequestId';
 import type { Group } from '../hooks/useRestore';
 import { SaveFooter } from '../../../data/SaveFooter';
 

@@ -1,10 +1,6 @@
 import type { Site } from '@lanyard/domain/entities/site';
 import { useTranslation } from 'react-i18next';
-import { OptionSheet, type SelectOption } from '../../../components/OptionSheet';
-
-export function toOptions(groups: { id: string; name: string }[]): SelectOption[] {
-  return groups.map(({ id, name }) => ({ value: id, label: name }));
-}
+import { OptionSheet, toOptions } from '../../../components/OptionSheet';
 
 interface SiteSheetProps {
   sites: Site[];

@@ -68,11 +68,6 @@ export function PassportLinkScreen({ navigation, route }: RootScreenProps<'Passp
     );
   }
 
-  function closeAfterRevoking(): void {
-    setIsRevoking(false);
-    goBack();
-  }
-
   const footer = (
     <Row gap="sm">
       <IconButton
@@ -98,11 +93,7 @@ export function PassportLinkScreen({ navigation, route }: RootScreenProps<'Passp
         onPress={() => setIsRevoking(true)}
       />
       {isRevoking && (
-        <RevokeLinkDialog
-          shareId={share.id}
-          onRevoked={closeAfterRevoking}
-          onCancel={() => setIsRevoking(false)}
-        />
+        <RevokeLinkDialog shareId={share.id} onRevoked={goBack} onClose={() => setIsRevoking(false)} />
       )}
     </Screen>
   );

@@ -2,12 +2,12 @@ import { createPassportShare } from '@lanyard/domain/api/passport';
 import { MAX_SHARED_RECORD_COUNT, type PassportShare } from '@lanyard/domain/entities/passportShare';
 import { hashJson } from '@lanyard/domain/hash';
 import type { PassportEntry } from '@lanyard/domain/passport/passport';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useCallable } from '../../../data/useCallable';
+import { useRequestId } from '../../../data/useRequestId';
 
 export function useShareForm(currentEntries: PassportEntry[], onCreated: (share: PassportShare) => void) {
-  const [formId] = useState(randomUUID);
+  const formId = useRequestId();
   const [isPicking, setIsPicking] = useState(false);
   const [pickedIds, setPickedIds] = useState<string[]>([]);
   const creation = useCallable(createPassportShare);

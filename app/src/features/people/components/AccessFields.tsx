@@ -9,8 +9,8 @@ import type { z } from 'zod';
 import { Field } from '../../../components/Field';
 import { MultiSelectField } from '../../../components/MultiSelectField';
 import { OptionRow } from '../../../components/OptionRow';
+import { toOptions } from '../../../components/OptionSheet';
 import { Stack } from '../../../components/Stack';
-import { toOptions } from '../../organisation/components/SiteSheet';
 
 type Access = z.infer<typeof accessSchema>;
 

@@ -3,7 +3,8 @@ import { getPlacement, type Directory } from '@lanyard/domain/people/directory';
 import type { MemberChange } from '@lanyard/domain/people/memberChange';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SiteSheet, toOptions } from '../../organisation/components/SiteSheet';
+import { toOptions } from '../../../components/OptionSheet';
+import { SiteSheet } from '../../organisation/components/SiteSheet';
 import { FinishDialog } from './FinishDialog';
 import { MemberOptionSheet } from './MemberOptionSheet';
 

@@ -2,13 +2,11 @@ import type { Site } from '@lanyard/domain/entities/site';
 import type { MemberCategory, MemberEntry } from '@lanyard/domain/people/memberList';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ChipScroller } from '../../../components/ChipScroller';
 import { ChoiceChip } from '../../../components/ChoiceChip';
-import { OptionSheet } from '../../../components/OptionSheet';
+import { OptionSheet, toOptions } from '../../../components/OptionSheet';
 import { SearchField } from '../../../components/SearchField';
 import { Stack } from '../../../components/Stack';
-import { spacing } from '../../../theme/spacing';
-import { toOptions } from '../../organisation/components/SiteSheet';
 import type { PeopleFilter } from '../hooks/usePeople';
 
 interface PeopleFiltersProps {
@@ -42,13 +40,7 @@ export function PeopleFilters({ filter, sites, entriesByCategory, onChange }: Pe
         value={filter.query}
         onChangeText={(query) => onChange({ ...filter, query })}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipScroller isInsidePadding>
         {sites.length > 0 && (
           <ChoiceChip
             icon="map-marker-outline"
@@ -68,7 +60,7 @@ export function PeopleFilters({ filter, sites, entriesByCategory, onChange }: Pe
             onPress={() => onChange({ ...filter, category })}
           />
         ))}
-      </ScrollView>
+      </ChipScroller>
       {isChoosingSite && (
         <OptionSheet
           title={t('organisation.site.choose')}
@@ -81,8 +73,3 @@ export function PeopleFilters({ filter, sites, entriesByCategory, onChange }: Pe
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -spacing.screen },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.screen },
-});

@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { DirectionProvider } from '../../../components/DirectionProvider';
 import { IconButton } from '../../../components/IconButton';
+import { formatDuration } from '../../../i18n/formatDuration';
 import { spacing } from '../../../theme/spacing';
 import type { VideoPlayback } from './useVideoPlayback';
-import { formatPlaybackTime, VideoScrubber } from './VideoScrubber';
+import { VideoScrubber } from './VideoScrubber';
 
 /** A timeline runs left to right in every language. */
 export function VideoControls({ playback, trailing }: { playback: VideoPlayback; trailing?: ReactNode }) {
@@ -25,7 +26,7 @@ export function VideoControls({ playback, trailing }: { playback: VideoPlayback;
       />
       <VideoScrubber playback={playback} />
       <AppText variant="captionStrong" color="textInverse" maxFontSizeMultiplier={1.3} style={styles.time}>
-        {formatPlaybackTime(timeSeconds || durationSeconds)}
+        {formatDuration(timeSeconds || durationSeconds)}
       </AppText>
       {trailing}
     </DirectionProvider>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clampProgress } from '../../../components/progressProps';
+import { formatDuration } from '../../../i18n/formatDuration';
 import { colors } from '../../../theme/colors';
 import { radii } from '../../../theme/radii';
 import { sizes, spacing } from '../../../theme/spacing';
@@ -11,11 +12,6 @@ import type { VideoPlayback } from './useVideoPlayback';
 const THUMB_SIZE = 18;
 const ACCESSIBILITY_STEP_SECONDS = 5;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
-export function formatPlaybackTime(timeSeconds: number): string {
-  const seconds = Math.round(timeSeconds);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 export function VideoScrubber({ playback }: { playback: VideoPlayback }) {
   const { t } = useTranslation();
@@ -33,7 +29,7 @@ export function VideoScrubber({ playback }: { playback: VideoPlayback }) {
         aria-valuemin={0}
         aria-valuemax={Math.round(durationSeconds)}
         aria-valuenow={Math.round(timeSeconds)}
-        aria-valuetext={formatPlaybackTime(timeSeconds)}
+        aria-valuetext={formatDuration(timeSeconds)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
           seekTo(timeSeconds + (nativeEvent.actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP_SECONDS)

@@ -1,8 +1,7 @@
 import { AUDIT_EVENT_TYPES, type AuditCategory } from '@lanyard/domain/records/auditEventTypes';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ChipScroller } from '../../../components/ChipScroller';
 import { ChoiceChip } from '../../../components/ChoiceChip';
-import { spacing } from '../../../theme/spacing';
 
 const CATEGORIES = Object.keys(AUDIT_EVENT_TYPES) as AuditCategory[];
 
@@ -14,12 +13,7 @@ interface CategoryChipsProps {
 export function CategoryChips({ value, onChange }: CategoryChipsProps) {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
+    <ChipScroller>
       {[null, ...CATEGORIES].map((category) => (
         <ChoiceChip
           key={category ?? 'all'}
@@ -28,11 +22,6 @@ export function CategoryChips({ value, onChange }: CategoryChipsProps) {
           onPress={() => onChange(category)}
         />
       ))}
-    </ScrollView>
+    </ChipScroller>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.screen },
-});

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { DateField } from '../../../components/DateField';
+import { toOptions } from '../../../components/OptionSheet';
 import { SelectField } from '../../../components/SelectField';
 import { Sheet } from '../../../components/Sheet';
 import { useSites } from '../../../data/organisationQueries';
@@ -63,7 +64,7 @@ export function FilterButton({
         <SelectField
           label={t('records.log.site')}
           placeholder={t('records.log.allSites')}
-          options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+          options={toOptions(sites)}
           value={siteId}
           onChange={(value) => changeFilters({ siteId: value })}
           onClear={isAdmin ? () => changeFilters({ siteId: null }) : undefined}

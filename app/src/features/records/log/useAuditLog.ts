@@ -1,7 +1,7 @@
 import { auditEventSchema, type AuditEvent } from '@lanyard/domain/entities/auditEvent';
 import { onlineManager, useInfiniteQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 import { OFFLINE_ERROR, withData } from '../../../data/queryResult';
+import { useFilters } from '../../../data/useFilters';
 import { useServices } from '../../../services/ServicesContext';
 import { useManagedOrganisation } from '../../../session/SessionContext';
 import { createAuditLogQuery, PAGE_SIZE, type AuditLogFilters } from './auditLogQuery';
@@ -12,22 +12,7 @@ function useAuditLogFilters() {
   const { isAdmin, membership } = useManagedOrganisation();
   // The rules admit a supervisor's query only when it names one of their sites.
   const siteId = isAdmin ? null : (membership.supervisedSiteIds[0] ?? null);
-  const defaultFilters: AuditLogFilters = {
-    category: null,
-    siteId,
-    userId: null,
-    fromDate: null,
-    toDate: null,
-  };
-  const [filters, setFilters] = useState(defaultFilters);
-
-  return {
-    filters,
-    isFiltered: JSON.stringify(filters) !== JSON.stringify(defaultFilters),
-    changeFilters: (changes: Partial<AuditLogFilters>) =>
-      setFilters((current) => ({ ...current, ...changes })),
-    clearFilters: () => setFilters(defaultFilters),
-  };
+  return useFilters<AuditLogFilters>({ category: null, siteId, userId: null, fromDate: null, toDate: null });
 }
 
 export function useAuditLog() {

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** While `onBack` is set, Android's back button calls it instead of closing the player. */
+/** While `onBack` is set, Android's back button calls it instead of leaving the screen. */
 export function useHardwareBack(onBack: (() => void) | undefined): void {
   const isEnabled = onBack !== undefined;
   const handleBack = useEffectEvent(() => onBack?.());

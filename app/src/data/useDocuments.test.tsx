@@ -1,0 +1,43 @@
+import { renderScreen } from '@lanyard/dev/testing/app/renderScreen';
+import { siteSchema } from '@lanyard/domain/entities/site';
+import { buildSite } from '@lanyard/domain/testing/builders';
+import { act, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { useDocuments } from './useDocuments';
+
+const documents = { sites: [buildSite({ name: 'Depot' })] };
+
+function SiteName({ label = 'Site', isEnabled = true }) {
+  const { data } = useDocuments({ collection: 'sites' }, siteSchema, { isLive: true, isEnabled });
+  return <Text>{`${label}: ${data?.[0]?.name ?? 'none'}`}</Text>;
+}
+
+afterEach(() => jest.useRealTimers());
+
+it('listens again after its listener fails', async () => {
+  const { services } = await renderScreen(() => <SiteName />, { documents });
+  await screen.findByText('Site: Depot');
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  await act(async () => services.database.setError('sites', 'permission-denied'));
+
+  services.database.setError('sites', null);
+  services.database.setDocuments({ sites: [buildSite({ name: 'Wharf' })] });
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+  expect(await screen.findByText('Site: Wharf')).toBeOnTheScreen();
+});
+
+it('returns no cached result while it is disabled', async () => {
+  await renderScreen(
+    () => (
+      <>
+        <SiteName />
+        <SiteName label="Disabled" isEnabled={false} />
+      </>
+    ),
+    { documents },
+  );
+  await screen.findByText('Site: Depot');
+
+  expect(screen.getByText('Disabled: none')).toBeOnTheScreen();
+});
