@@ -8,7 +8,7 @@ import {
 import type { User } from '@lanyard/domain/entities/user';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { UserContext } from './context';
-import { findDocument, getDocument } from './documents';
+import { findDocument } from './documents';
 
 /** Returns the caller's active membership, if it has one of `roles`. */
 export async function requireRole(
@@ -52,9 +52,9 @@ export async function requireSiteManager(
 
 /** Returns the caller's profile. A session can outlast the start of its account's deletion by an hour. */
 export async function requireActiveUser(context: UserContext, transaction: Transaction): Promise<User> {
-  const user = await getDocument(context.collections.users.doc(context.userId), transaction);
-  if (user.deletionRequestedAt !== null) {
-    throw new ApiError('permission-denied', "caller's account is being deleted");
+  const user = await findDocument(context.collections.users.doc(context.userId), transaction);
+  if (!user || user.deletionRequestedAt !== null) {
+    throw new ApiError('permission-denied', "caller's account is deleted");
   }
   return user;
 }

@@ -1,12 +1,9 @@
-import { startHttpServer } from '@lanyard/dev/servers/localServer';
-import { LOOPBACK_HOST } from '@lanyard/dev/stack/constants';
-import { uploadMedia } from '@lanyard/dev/stack/uploadMedia';
-import { waitUntil } from '@lanyard/dev/stack/waitUntil';
 import { startFunctionProcess } from '@lanyard/dev/testing/backend/startFunctionProcess';
 import { useTestBackend } from '@lanyard/dev/testing/backend/useTestBackend';
 import { buildTextPdf } from '@lanyard/dev/testing/documents/buildPdf';
 import { buildMp4 } from '@lanyard/dev/testing/media/buildMp4';
-import { toBlob } from '@lanyard/dev/testing/media/createHandlerMediaStore';
+import { createHandlerMediaStore, toBlob } from '@lanyard/dev/testing/media/createHandlerMediaStore';
+import { startTruncatingStore } from '@lanyard/dev/testing/media/startTruncatingStore';
 import { requestMagicLink } from '@lanyard/domain/api/auth';
 import { extractDocumentText } from '@lanyard/domain/api/documents';
 import { createMediaUpload, finaliseMediaUpload } from '@lanyard/domain/api/media';
@@ -16,7 +13,7 @@ import { remindWorkers } from '@lanyard/domain/api/reminders';
 import { exportReport, NO_REPORT_FILTERS } from '@lanyard/domain/api/reports';
 import { createSourceDocumentKey } from '@lanyard/domain/media/mediaKey';
 import { buildCompletionSubmission } from '@lanyard/domain/testing/recordBuilders';
-import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createRecordScenario } from '../records/testing/recordScenario';
 import { downloadReport } from '../reports/testing/downloadReport';
 
@@ -29,11 +26,8 @@ async function countDocuments(collectionName: string, orgId: string): Promise<nu
   return (await backend.firestore.collection(collectionName).where('orgId', '==', orgId).get()).size;
 }
 
-function waitForInvitation(orgId: string): Promise<void> {
-  return waitUntil(async () => (await countDocuments('invitations', orgId)) === 1, {
-    description: 'the invitation',
-    timeoutMs: 30_000,
-  });
+function waitForInvitation(orgId: string) {
+  return vi.waitUntil(async () => (await countDocuments('invitations', orgId)) === 1, { timeout: 30_000 });
 }
 
 async function stageUpload({ orgId, adminId }) {
@@ -127,7 +121,11 @@ describe('when the object store stops', () => {
       fileName: 'SWMS',
       kind: 'swms',
     } as const;
-    await uploadMedia(callAs, adminId, request.fileKey, toBlob(await buildTextPdf(2)));
+    await createHandlerMediaStore(backend, adminId).put(
+      request.fileKey,
+      toBlob(await buildTextPdf(2)),
+      'application/pdf',
+    );
     await setFault('objectStore', 'down');
     await expect(callAs(adminId, extractDocumentText, request)).rejects.toMatchObject(UNAVAILABLE);
     await setFault('objectStore', 'none');
@@ -147,11 +145,7 @@ describe('when the object store stops', () => {
 
   it('fails as unavailable when a download is cut off', async () => {
     const { orgId, adminId } = await fixtures.createOrganisation();
-    const store = await startHttpServer({ host: LOOPBACK_HOST, port: 0 }, ({ method }, response) => {
-      if (method === 'GET')
-        response.writeHead(200, { 'content-length': 100 }).write('part', () => response.socket.end());
-      else response.writeHead(204).end();
-    });
+    const store = await startTruncatingStore();
     onTestFinished(store.stop);
     backend.setSettings({ OBJECT_STORE_BUCKET_URL: store.url });
 

@@ -1,10 +1,11 @@
-import { LOCAL_CLIENT } from '@lanyard/dev/servers/identityProvider/localClient';
 import { useTestBackend } from '@lanyard/dev/testing/backend/useTestBackend';
 import { createDraftModule } from '@lanyard/dev/testing/modules/createDraftModule';
 import { createOrganisation, joinSite } from '@lanyard/domain/api/organisation';
 import { acceptInvitations, invitePeople } from '@lanyard/domain/api/people';
 import { deleteAccount } from '@lanyard/domain/api/profile';
+import { submitAttempt, submitCompletion } from '@lanyard/domain/api/records';
 import { saveSsoSettings } from '@lanyard/domain/api/sso';
+import { buildAttemptSubmission, buildCompletionSubmission } from '@lanyard/domain/testing/recordBuilders';
 import { describe, expect, it, vi } from 'vitest';
 import { listDocuments } from '../core/documents';
 
@@ -53,6 +54,18 @@ describe('an interrupted deletion', () => {
   });
 });
 
+it.each([
+  ['a completion', submitCompletion, buildCompletionSubmission],
+  ['an attempt', submitAttempt, buildAttemptSubmission],
+])('refuses %s from a second phone that is still signed in', async (_label, callable, buildSubmission) => {
+  const { workerId, moduleVersion } = await fixtures.createOrganisationWithTraining();
+  await callAs(workerId, deleteAccount, {});
+
+  await expect(callAs(workerId, callable, buildSubmission(moduleVersion))).rejects.toMatchObject({
+    code: 'permission-denied',
+  });
+});
+
 describe("an admin's deletion", () => {
   async function createOrganisationWithTwoAdmins() {
     const organisation = await fixtures.createOrganisation();
@@ -86,7 +99,13 @@ describe("an admin's deletion", () => {
       defaultLanguage: 'en',
     });
     const issuer = backend.servers.identityProvider.url;
-    await callAs(adminId, saveSsoSettings, { orgId, domain: 'apex.example', issuer, ...LOCAL_CLIENT });
+    await callAs(adminId, saveSsoSettings, {
+      orgId,
+      domain: 'apex.example',
+      issuer,
+      clientId: 'lanyard',
+      clientSecret: '',
+    });
 
     await callAs(adminId, deleteAccount, {});
 

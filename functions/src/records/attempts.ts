@@ -8,14 +8,24 @@ import { hashAttempt, hashAttemptPersonalFields } from '@lanyard/domain/records/
 import { gradeAnswers } from '@lanyard/domain/training/scoring';
 import type { Transaction } from 'firebase-admin/firestore';
 import { writeAuditEvent } from '../audit/writeAuditEvent';
+import { requireActiveUser } from '../core/access';
 import type { UserContext } from '../core/context';
 import { createToken } from '../core/random';
 import { getRecordCollections } from './collections';
 
-/** A removed member is accepted: they may have trained offline before their removal. */
-export function requirePastOrPresentMember(membership: Membership | undefined, orgId: string): Membership {
-  if (membership) return membership;
-  throw new ApiError('never-a-member', `caller was never a member of orgId "${orgId}"`);
+/**
+ * A removed member is accepted: they may have trained offline before their removal. One who deleted their
+ * account is not, because the membership no longer holds the name that a record needs.
+ */
+export async function requirePastOrPresentMember(
+  context: UserContext,
+  transaction: Transaction,
+  membership: Membership | undefined,
+  orgId: string,
+): Promise<Membership> {
+  if (!membership) throw new ApiError('never-a-member', `caller was never a member of orgId "${orgId}"`);
+  if (membership.status === 'removed') await requireActiveUser(context, transaction);
+  return membership;
 }
 
 /** The version's module may be archived: that does not undo the training. */

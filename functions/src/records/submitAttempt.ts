@@ -21,7 +21,12 @@ export const submitAttemptHandler = defineHandler(submitAttempt, (submission, co
       ]),
       findDocument(context.collections.moduleVersions.doc(submission.moduleVersionId)),
     ]);
-    const membership = requirePastOrPresentMember(storedMembership, submission.orgId);
+    const membership = await requirePastOrPresentMember(
+      context,
+      transaction,
+      storedMembership,
+      submission.orgId,
+    );
     const version = requireSubmittedVersion(storedVersion, submission);
 
     if (storedAttempt) {

@@ -91,7 +91,7 @@ async function acceptCompletion(
         context.collections.organisations.doc(orgId),
       ]),
     ]);
-  const membership = requirePastOrPresentMember(storedMembership, orgId);
+  const membership = await requirePastOrPresentMember(context, transaction, storedMembership, orgId);
   if (!organisation) throw createRefusal(submitCompletion, 'not-found', `orgId "${orgId}" not found`);
 
   if (storedCompletion) {

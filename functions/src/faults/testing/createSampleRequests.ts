@@ -1,11 +1,9 @@
-import { LOCAL_CLIENT } from '@lanyard/dev/servers/identityProvider/localClient';
-import { uploadMedia } from '@lanyard/dev/stack/uploadMedia';
 import { createUniqueId } from '@lanyard/dev/testing/backend/fixtures';
 import type { TestBackend } from '@lanyard/dev/testing/backend/startTestBackend';
 import { buildTextPdf } from '@lanyard/dev/testing/documents/buildPdf';
 import { uploadSourceDocument } from '@lanyard/dev/testing/documents/uploadSourceDocument';
 import { buildMp4 } from '@lanyard/dev/testing/media/buildMp4';
-import { toBlob } from '@lanyard/dev/testing/media/createHandlerMediaStore';
+import { createHandlerMediaStore, toBlob } from '@lanyard/dev/testing/media/createHandlerMediaStore';
 import { createDraftModule } from '@lanyard/dev/testing/modules/createDraftModule';
 import { createPassportShare } from '@lanyard/domain/api/passport';
 import { saveSsoSettings, verifySsoDomain } from '@lanyard/domain/api/sso';
@@ -25,11 +23,14 @@ async function createEntities(backend: TestBackend, scenario: RecordScenario) {
   const { fixtures, callAs } = backend;
   const { orgId, adminId, siteId, site, version } = scenario;
   const completion = await scenario.sign({}, adminId);
+  const videoKey = `${orgId}/video`;
+  await createHandlerMediaStore(backend, adminId).put(videoKey, toBlob(buildMp4(['avc1'])), 'video/mp4');
   const sso = {
     orgId,
     domain: 'employer.example',
     issuer: backend.servers.identityProvider.url,
-    ...LOCAL_CLIENT,
+    clientId: 'lanyard',
+    clientSecret: 'secret',
   };
   await callAs(adminId, saveSsoSettings, sso);
   await callAs(adminId, verifySsoDomain, { orgId });
@@ -42,7 +43,7 @@ async function createEntities(backend: TestBackend, scenario: RecordScenario) {
     sso,
     share,
     completionId: completion.id,
-    video: await uploadMedia(callAs, adminId, `${orgId}/video`, toBlob(buildMp4(['avc1']))),
+    videoKey,
     document: await uploadSourceDocument(backend, scenario, await buildTextPdf(1)),
     draft: await createDraftModule(backend, scenario),
     crewId: (await fixtures.createCrew(site)).id,
@@ -65,7 +66,7 @@ export async function createSampleRequests(
   scenario: RecordScenario,
 ): Promise<Record<string, object>> {
   const { orgId, adminId, workerId, siteId, siteCode, version } = scenario;
-  const { sso, share, completionId, video, document, draft, crewId, jobRoleId, assignmentId, spare } =
+  const { sso, share, completionId, videoKey, document, draft, crewId, jobRoleId, assignmentId, spare } =
     await createEntities(backend, scenario);
   const named = { orgId, requestId: UNIQUE, name: UNIQUE };
   const organisation = { ...named, abn: '51 824 753 556', defaultLanguage: 'en' };
@@ -105,9 +106,9 @@ export async function createSampleRequests(
     redeemSignInCode: { requestToken: 'unknown', code: 'ABCD EFGH' },
     extractDocumentText: document.request,
     createMediaUpload: { key: `${orgId}/${UNIQUE}`, mime: 'video/mp4', sizeBytes: 100 },
-    finaliseMediaUpload: { key: video.key },
-    getMediaUrls: { orgId, keys: [video.key] },
-    deleteMedia: { key: video.key },
+    finaliseMediaUpload: { key: videoKey },
+    getMediaUrls: { orgId, keys: [videoKey] },
+    deleteMedia: { key: videoKey },
     createModule: { orgId, moduleId: UNIQUE, content: addTranslation(buildDraftContent(), 'vi') },
     duplicateModule: { ...draft.request, newModuleId: UNIQUE, title: 'Copy' },
     publishModule: { ...draft.request, draftHash: draft.getDraftHash(), assignmentPolicy: 'move' },
