@@ -5,7 +5,7 @@ import { defineConfig } from '@playwright/test';
 
 import { previewOrigin } from './addresses';
 
-export const PHONE_VIEWPORT = { width: 390, height: 844 };
+const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 export const baseConfig = defineConfig({
   outputDir: `${ROOT_DIRECTORY}/test-results`,

@@ -35,7 +35,7 @@ export async function captureScreen(page: Page, name: string, options: CaptureOp
 }
 
 /** Simulates the phone's text size setting in the app, and the browser's on a public page. */
-export async function setFontScale(page: Page, fontScale: number): Promise<void> {
+async function setFontScale(page: Page, fontScale: number): Promise<void> {
   await page.evaluate((scale) => {
     if (globalThis.devTools) globalThis.devTools.setFontScale(scale);
     else document.documentElement.style.fontSize = `${scale * 100}%`;

@@ -31,10 +31,6 @@ export function useSession(): Session {
   return session;
 }
 
-export function useSelectWorkspace(): Session['selectWorkspace'] {
-  return useSession().selectWorkspace;
-}
-
 /** Returns the organisation whose admin tabs are open. */
 export function useManagedOrganisation() {
   const { workspace } = useSession();

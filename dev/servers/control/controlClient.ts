@@ -35,5 +35,3 @@ export function createControlClient(controlUrl: string) {
     clearFaults: () => sendRequest<Faults>('DELETE', '/faults'),
   };
 }
-
-export type ControlClient = ReturnType<typeof createControlClient>;

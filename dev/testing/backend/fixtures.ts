@@ -144,5 +144,3 @@ export function createFixtures(getFirestore: () => Firestore) {
 }
 
 export type Fixtures = ReturnType<typeof createFixtures>;
-export type OrganisationFixture = Awaited<ReturnType<Fixtures['createOrganisation']>>;
-export type TrainingFixture = Awaited<ReturnType<Fixtures['createOrganisationWithTraining']>>;

@@ -32,10 +32,6 @@ export function requireAdmin(context: UserContext, orgId: string, transaction?: 
   return requireRole(context, orgId, ['admin'], transaction);
 }
 
-export function requireMember(context: UserContext, orgId: string, transaction?: Transaction) {
-  return requireRole(context, orgId, ['admin', 'supervisor', 'worker'], transaction);
-}
-
 /** Admits an admin, or a supervisor of `siteId`. The caller still checks that the site is in `orgId`. */
 export async function requireSiteManager(
   context: UserContext,

@@ -42,7 +42,7 @@ async function checkRecordSet(context: Context, records: RecordSet): Promise<Fin
 }
 
 /** Returns a completion with its evidence and the result of verifying it. The caller checks access. */
-export async function readRecordDetail(context: Context, completion: Completion): Promise<RecordDetail> {
+async function readRecordDetail(context: Context, completion: Completion): Promise<RecordDetail> {
   const records = await readRecordSet(context, completion);
   const [version] = records.moduleVersions;
   const signedEvent = records.auditEvents.find(({ type }) => type === 'completion.signed');
