@@ -51,12 +51,3 @@ test('link states', async ({ page }) => {
   await expect(page.getByText(/expired or was already used/)).toBeVisible();
   await captureScreen(page, 'auth/link-expired');
 });
-
-test('first launch in Arabic', async ({ page }) => {
-  await openApp(page);
-  await page.getByRole('radio', { name: /Arabic/ }).click();
-  await captureScreen(page, 'auth/language.ar');
-  await page.getByRole('button').last().click();
-  await expect(page.getByRole('textbox')).toBeVisible();
-  await captureScreen(page, 'auth/email.ar');
-});

@@ -65,7 +65,7 @@ export function SignView({ onBack, ...options }: SigningOptions & { onBack: () =
           module={version}
           detail={[t('player.sign.version', { version: version.version }), siteName]
             .filter(Boolean)
-            .join(' · ')}
+            .join('\n')}
           trailing={
             <StatusChip
               tone="success"
