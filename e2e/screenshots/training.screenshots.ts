@@ -96,6 +96,7 @@ test('the crash screen', async ({ page }) => {
   await expect(page.getByText('Read again')).toBeVisible();
   // The pass card calls toLocaleString while it renders.
   await page.evaluate(() => {
+    // eslint-disable-next-line no-extend-native -- Causes a render error with no test code in the app.
     Number.prototype.toLocaleString = () => {
       throw new Error('Fault injection is enabled');
     };
