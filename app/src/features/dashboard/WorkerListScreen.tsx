@@ -2,7 +2,7 @@ import type { WorkerFilter } from '@lanyard/domain/dashboard/workerList';
 import { Screen } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/types';
 import { RemindButton } from '../reminders/RemindButton';
-import { useScopeName } from './useGroups';
+import { useScopeName } from './useScopeName';
 import { useWorkerList } from './useWorkerList';
 import { WorkerList } from './WorkerList';
 

@@ -1,6 +1,4 @@
-import type { Scope } from '@lanyard/domain/dashboard/workerStatus';
 import type { TargetType } from '@lanyard/domain/entities/assignment';
-import { useTranslation } from 'react-i18next';
 import { useCrews, useJobRoles, useSites } from '../../data/organisationQueries';
 import { combineResults, withData, type QueryResult } from '../../data/queryResult';
 
@@ -32,13 +30,4 @@ export function useGroups(): QueryResult<Groups> {
 
 export function getGroupLabel({ name, siteName }: Group): string {
   return siteName ? `${name}, ${siteName}` : name;
-}
-
-export function useScopeName(scope: Scope): string {
-  const { t } = useTranslation();
-  const groups = useGroups().data;
-  if (scope.type === 'organisation' || scope.type === 'assignment') return t('dashboard.list.allWorkers');
-  if (scope.id === null && scope.type !== 'site') return t(`dashboard.noGroup.${scope.type}`);
-  const group = groups?.[scope.type].find(({ id }) => id === scope.id);
-  return group ? getGroupLabel(group) : '';
 }

@@ -36,7 +36,7 @@ export function useModuleActions(module: Module, title: string, onDeleted?: () =
       .finally(() => setDialogName(null));
   }
 
-  async function duplicate() {
+  async function createCopy() {
     // The id is kept until the copy exists, so that a repeat after a lost response makes no second copy.
     const newModuleId = (duplicateId.current ??= randomUUID());
     await session.flush();
@@ -49,12 +49,12 @@ export function useModuleActions(module: Module, title: string, onDeleted?: () =
     navigation.navigate('ModuleEditor', { moduleId: newModuleId });
   }
 
-  async function archive() {
+  async function moveToArchive() {
     await archiving.mutateAsync(request);
     showToast(t('modules.actions.archived'));
   }
 
-  async function restore() {
+  async function restoreFromArchive() {
     await restoration.mutateAsync(request);
     showToast(t('modules.actions.restored'));
   }
@@ -67,9 +67,13 @@ export function useModuleActions(module: Module, title: string, onDeleted?: () =
   }
 
   const actions: MenuAction[] = [
-    { icon: 'content-copy', label: t('modules.actions.duplicate'), onPress: () => runAction(duplicate) },
+    { icon: 'content-copy', label: t('modules.actions.duplicate'), onPress: () => runAction(createCopy) },
     isArchived
-      ? { icon: 'archive-arrow-up-outline', label: t('common.restore'), onPress: () => runAction(restore) }
+      ? {
+          icon: 'archive-arrow-up-outline',
+          label: t('common.restore'),
+          onPress: () => runAction(restoreFromArchive),
+        }
       : { icon: 'archive-outline', label: t('common.archive'), onPress: () => setDialogName('archive') },
     {
       icon: 'trash-can-outline',
@@ -105,7 +109,7 @@ export function useModuleActions(module: Module, title: string, onDeleted?: () =
         destructive={isDeleting}
         confirmLabel={t(isDeleting ? 'common.delete' : 'common.archive')}
         loading={archiving.isPending || deletion.isPending}
-        onConfirm={() => runAction(isDeleting ? deleteDraft : archive)}
+        onConfirm={() => runAction(isDeleting ? deleteDraft : moveToArchive)}
         onCancel={closeDialog}
       />
     );
@@ -114,7 +118,7 @@ export function useModuleActions(module: Module, title: string, onDeleted?: () =
   return {
     actions,
     dialog: dialogName && renderDialog(dialogName),
-    restore: () => runAction(restore),
+    restore: () => runAction(restoreFromArchive),
     isRestoring: restoration.isPending,
     isDuplicating: duplication.isPending,
   };

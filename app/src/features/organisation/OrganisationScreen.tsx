@@ -12,7 +12,7 @@ import { JobRoleList } from './components/JobRoleList';
 import { PeopleCard } from './components/PeopleCard';
 import { SettingsSection } from './components/SettingsSection';
 import { SiteList } from './components/SiteList';
-import type { GroupType } from './hooks/useRestore';
+import type { GroupType } from './Group';
 
 const GROUP_TYPES: GroupType[] = ['site', 'crew', 'jobRole'];
 

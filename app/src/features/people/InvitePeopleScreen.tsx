@@ -57,7 +57,7 @@ export function InvitePeopleScreen({ navigation, route }: RootScreenProps<'Invit
     reset(getValues());
   }
 
-  function submit() {
+  function sendInvitations() {
     if (error) emailsRef.current?.focus();
     void handleSubmit((access) => {
       if (!error) mutation.mutate({ ...access, orgId, emails }, { onSuccess: showOutcome });
@@ -73,7 +73,7 @@ export function InvitePeopleScreen({ navigation, route }: RootScreenProps<'Invit
           label={t('people.invite.send', { count: emails.length })}
           mutation={mutation}
           errorNamespace="people.invite"
-          onPress={submit}
+          onPress={sendInvitations}
         />
       }
     >

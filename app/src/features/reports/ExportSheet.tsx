@@ -69,13 +69,13 @@ export function ExportSheet({ rowCount, reportExport, onClose }: ExportSheetProp
     );
   }
 
-  function close(): void {
+  function closeSheet(): void {
     cancel();
     onClose();
   }
 
   return (
-    <Sheet visible title={t('reports.export')} onClose={close}>
+    <Sheet visible title={t('reports.export')} onClose={closeSheet}>
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}
       {isPending ? (
         <ExportProgress downloadProgress={downloadProgress} />

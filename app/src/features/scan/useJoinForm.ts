@@ -53,7 +53,7 @@ export function useJoinForm(code: string, lookup: SiteLookup, onJoined: () => vo
     jobRoleId: toChosenId(jobRoleId),
   });
 
-  function join({ shouldDownloadNow, ...fields }: z.output<typeof joinFormSchema>) {
+  function submitJoinRequest({ shouldDownloadNow, ...fields }: z.output<typeof joinFormSchema>) {
     const versionIds = modules.map((module) => module.moduleVersionId);
     joining.mutate(
       { code, ...fields },
@@ -72,7 +72,7 @@ export function useJoinForm(code: string, lookup: SiteLookup, onJoined: () => vo
     asksForJobRole,
     modules,
     hasTypedText: Boolean(formState.dirtyFields.companyName) && !isJoined,
-    submit: (onInvalid: () => void) => handleSubmit(join, onInvalid)(),
+    submit: (onInvalid: () => void) => handleSubmit(submitJoinRequest, onInvalid)(),
     isJoining: joining.isPending,
     error: joining.error,
   };

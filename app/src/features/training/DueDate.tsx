@@ -13,7 +13,7 @@ export function DueDate({ dueDate, daysUntilDue }: { dueDate: string; daysUntilD
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
 
-  function describe(): { label: string; color: ColorName } {
+  function describeDueDate(): { label: string; color: ColorName } {
     if (daysUntilDue < 0)
       return { label: t('training.due.past', { date: formatDate(dueDate, 'short') }), color: 'dangerText' };
     if (daysUntilDue === 0) return { label: t('training.due.today'), color: 'warningText' };
@@ -23,7 +23,7 @@ export function DueDate({ dueDate, daysUntilDue }: { dueDate: string; daysUntilD
       : { label: t('training.due.date', { date: formatDate(dueDate, 'short') }), color: 'textSecondary' };
   }
 
-  const { label, color } = describe();
+  const { label, color } = describeDueDate();
   return (
     <Row gap="xs">
       <Icon name="calendar" size={16} color={color} />

@@ -146,19 +146,31 @@ it('stays verified after a restart that comes before the membership update', asy
   expect(await screen.findByText('Verified')).toBeOnTheScreen();
 });
 
-it('shows the cause of a refusal, and sends the item again on Retry', async () => {
-  const services = createPhone();
-  await queueCompletion(services);
-  services.api.reject(submitCompletion, 'site-not-joined');
-  await renderMyTraining(services);
-  await screen.findByText('1 item was not accepted.');
-  await userEvent.press(screen.getByRole('button', { name: 'View' }));
-  expect(await screen.findByText(/You have not joined this site/)).toBeOnTheScreen();
+describe('a refused item', () => {
+  async function openRefusedItem() {
+    const services = createPhone();
+    await queueCompletion(services);
+    services.api.reject(submitCompletion, 'site-not-joined');
+    await renderMyTraining(services);
+    await screen.findByText('1 item was not accepted.');
+    await userEvent.press(screen.getByRole('button', { name: 'View' }));
+    return services;
+  }
 
-  services.api.respond(submitCompletion, acceptCompletion);
-  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  it('shows its cause', async () => {
+    await openRefusedItem();
 
-  expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+    expect(await screen.findByText(/You have not joined this site/)).toBeOnTheScreen();
+  });
+
+  it('is sent again on Retry', async () => {
+    const services = await openRefusedItem();
+    services.api.respond(submitCompletion, acceptCompletion);
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  });
 });
 
 it("shows the failure of a signed module's quiz on its one pending item", async () => {

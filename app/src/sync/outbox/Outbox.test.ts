@@ -121,18 +121,28 @@ describe('sending', () => {
     expect(listSentIds()).not.toContain('second');
   });
 
-  it('keeps a refused item with its cause across a restart, and sends later items', async () => {
-    const { services, sync, sign, failCompletion, listSentIds } = await setUp();
+  it('sends later items past a refused one', async () => {
+    const { sign, failCompletion, listSentIds } = await setUp();
     failCompletion('refused', 'content-hash-mismatch');
     await sign('refused');
     await sign('healthy');
+
     await advanceTime(600_000);
+
+    expect(listSentIds()).toEqual(['refused', 'healthy']);
+  });
+
+  it('keeps an item refused across a restart', async () => {
+    const { services, sync, sign, failCompletion, listSentIds } = await setUp();
+    failCompletion('refused', 'content-hash-mismatch');
+    await sign('refused');
+    await advanceTime();
     sync.stop();
 
     const { outbox } = await startSync(services);
     await advanceTime();
 
-    expect(listSentIds()).toEqual(['refused', 'healthy']);
+    expect(listSentIds()).toEqual(['refused']);
     expect(outbox.store.getState().items).toMatchObject([
       { isRefused: true, errorCode: 'content-hash-mismatch' },
     ]);

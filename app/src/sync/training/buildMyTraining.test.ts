@@ -52,7 +52,7 @@ function buildCompletedMembership(completedAt: string, completedVersion = 1) {
 
 type Scenario = Partial<TrainingSources> & { assignment?: Partial<Assignment> };
 
-function build({ assignment, ...sources }: Scenario = {}) {
+function buildTraining({ assignment, ...sources }: Scenario = {}) {
   return buildMyTraining({
     employers: [buildEmployer([buildAssignment(assignment)])],
     memberships: [buildMembership()],
@@ -80,36 +80,36 @@ it.each<[string, Scenario]>([
   ],
   ['revoked', { completions: [buildCompletion({ status: 'revoked' })] }],
 ])('gives the status %s', (status, scenario) => {
-  expect(build(scenario).items).toMatchObject([{ status }]);
+  expect(buildTraining(scenario).items).toMatchObject([{ status }]);
 });
 
 it('counts an unsent completion towards clearance, and says so', () => {
-  expect(build({ completionItems: [pendingItem] }).sites).toMatchObject([
+  expect(buildTraining({ completionItems: [pendingItem] }).sites).toMatchObject([
     { remainingCount: 0, hasPendingSync: true },
   ]);
 });
 
 it('does not count a refused completion', () => {
-  const { items, sites } = build({ completionItems: [{ ...pendingItem, isRefused: true }] });
+  const { items, sites } = buildTraining({ completionItems: [{ ...pendingItem, isRefused: true }] });
 
   expect(items).toMatchObject([{ isCompleted: false, isRefused: true }]);
   expect(sites).toMatchObject([{ remainingCount: 1 }]);
 });
 
 it('shows an acknowledged completion as verified before the membership changes', () => {
-  expect(build({ completions: [buildCompletion()] }).items).toMatchObject([{ status: 'verified' }]);
+  expect(buildTraining({ completions: [buildCompletion()] }).items).toMatchObject([{ status: 'verified' }]);
 });
 
 it('believes a newer membership over a saved completion', () => {
   const memberships = [buildMembership({ updatedAt: NOW })];
 
-  expect(build({ completions: [buildCompletion()], memberships }).sites).toMatchObject([
+  expect(buildTraining({ completions: [buildCompletion()], memberships }).sites).toMatchObject([
     { remainingCount: 1 },
   ]);
 });
 
 it('still counts version 2 while version 1 waits in the outbox', () => {
-  const { items } = build({
+  const { items } = buildTraining({
     assignment: { version: 2, minVersion: 2 },
     memberships: [buildCompletedMembership('2026-03-01T01:00:00.000Z', 2)],
     completionItems: [pendingItem],
@@ -119,13 +119,13 @@ it('still counts version 2 while version 1 waits in the outbox', () => {
 });
 
 it('keeps a started module on its version', () => {
-  const { items } = build({ assignment: { version: 2 }, progressEntries: [buildProgress(version)] });
+  const { items } = buildTraining({ assignment: { version: 2 }, progressEntries: [buildProgress(version)] });
 
   expect(items).toMatchObject([{ versionId: 'module1_v1', status: 'inProgress' }]);
 });
 
 it('moves to the new version when the started one no longer counts', () => {
-  const { items } = build({
+  const { items } = buildTraining({
     assignment: { version: 2, minVersion: 2 },
     progressEntries: [buildProgress(version)],
   });
@@ -134,7 +134,10 @@ it('moves to the new version when the started one no longer counts', () => {
 });
 
 it('lists a completed module that is no longer assigned', () => {
-  const { items } = build({ employers: [buildEmployer([])], memberships: [buildCompletedMembership(NOW)] });
+  const { items } = buildTraining({
+    employers: [buildEmployer([])],
+    memberships: [buildCompletedMembership(NOW)],
+  });
 
   expect(items).toMatchObject([{ versionId: 'module1_v1', status: 'verified', isAssigned: false }]);
 });
@@ -145,7 +148,7 @@ it('orders the modules of all employers by urgency', () => {
     { organisation: buildOrganisation({ id: 'org2' }), sites: [buildSite({ id: 'site2', orgId: 'org2' })] },
   );
 
-  const { items, nextItem } = build({
+  const { items, nextItem } = buildTraining({
     employers: [buildEmployer([buildAssignment()]), otherEmployer],
     memberships: [buildMembership(), buildMembership({ orgId: 'org2', siteIds: ['site2'] })],
   });
@@ -155,7 +158,7 @@ it('orders the modules of all employers by urgency', () => {
 });
 
 it('lists nothing for an employer that removed the worker', () => {
-  expect(build({ memberships: [buildMembership({ status: 'removed' })] })).toMatchObject({
+  expect(buildTraining({ memberships: [buildMembership({ status: 'removed' })] })).toMatchObject({
     items: [],
     sites: [],
   });

@@ -24,7 +24,7 @@ function ApprovalFooter({ session, language }: { session: DraftSession; language
   const content = useDraftContent(session, (current) => current);
   const { status, pendingTexts } = getTranslationProgress(content, language);
 
-  function approve() {
+  function approveAndLeave() {
     session.edit((current) => approveTranslation(current, language));
     showToast(t('modules.review.approved', { language: getLanguage(language).englishName }));
     navigation.goBack();
@@ -51,7 +51,7 @@ function ApprovalFooter({ session, language }: { session: DraftSession; language
           icon="check"
           label={t('modules.review.approve')}
           disabled={pendingTexts.length > 0}
-          onPress={approve}
+          onPress={approveAndLeave}
         />
       )}
     </>

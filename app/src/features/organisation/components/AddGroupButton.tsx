@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import type { GroupType } from '../hooks/useRestore';
+import type { GroupType } from '../Group';
 import { GroupNameSheet, type GroupScope } from './GroupNameSheet';
 import { SiteSheet } from './SiteSheet';
 

@@ -1,7 +1,7 @@
 import { setArchived } from '@lanyard/domain/api/organisation';
 import { useTranslation } from 'react-i18next';
 import { useCallable } from '../../../data/useCallable';
-import type { Group, GroupType } from '../hooks/useRestore';
+import type { Group, GroupType } from '../Group';
 import { ConfirmActionDialog } from '../../../data/ConfirmActionDialog';
 
 interface ArchiveDialogProps {

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
-import { useRestore, type Group, type GroupType } from '../hooks/useRestore';
+import type { Group, GroupType } from '../Group';
+import { useRestore } from '../hooks/useRestore';
 
 function ArchivedRow({ entityType, group }: { entityType: GroupType; group: Group }) {
   const { t } = useTranslation();

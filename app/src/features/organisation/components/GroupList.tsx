@@ -5,7 +5,7 @@ import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { useManagedOrganisation } from '../../../session/SessionContext';
 import { useMemberCountLabel } from '../hooks/useMemberCountLabel';
-import type { Group } from '../hooks/useRestore';
+import type { Group } from '../Group';
 import { ArchiveDialog } from './ArchiveDialog';
 import { ArchivedGroups } from './ArchivedGroups';
 import { GroupNameSheet, type GroupScope } from './GroupNameSheet';

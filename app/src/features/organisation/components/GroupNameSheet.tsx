@@ -12,7 +12,7 @@ import { Sheet } from '../../../components/Sheet';
 import { useRequestId } from '../../../data/useRequestId';
 import { useServices } from '../../../services/ServicesContext';
 import { useManagedOrganisation } from '../../../session/SessionContext';
-import type { Group } from '../hooks/useRestore';
+import type { Group } from '../Group';
 import { SaveFooter } from '../../../data/SaveFooter';
 
 /** Where a list of crews or job roles belongs. */

@@ -1,19 +1,9 @@
-import type { RequestOf } from '@lanyard/domain/api/callable';
 import { setArchived } from '@lanyard/domain/api/organisation';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/showToast';
 import { useCallable } from '../../../data/useCallable';
 import { useErrorMessage } from '../../../data/useErrorMessage';
-
-export type GroupType = RequestOf<typeof setArchived>['entityType'];
-
-/** A site, crew or job role. */
-export interface Group {
-  id: string;
-  orgId: string;
-  name: string;
-  archived: boolean;
-}
+import type { Group, GroupType } from '../Group';
 
 export function useRestore(entityType: GroupType, { id, orgId, name }: Group) {
   const { t } = useTranslation();

@@ -11,7 +11,8 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { DataExportRow } from '../DataExportRow';
 import { DeletionEffects } from './DeletionEffects';
 import { DeletionNotices } from './DeletionNotices';
-import { useAccountDeletion, useDeletionPreview } from './useAccountDeletion';
+import { useAccountDeletion } from './useAccountDeletion';
+import { useDeletionPreview } from './useDeletionPreview';
 
 export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccount'>) {
   const { t } = useTranslation();

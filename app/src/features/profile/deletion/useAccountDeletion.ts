@@ -1,26 +1,12 @@
 import { ApiError } from '@lanyard/domain/api/callable';
-import { deleteAccount, previewDeletion } from '@lanyard/domain/api/profile';
+import { deleteAccount } from '@lanyard/domain/api/profile';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/showToast';
-import { useSavedQuery } from '../../../data/useSavedQuery';
 import { useServices } from '../../../services/ServicesContext';
 import { useSync } from '../../../sync/SyncContext';
 import { useUploadQueue } from '../../media/UploadQueueProvider';
 import { useClearDevice } from '../useClearDevice';
-
-/** Each visit asks again, because the person may have just handed an organisation over. */
-export function useDeletionPreview() {
-  const { api } = useServices();
-  const screenId = useId();
-  return useSavedQuery({
-    queryKey: ['deletionPreview', screenId],
-    schema: previewDeletion.response,
-    queryFn: () => api.call(previewDeletion, {}),
-    isSaved: false,
-  });
-}
 
 export function useAccountDeletion() {
   const { t } = useTranslation();
