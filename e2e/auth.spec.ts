@@ -17,7 +17,7 @@ test('a person who signed in by the emailed link is still signed in after a rest
 test('a used link is refused', async ({ page, backend }) => {
   await openApp(page);
   const { link } = await requestSignIn(page, createEmail());
-  await backend.callAs(null, redeemMagicLink, { token: link.split('#')[1] });
+  await backend.callAs(null, redeemMagicLink, { token: link.split('#')[1]! });
 
   await openApp(page, toAppLink(link));
 

@@ -1,7 +1,7 @@
 import { SIGN_IN_EXPIRY_MINUTES } from '@lanyard/domain/api/auth';
 import { ApiError, type ParsedRequestOf } from '@lanyard/domain/api/callable';
 import { finishSsoSignIn, startSsoSignIn } from '@lanyard/domain/api/sso';
-import { MINUTE_MS } from '@lanyard/domain/dates';
+import { HOUR_MS, MINUTE_MS } from '@lanyard/domain/dates';
 import type { User } from '@lanyard/domain/entities/user';
 import { emailSchema, getEmailDomain, SCHEMA_VERSION } from '@lanyard/domain/fields';
 import { hashText } from '@lanyard/domain/hash';
@@ -13,9 +13,12 @@ import type { Context } from '../core/context';
 import { findDocument } from '../core/documents';
 import { createRefusal, definePublicHandler } from '../core/feature';
 import { createToken } from '../core/random';
+import { consumeRateLimit } from '../core/rateLimit';
 import { discoverProvider } from './discoverProvider';
 import { findVerifiedConnection, type SsoConnection } from './ssoConnections';
 import { getSsoIdentities, getSsoIdentityId, linkSsoIdentity } from './ssoIdentities';
+
+const SSO_START_LIMIT = { name: 'ssoStart', maxCount: 20, windowMs: HOUR_MS };
 
 /** The id is the hash of the request token. */
 interface SsoRequest {
@@ -37,6 +40,7 @@ export const startSsoSignInHandler = definePublicHandler(startSsoSignIn, async (
   if (!connection)
     throw createRefusal(startSsoSignIn, 'sso-not-configured', `domain "${domain}" has no provider`);
 
+  await consumeRateLimit(context, SSO_START_LIMIT, email);
   const { authorizationEndpoint } = await discoverProvider(context, connection).catch(() => {
     throw new ApiError('unavailable', `issuer "${connection.issuer}" did not answer`);
   });

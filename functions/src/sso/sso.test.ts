@@ -150,6 +150,13 @@ describe('sign-in', () => {
     });
   });
 
+  it('is limited to 20 starts an hour for an address', async () => {
+    const { email } = await enableSso();
+    for (let index = 0; index < 20; index += 1) await backend.callAs(null, startSsoSignIn, { email });
+
+    await expect(signIn(email)).rejects.toMatchObject({ code: 'rate-limited' });
+  });
+
   it('refuses a repeated request', async () => {
     const request = await authorise((await enableSso()).email);
     await backend.callAs(null, finishSsoSignIn, request);
