@@ -1,3 +1,4 @@
+import { hashJson } from '@lanyard/domain/hash';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
@@ -5,4 +6,10 @@ import { useState } from 'react';
 export function useRequestId(): string {
   const [requestId] = useState(() => randomUUID());
   return requestId;
+}
+
+/** Returns an id for each set of a form's values, so that a retry with other values is not taken for a repeat. */
+export function useRequestIdGetter(): (values: object) => string {
+  const formId = useRequestId();
+  return (values) => hashJson({ formId, values });
 }

@@ -2,7 +2,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { LOCALES } from '../locales';
-import type { en } from '../locales/en';
+import type en from '../locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -13,7 +13,9 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: Object.fromEntries(Object.entries(LOCALES).map(([code, translation]) => [code, { translation }])),
+  resources: Object.fromEntries(
+    Object.entries(LOCALES).map(([code, translation]) => [code, { translation }]),
+  ),
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,

@@ -1,5 +1,5 @@
 import ar from './ar.json';
-import { en } from './en';
+import en from './en.json';
 import es from './es.json';
 import fil from './fil.json';
 import hi from './hi.json';

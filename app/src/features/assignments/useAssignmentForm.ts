@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useCallable } from '../../data/useCallable';
-import { useRequestId } from '../../data/useRequestId';
+import { useRequestIdGetter } from '../../data/useRequestId';
 import { useManagedOrganisation } from '../../session/SessionContext';
 import { useTrainingFigures } from '../dashboard/TrainingFiguresProvider';
 
@@ -50,8 +50,7 @@ function getDefaultValues({ assignment, module, siteId = '' }: AssignmentFormDef
 export function useAssignmentForm(defaults: AssignmentFormDefaults) {
   const { orgId } = useManagedOrganisation();
   const figures = useTrainingFigures().figures.data;
-  const requestId = useRequestId();
-  const assignmentId = defaults.assignment?.id ?? requestId;
+  const getRequestId = useRequestIdGetter();
   const [defaultValues] = useState(() => getDefaultValues(defaults));
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues });
   const values = { ...defaultValues, ...useWatch({ control: form.control }) };
@@ -63,7 +62,9 @@ export function useAssignmentForm(defaults: AssignmentFormDefaults) {
     form.setValues(changes, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
   }
 
-  const submit = form.handleSubmit(({ moduleId, version, targetType, targetId, ...fields }) => {
+  const submit = form.handleSubmit((submitted) => {
+    const { moduleId, version, targetType, targetId, ...fields } = submitted;
+    const assignmentId = defaults.assignment?.id ?? getRequestId(submitted);
     const terms = { ...fields, orgId, assignmentId, moduleVersionId: getModuleVersionId(moduleId, version) };
     if (defaults.assignment) update.mutate(terms);
     else create.mutate({ ...terms, targetType, targetId });

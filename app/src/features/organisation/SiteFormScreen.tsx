@@ -10,7 +10,7 @@ import { SelectField } from '../../components/SelectField';
 import { Stack } from '../../components/Stack';
 import { useSites } from '../../data/organisationQueries';
 import { useCallable } from '../../data/useCallable';
-import { useRequestId } from '../../data/useRequestId';
+import { useRequestIdGetter } from '../../data/useRequestId';
 import { DiscardChangesDialog } from '../../navigation/DiscardChangesDialog';
 import type { RootScreenProps } from '../../navigation/types';
 import { useManagedOrganisation } from '../../session/SessionContext';
@@ -22,7 +22,7 @@ export function SiteFormScreen({ navigation, route }: RootScreenProps<'SiteForm'
   const { orgId } = useManagedOrganisation();
   const siteId = route.params?.siteId;
   const site = useSites().data?.find(({ id }) => id === siteId);
-  const requestId = useRequestId();
+  const getRequestId = useRequestIdGetter();
   const creation = useCallable(createSite);
   const update = useCallable(updateSite);
   const { control, handleSubmit, formState } = useForm({
@@ -37,7 +37,7 @@ export function SiteFormScreen({ navigation, route }: RootScreenProps<'SiteForm'
   const openSite = (params: { siteId: string }) => navigation.popTo('SiteDetail', { siteId: params.siteId });
   const submit = handleSubmit((fields) => {
     if (siteId) update.mutate({ ...fields, orgId, siteId }, { onSuccess: () => openSite({ siteId }) });
-    else creation.mutate({ ...fields, orgId, requestId }, { onSuccess: openSite });
+    else creation.mutate({ ...fields, orgId, requestId: getRequestId(fields) }, { onSuccess: openSite });
   });
 
   return (

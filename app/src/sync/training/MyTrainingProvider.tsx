@@ -6,6 +6,7 @@ import { type QueryResult, withData } from '../../data/queryResult';
 import { useNow } from '../../data/useNow';
 import { useSession } from '../../session/SessionContext';
 import { isCompletionItem } from '../outbox/outboxItem';
+import { isSuperseded } from '../progress/isSuperseded';
 import { useSync } from '../SyncContext';
 import { useMyCompletions } from '../useMyCompletions';
 import { buildMyTraining } from './buildMyTraining';
@@ -39,6 +40,12 @@ export function MyTrainingProvider({ children }: { children: ReactNode }) {
       }),
     [employers, memberships, completions, outboxItems, progressByVersionId, now],
   );
+
+  useEffect(() => {
+    for (const entry of progress.listAll()) {
+      if (isSuperseded(entry, completions, now)) void progress.remove(entry.moduleVersionId);
+    }
+  }, [progress, completions, now]);
 
   const targets = training?.items.map(({ versionId, isAssigned, isCompleted }) => ({
     versionId,

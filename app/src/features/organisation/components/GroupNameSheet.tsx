@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { DiscardDialog } from '../../../components/DiscardDialog';
 import { FormTextField } from '../../../components/FormTextField';
 import { Sheet } from '../../../components/Sheet';
-import { useRequestId } from '../../../data/useRequestId';
+import { useRequestIdGetter } from '../../../data/useRequestId';
 import { useServices } from '../../../services/ServicesContext';
 import { useManagedOrganisation } from '../../../session/SessionContext';
 import type { Group } from '../Group';
@@ -30,9 +30,10 @@ const formSchema = z.object({ name: nameSchema });
 function useSaveName({ scope, group, onClose }: GroupNameSheetProps) {
   const { api } = useServices();
   const { orgId } = useManagedOrganisation();
-  const requestId = useRequestId();
+  const getRequestId = useRequestIdGetter();
 
   function saveName(name: string): Promise<unknown> {
+    const requestId = getRequestId({ name });
     if (scope.entityType === 'crew') {
       return group
         ? api.call(renameCrew, { orgId, crewId: group.id, name })

@@ -1,13 +1,12 @@
 import { createPassportShare } from '@lanyard/domain/api/passport';
 import { MAX_SHARED_RECORD_COUNT, type PassportShare } from '@lanyard/domain/entities/passportShare';
-import { hashJson } from '@lanyard/domain/hash';
 import type { PassportEntry } from '@lanyard/domain/passport/passport';
 import { useState } from 'react';
 import { useCallable } from '../../../data/useCallable';
-import { useRequestId } from '../../../data/useRequestId';
+import { useRequestIdGetter } from '../../../data/useRequestId';
 
 export function useShareForm(currentEntries: PassportEntry[], onCreated: (share: PassportShare) => void) {
-  const formId = useRequestId();
+  const getRequestId = useRequestIdGetter();
   const [isPicking, setIsPicking] = useState(false);
   const [pickedIds, setPickedIds] = useState<string[]>([]);
   const creation = useCallable(createPassportShare);
@@ -32,8 +31,7 @@ export function useShareForm(currentEntries: PassportEntry[], onCreated: (share:
     },
 
     createShare(): void {
-      // A retry finds the same share, and a changed selection never does.
-      const requestId = hashJson({ formId, completionIds });
+      const requestId = getRequestId(completionIds);
       creation.mutate({ requestId, completionIds }, { onSuccess: ({ share }) => onCreated(share) });
     },
   };
