@@ -1,17 +1,14 @@
-import { createUniqueId } from '@lanyard/dev/testing/backend/fixtures';
-import { createModule, publishModule } from '@lanyard/domain/api/modules';
-import { submitCompletion } from '@lanyard/domain/api/records';
-import type { ModuleVersion } from '@lanyard/domain/entities/moduleVersion';
 import { buildDraftContent } from '@lanyard/domain/testing/draftBuilders';
-import { buildCompletionSubmission, buildDrawnSignature } from '@lanyard/domain/testing/recordBuilders';
+import { buildDrawnSignature } from '@lanyard/domain/testing/recordBuilders';
 import type { Page } from '@playwright/test';
+import { publishVersion, signVersion } from './recordsSetup';
 import { backend } from './support/backend';
 import { signInAs } from './support/session';
 
 /** Each of `workerNames` signs each of two modules, which are published through the handlers. */
 export async function createSignedRecords(workerNames: string[]) {
   const organisation = await backend.fixtures.createOrganisation();
-  const { orgId, adminId, siteId } = organisation;
+  const { orgId, siteId } = organisation;
   const members = await Promise.all(
     workerNames.map((displayName) =>
       backend.fixtures.createMember(orgId, { displayName, siteIds: [siteId] }),
@@ -22,28 +19,10 @@ export async function createSignedRecords(workerNames: string[]) {
     ['Working at heights', 'ladder'],
     ['Fire and evacuation', 'fire-extinguisher'],
   ] as const) {
-    const moduleId = createUniqueId('module');
-    const { draftHash } = await backend.callAs(adminId, createModule, {
-      orgId,
-      moduleId,
-      content: buildDraftContent({ title, pictureId }),
-    });
-    const { moduleVersionId } = await backend.callAs(adminId, publishModule, {
-      orgId,
-      moduleId,
-      draftHash,
-      assignmentPolicy: 'keep',
-    });
-    const version = (
-      await backend.firestore.doc(`moduleVersions/${moduleVersionId}`).get()
-    ).data() as ModuleVersion;
+    const version = await publishVersion(organisation, buildDraftContent({ title, pictureId }));
     await Promise.all(
       members.map(({ userId }, index) =>
-        backend.callAs(
-          userId,
-          submitCompletion,
-          buildCompletionSubmission(version, { signature: buildDrawnSignature(index) }),
-        ),
+        signVersion(userId, version, { signature: buildDrawnSignature(index) }),
       ),
     );
   }

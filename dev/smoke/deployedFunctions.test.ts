@@ -9,6 +9,8 @@ import { buildSubmission } from '../demo/takeTraining';
 import { fetchIdToken } from '../stack/callFunction';
 import { signUp } from '../stack/signUp';
 import { uploadMedia } from '../stack/uploadMedia';
+import { buildTextPdf } from '../testing/documents/buildPdf';
+import { uploadSourceDocument } from '../testing/documents/uploadSourceDocument';
 import { useFunctionsEmulator } from './useFunctionsEmulator';
 
 // Each test covers something that bundling or deployment can break: a secret, an asset or a native library.
@@ -65,6 +67,21 @@ it('reads a photographed page with the bundled OCR data', async () => {
   });
 
   expect(pages[0]?.text).toContain('Wear a hard hat');
+});
+
+it('reads a PDF with the bundled reader', async () => {
+  const { pages } = await uploadSourceDocument({ callAs }, { orgId, adminId }, await buildTextPdf(2));
+
+  expect(pages.map(({ pageNumber, usedOcr }) => [pageNumber, usedOcr])).toEqual([
+    [1, false],
+    [2, false],
+  ]);
+});
+
+it('serves the archive checker with its bundled script', async () => {
+  const response = await fetch(`${webUrl}/check`);
+
+  expect(await response.text()).toContain('Nothing in this archive was altered');
 });
 
 it('serves the privacy notice', async () => {

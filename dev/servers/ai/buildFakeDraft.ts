@@ -50,9 +50,9 @@ function selectEvenly<T>(items: T[], maxCount: number): T[] {
 
 /** Keeps the first occurrence of each instruction, and the topics that still have one. */
 function removeRepeats(topics: Topic[]): Topic[] {
-  const seen = new Set<string>();
+  const usedKeys = new Set<string>();
   return topics.flatMap((topic) => {
-    const instructions = topic.instructions.filter((text) => !seen.has(text) && seen.add(text));
+    const instructions = topic.instructions.filter((text) => !usedKeys.has(text) && usedKeys.add(text));
     return instructions.length > 0 ? [{ ...topic, instructions }] : [];
   });
 }
