@@ -1,12 +1,13 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { colors } from './colors';
 import { fontFamilies } from './typography';
 
+// `DefaultTheme` is the light theme. Paper's Babel plugin lacks `MD3LightTheme`, and would bundle every component for it.
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: configureFonts({ config: { fontFamily: fontFamilies['400'] } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primaryText,
     primaryContainer: colors.primarySurface,
     secondary: colors.secondary,

@@ -1,5 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useSync } from '../../sync/SyncContext';
 import { useMyCompletions } from '../../sync/useMyCompletions';
 import { RECORD_CHECKS_QUERY_KEY, useRecordChecks, useShares } from './passportQueries';
 
@@ -11,7 +13,10 @@ export function usePreloadPassport(): void {
   useShares();
 
   const uncheckedCount = checksById ? completions.filter(({ id }) => !(id in checksById)).length : 0;
+  // Each check reads the whole Passport, so one follows the outbox's last item.
+  const isSending = useStore(useSync().outbox.store, (state) => state.sendingKey !== null);
   useEffect(() => {
-    if (uncheckedCount > 0) void queryClient.invalidateQueries({ queryKey: RECORD_CHECKS_QUERY_KEY });
-  }, [uncheckedCount, queryClient]);
+    if (uncheckedCount > 0 && !isSending)
+      void queryClient.invalidateQueries({ queryKey: RECORD_CHECKS_QUERY_KEY });
+  }, [uncheckedCount, isSending, queryClient]);
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
@@ -14,7 +14,8 @@ const COMPLETED_PAGE_SIZE = 5;
 /** The cards that fill a screen. The rest render in the background after the first frame. */
 const FIRST_FRAME_CARD_COUNT = 3;
 
-export function TrainingList({ training }: { training: MyTraining }) {
+/** Memoised, because the screen also renders on every change of the outbox, and would delay its sender. */
+export const TrainingList = memo(function TrainingList({ training }: { training: MyTraining }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -73,4 +74,4 @@ export function TrainingList({ training }: { training: MyTraining }) {
       <ExpandableList items={verifiedItems} pageSize={COMPLETED_PAGE_SIZE} renderItem={renderCard} />
     </>
   );
-}
+});
