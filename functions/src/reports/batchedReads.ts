@@ -1,6 +1,6 @@
-import type { CollectionReference, DocumentData } from 'firebase-admin/firestore';
+import type { CollectionReference, DocumentData, Query } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
-import { readDocuments } from '../records/readDocuments';
+import { listRecords, readDocuments } from '../records/readDocuments';
 
 /** Firestore allows 30 values in an `in` filter. */
 export const IN_FILTER_SIZE = 30;
@@ -31,4 +31,14 @@ export function readByIds<T extends DocumentData>(
     const references = batchIds.map((id) => collection.doc(id));
     return (await readDocuments(collection.firestore, references)) as (T | undefined)[];
   });
+}
+
+export function listWhereIn<T extends DocumentData>(
+  query: Query<T, T>,
+  field: string,
+  values: string[],
+): Promise<T[]> {
+  return readAll(splitIntoChunks(values, IN_FILTER_SIZE), (chunk) =>
+    listRecords(query.where(field, 'in', chunk)),
+  );
 }

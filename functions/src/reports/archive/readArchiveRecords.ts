@@ -7,28 +7,17 @@ import { getMembershipId, type Membership } from '@lanyard/domain/entities/membe
 import { AUDIT_EVENT_TYPES } from '@lanyard/domain/records/auditEventTypes';
 import { getRecordEventId, type RecordEventType } from '@lanyard/domain/records/recordHashes';
 import type { RecordSet } from '@lanyard/domain/records/verifyRecordSet';
-import type { DocumentData, Query } from 'firebase-admin/firestore';
 import type { Context } from '../../core/context';
 import { getRecordCollections } from '../../records/collections';
 import { createCheckpoint } from '../../records/createCheckpoint';
 import { listRecords } from '../../records/readDocuments';
-import { IN_FILTER_SIZE, readAll, readByIds, splitIntoChunks } from '../batchedReads';
+import { listWhereIn, readByIds } from '../batchedReads';
 import { createCheckedQueries, type ReportJob } from '../reportJob';
 import { listCompletions } from '../reportQueries';
 
 export interface ArchiveRecords extends RecordSet {
   memberships: Omit<Membership, 'completionSummary'>[];
   assignments: Assignment[];
-}
-
-function listWhereIn<T extends DocumentData>(
-  query: Query<T, T>,
-  field: string,
-  values: string[],
-): Promise<T[]> {
-  return readAll(splitIntoChunks(values, IN_FILTER_SIZE), (chunk) =>
-    listRecords(query.where(field, 'in', chunk)),
-  );
 }
 
 /** Returns each worker's attempts at the versions that they signed. A pseudonymised record has its signed attempt only. */
