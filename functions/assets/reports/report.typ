@@ -60,15 +60,19 @@
   pad(y: 12mm, align(center, text(size: 11pt, data.emptyText)))
 } else {
   set table.cell(breakable: false)
-  table(
-    columns: data.columns.map(column => column.width * 1fr),
-    align: left + horizon,
-    inset: (x: 1.4mm, y: 2mm),
-    stroke: (x: none, y: 0.5pt + colors.border),
-    fill: (_, row) => if row == 0 { colors.secondary },
-    table.header(..data.columns.map(column => text(weight: 600, fill: white, column.label))),
-    ..data.rows.flatten().map(render-cell),
-  )
+  // Typst lays out each run of pages apart, which needs far less memory and time than one long table.
+  for (index, rows) in data.rows.chunks(400).enumerate() {
+    if index > 0 { pagebreak() }
+    table(
+      columns: data.columns.map(column => column.width * 1fr),
+      align: left + horizon,
+      inset: (x: 1.4mm, y: 2mm),
+      stroke: (x: none, y: 0.5pt + colors.border),
+      fill: (_, row) => if row == 0 { colors.secondary },
+      table.header(..data.columns.map(column => text(weight: 600, fill: white, column.label))),
+      ..rows.flatten().map(render-cell),
+    )
+  }
 }
 
 #block(breakable: false, width: 100%, above: 6mm, radius: 3mm, stroke: 0.5pt + colors.border, inset: 4mm, stack(
