@@ -17,16 +17,17 @@ const WorkforceContext = createContext<Workforce | null>(null);
 export function WorkforceProvider({ children }: { children: ReactNode }) {
   const { database } = useServices();
   const { orgId, isAdmin, membership } = useManagedOrganisation();
-  const { supervisedSiteIds } = membership;
+  // A string, because the array is replaced when the saved session gives way to the server's.
+  const joinedSiteIds = membership.supervisedSiteIds.join();
   const isOnline = useIsOnline();
-  const hasScope = isAdmin || supervisedSiteIds.length > 0;
+  const hasScope = isAdmin || joinedSiteIds !== '';
   const [state, setState] = useState<WorkforceState>({ members: undefined, isLive: false, error: null });
   const listenerRef = useRef<ReturnType<typeof startWorkforceListener>>(null);
 
   useEffect(() => {
     if (!hasScope) return;
     const where: QueryFilter[] = [['orgId', '==', orgId]];
-    if (!isAdmin) where.push(['siteIds', 'array-contains-any', supervisedSiteIds]);
+    if (!isAdmin) where.push(['siteIds', 'array-contains-any', joinedSiteIds.split(',')]);
     // A worker can leave a supervisor's query, which only a listener on the whole query reports.
     const listener = startWorkforceListener(
       database,
@@ -35,7 +36,7 @@ export function WorkforceProvider({ children }: { children: ReactNode }) {
     );
     listenerRef.current = listener;
     return listener.stop;
-  }, [database, orgId, isAdmin, supervisedSiteIds, hasScope]);
+  }, [database, orgId, isAdmin, joinedSiteIds, hasScope]);
 
   useEffect(() => {
     if (isOnline) listenerRef.current?.restartIfFailed();
