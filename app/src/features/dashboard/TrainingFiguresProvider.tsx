@@ -36,8 +36,12 @@ const TrainingFiguresContext = createContext<TrainingFigures | null>(null);
 
 /** Keeps its identity between the clock's ticks, because a new plan has every worker evaluated again. */
 function useTrainingPlan(now: Date): QueryResult<TrainingPlan> {
-  const result = combineResults({ sites: useSites(), crews: useCrews(), assignments: useAssignments() });
-  const { sites, crews, assignments } = result.data ?? {};
+  const sitesResult = useSites();
+  const crewsResult = useCrews();
+  const assignmentsResult = useAssignments();
+  const sites = sitesResult.data;
+  const crews = crewsResult.data;
+  const assignments = assignmentsResult.data;
   const planTime = now.getTime() - (now.getTime() % PLAN_INTERVAL_MS);
 
   const plan = useMemo(
@@ -45,7 +49,7 @@ function useTrainingPlan(now: Date): QueryResult<TrainingPlan> {
       sites && crews && assignments && { sites: getSiteDates(sites, new Date(planTime)), crews, assignments },
     [sites, crews, assignments, planTime],
   );
-  return withData(result, plan);
+  return withData(combineResults({ sitesResult, crewsResult, assignmentsResult }), plan);
 }
 
 /** Evaluates the workforce once for every admin screen, so that figures and lists always agree. */
