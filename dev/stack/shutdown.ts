@@ -7,18 +7,22 @@ export function createShutdown() {
   const stopFunctions: (() => Promise<unknown>)[] = [];
   let isStopping = false;
 
+  async function stopResources() {
+    isStopping = true;
+    for (const stop of stopFunctions.reverse()) await stop();
+  }
+
   async function stopAll(exitCode: number) {
     if (isStopping) return;
-    isStopping = true;
     console.log('\nStopping…');
-    for (const stop of stopFunctions.reverse()) await stop();
+    await stopResources();
     process.exit(exitCode);
   }
 
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopAll(0));
 
   return {
-    stopAll,
+    stopResources,
     add(resource: { stop(): Promise<unknown> }) {
       stopFunctions.push(resource.stop);
     },
