@@ -20,8 +20,18 @@ export async function seedDemoData(api: DemoApi): Promise<TestLogin[]> {
 
   const userId = await api.createAccount(TEST_WORKER, 'worker@example.com', getPastInstant(150));
   const testWorker = { ...TEST_WORKER, userId, siteIndex: 0 };
-  const earlierCompletions = await seedWorker(api, logistics, { ...testWorker, progress: 'complete', daysAgo: 140 }, 0);
-  const recentCompletions = await seedWorker(api, builder, { ...testWorker, progress: 'partial', daysAgo: 6 }, 0);
+  const earlierCompletions = await seedWorker(
+    api,
+    logistics,
+    { ...testWorker, progress: 'complete', daysAgo: 140 },
+    0,
+  );
+  const recentCompletions = await seedWorker(
+    api,
+    builder,
+    { ...testWorker, progress: 'partial', daysAgo: 6 },
+    0,
+  );
   await seedPassportShare(api, userId, [...earlierCompletions, ...recentCompletions]);
   await seedRecentChanges(api, builder, builder.completions);
 

@@ -16,7 +16,12 @@ export function getLocalDate(instant: Date | string, timeZone: string): string {
   // `TZDate` needs the `longOffset` zone name, which Hermes lacks. Building a format is slow, so each is kept.
   let format = dateFormatsByTimeZone.get(timeZone);
   if (!format) {
-    format = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    format = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
     dateFormatsByTimeZone.set(timeZone, format);
   }
   const [month, day, year] = format.format(new Date(instant)).split('/');

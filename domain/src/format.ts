@@ -7,7 +7,14 @@ const DATE_STYLES = {
   weekday: { weekday: 'long' },
   month: { month: 'long', year: 'numeric' },
   time: { hour: 'numeric', minute: '2-digit' },
-  dateTime: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' },
+  dateTime: {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+  },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof DATE_STYLES;
@@ -19,11 +26,19 @@ export function getLocale(language: string): string {
 }
 
 /** Formats an instant in `timeZone`, or in the device's zone when it is omitted. */
-export function formatInstant(instant: Date | string, language: string, style: DateStyle, timeZone?: string): string {
+export function formatInstant(
+  instant: Date | string,
+  language: string,
+  style: DateStyle,
+  timeZone?: string,
+): string {
   const key = `${language} ${style} ${timeZone}`;
   let format = formatsByKey.get(key);
   if (!format) {
-    format = new Intl.DateTimeFormat(getLocale(language), { ...DATE_STYLES[style], ...(timeZone && { timeZone }) });
+    format = new Intl.DateTimeFormat(getLocale(language), {
+      ...DATE_STYLES[style],
+      ...(timeZone && { timeZone }),
+    });
     formatsByKey.set(key, format);
   }
   return format.format(new Date(instant));

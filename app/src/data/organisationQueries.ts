@@ -21,7 +21,10 @@ function useOrganisationDocuments<T>(collection: string, schema: z.ZodType<T>, f
 
 function useSortedByName<T extends { name: string }>(result: QueryResult<T[]>): QueryResult<T[]> {
   const { data } = result;
-  return withData(result, useMemo(() => data && [...data].sort((first, second) => first.name.localeCompare(second.name)), [data]));
+  return withData(
+    result,
+    useMemo(() => data && [...data].sort((first, second) => first.name.localeCompare(second.name)), [data]),
+  );
 }
 
 export function useOrganisation() {
@@ -35,7 +38,10 @@ export function useSites() {
   const { membership } = useManagedOrganisation();
   const result = useSortedByName(useOrganisationDocuments('sites', siteSchema));
   const { data } = result;
-  return withData(result, useMemo(() => data?.filter((site) => canManageSite(membership, site.id)), [data, membership]));
+  return withData(
+    result,
+    useMemo(() => data?.filter((site) => canManageSite(membership, site.id)), [data, membership]),
+  );
 }
 
 export function useCrews() {

@@ -10,7 +10,9 @@ export function useQueryManagers(network: Network): void {
       setOnline(network.getState().isConnected);
       return network.subscribe((state) => setOnline(state.isConnected));
     });
-    const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
     return () => subscription.remove();
   }, [network]);
 }

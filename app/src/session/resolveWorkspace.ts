@@ -11,7 +11,8 @@ export function resolveWorkspace(memberships: Membership[], choice: WorkspaceCho
 
   const managedMemberships = memberships.filter(isManager);
   const chosenMembership = managedMemberships.find((membership) => membership.orgId === choice?.orgId);
-  if (chosenMembership) return { type: 'admin', membership: chosenMembership, initialTab: choice?.initialTab };
+  if (chosenMembership)
+    return { type: 'admin', membership: chosenMembership, initialTab: choice?.initialTab };
   if (managedMemberships[0]) return { type: 'admin', membership: managedMemberships[0] };
   return memberships.length > 0 ? { type: 'worker' } : { type: 'welcome' };
 }

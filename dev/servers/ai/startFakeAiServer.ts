@@ -1,5 +1,9 @@
 import { DRAFT_TASK_NAME, type DraftInput } from '@lanyard/functions/src/ai/draftTask';
-import { TRANSLATION_TASK_NAME, type TranslationInput, type TranslationOutput } from '@lanyard/functions/src/ai/translationTask';
+import {
+  TRANSLATION_TASK_NAME,
+  type TranslationInput,
+  type TranslationOutput,
+} from '@lanyard/functions/src/ai/translationTask';
 import express from 'express';
 import { startHttpServer, type ListenOptions } from '../localServer';
 import { buildFakeDraft } from './buildFakeDraft';
@@ -14,12 +18,12 @@ export interface ChatRequest {
 
 /** What a test makes the server answer once, instead of its rule-based output. */
 export type ScriptedReply =
-  | { content: string }
-  | { refusal: string }
-  | { status: number; headers?: Record<string, string> };
+  { content: string } | { refusal: string } | { status: number; headers?: Record<string, string> };
 
 function buildFakeTranslation({ targetLanguage, texts }: TranslationInput): TranslationOutput {
-  return { texts: texts.map(({ index, text }) => ({ index, text: `[${targetLanguage}, untranslated] ${text}` })) };
+  return {
+    texts: texts.map(({ index, text }) => ({ index, text: `[${targetLanguage}, untranslated] ${text}` })),
+  };
 }
 
 function buildReply({ messages, response_format }: ChatRequest): ScriptedReply {
@@ -45,11 +49,19 @@ export async function startFakeAiServer(options: ListenOptions) {
 
     const reply = scriptedReplies.shift() ?? buildReply(chatRequest);
     if ('status' in reply) {
-      response.status(reply.status).set(reply.headers).json({ error: { message: `status ${reply.status}` } });
+      response
+        .status(reply.status)
+        .set(reply.headers)
+        .json({ error: { message: `status ${reply.status}` } });
       return;
     }
     const message = { role: 'assistant', content: null, refusal: null, ...reply };
-    response.json({ id: 'chatcmpl-fake', object: 'chat.completion', model: chatRequest.model, choices: [{ index: 0, message, finish_reason: 'stop' }] });
+    response.json({
+      id: 'chatcmpl-fake',
+      object: 'chat.completion',
+      model: chatRequest.model,
+      choices: [{ index: 0, message, finish_reason: 'stop' }],
+    });
   });
 
   return {

@@ -15,6 +15,8 @@ export function buildDocx(bodyXml: string, { savedPageCount }: { savedPageCount?
   const documentXml = `<?xml version="1.0"?><w:document xmlns:w="${namespace}"><w:body>${bodyXml}</w:body></w:document>`;
   return zipSync({
     'word/document.xml': strToU8(documentXml),
-    ...(savedPageCount && { 'docProps/app.xml': strToU8(`<Properties><Pages>${savedPageCount}</Pages></Properties>`) }),
+    ...(savedPageCount && {
+      'docProps/app.xml': strToU8(`<Properties><Pages>${savedPageCount}</Pages></Properties>`),
+    }),
   });
 }

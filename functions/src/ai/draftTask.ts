@@ -65,13 +65,31 @@ export type DraftOutput = z.infer<typeof formatSchema>;
 
 const isBetween = (count: number, min: number, max: number) => count >= min && count <= max;
 
-const outputSchema = createDraftSchema((maxLength) => z.string().overwrite(normaliseLine).min(1).max(maxLength))
+const outputSchema = createDraftSchema((maxLength) =>
+  z.string().overwrite(normaliseLine).min(1).max(maxLength),
+)
   .refine(({ steps }) => isBetween(steps.length, 1, stepCount), `steps must have 1 to ${stepCount} items`)
-  .refine(({ steps }) => steps.every((step) => Number.isSafeInteger(step.pageNumber)), 'pageNumber must be an integer')
-  .refine(({ questions }) => isBetween(questions.length, 1, questionCount), `questions must have 1 to ${questionCount} items`)
-  .refine(({ questions }) => questions.every(({ options }) => isBetween(options.length, minOptionCount, maxOptionCount)), `options must have ${minOptionCount} to ${maxOptionCount} items`)
-  .refine(({ questions }) => questions.every(({ options, correctOptionIndex }) => correctOptionIndex in options), 'correctOptionIndex must be an index of options')
-  .refine(({ steps, questions }) => questions.every(({ stepIndex }) => stepIndex in steps), 'stepIndex must be an index of steps');
+  .refine(
+    ({ steps }) => steps.every((step) => Number.isSafeInteger(step.pageNumber)),
+    'pageNumber must be an integer',
+  )
+  .refine(
+    ({ questions }) => isBetween(questions.length, 1, questionCount),
+    `questions must have 1 to ${questionCount} items`,
+  )
+  .refine(
+    ({ questions }) =>
+      questions.every(({ options }) => isBetween(options.length, minOptionCount, maxOptionCount)),
+    `options must have ${minOptionCount} to ${maxOptionCount} items`,
+  )
+  .refine(
+    ({ questions }) => questions.every(({ options, correctOptionIndex }) => correctOptionIndex in options),
+    'correctOptionIndex must be an index of options',
+  )
+  .refine(
+    ({ steps, questions }) => questions.every(({ stepIndex }) => stepIndex in steps),
+    'stepIndex must be an index of steps',
+  );
 
 export function createDraftTask(input: DraftInput): ChatTask<DraftOutput> {
   return { name: DRAFT_TASK_NAME, instructions: INSTRUCTIONS, input, formatSchema, outputSchema };

@@ -17,9 +17,18 @@ export const generateDraftHandler = defineHandler(
     const pages = (await loadPages(context, document.fileKey))
       .filter((page) => page.text !== '' && !excludedPageNumbers.includes(page.pageNumber))
       .map(({ pageNumber, text }) => ({ pageNumber, text }));
-    if (pages.length === 0) throw createRefusal(generateDraft, 'no-text', `sourceDocumentId "${sourceDocumentId}" has no text on the included pages`);
+    if (pages.length === 0)
+      throw createRefusal(
+        generateDraft,
+        'no-text',
+        `sourceDocumentId "${sourceDocumentId}" has no text on the included pages`,
+      );
 
-    const task = createDraftTask({ documentKind: document.kind, language: getLanguage(language).englishName, pages });
+    const task = createDraftTask({
+      documentKind: document.kind,
+      language: getLanguage(language).englishName,
+      pages,
+    });
     return createGeneratedContent(await runOrganisationTask(context, orgId, DRAFT_RATE_LIMIT, task), pages);
   },
   { ...AI_RUNTIME_OPTIONS, secrets: ['AI_API_KEY', 'OBJECT_STORE_SECRET_ACCESS_KEY'] },

@@ -9,7 +9,11 @@ const MIN_PASSAGE_LENGTH = 6;
  * Each number is delimited, so that "5 m" is not found in "2.5 m" or "15 m".
  */
 function normalisePassage(text: string): string {
-  const tokens = text.normalize('NFKC').toLowerCase().match(/\d+(?:[.,]\d+)*|[\p{L}\p{M}]+/gu) ?? [];
+  const tokens =
+    text
+      .normalize('NFKC')
+      .toLowerCase()
+      .match(/\d+(?:[.,]\d+)*|[\p{L}\p{M}]+/gu) ?? [];
   return tokens.map((token) => (/^\d/.test(token) ? `<${token}>` : token)).join('');
 }
 

@@ -13,11 +13,18 @@ export const TRANSLATION_RATE_LIMIT: RateLimit = { name: 'aiTranslation', maxCou
 export const AI_RUNTIME_OPTIONS = { memory: '512MiB', timeoutSeconds: 90 } satisfies RuntimeOptions;
 
 /** Counts one call against the organisation's limit and runs `task`. Needs the secret `AI_API_KEY`. */
-export async function runOrganisationTask<Output>(context: Context, orgId: string, limit: RateLimit, task: ChatTask<Output>): Promise<Output> {
+export async function runOrganisationTask<Output>(
+  context: Context,
+  orgId: string,
+  limit: RateLimit,
+  task: ChatTask<Output>,
+): Promise<Output> {
   await consumeRateLimit(context, limit, orgId);
   const { runChatTask } = await import('./chatClient');
-  return runChatTask({ ...context.settings.ai, apiKey: context.getSecret('AI_API_KEY') }, task).catch((error: Error) => {
-    warn(error.message);
-    throw error;
-  });
+  return runChatTask({ ...context.settings.ai, apiKey: context.getSecret('AI_API_KEY') }, task).catch(
+    (error: Error) => {
+      warn(error.message);
+      throw error;
+    },
+  );
 }

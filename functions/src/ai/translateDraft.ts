@@ -10,7 +10,9 @@ export const translateDraftHandler = defineHandler(
   async ({ orgId, sourceLanguage, targetLanguage, texts }, context) => {
     await requireAdmin(context, orgId);
     // The model gets indexes, which it copies more reliably than the keys' random ids.
-    const writtenTexts = texts.map(({ text }, index) => ({ index, text })).filter(({ text }) => text.trim() !== '');
+    const writtenTexts = texts
+      .map(({ text }, index) => ({ index, text }))
+      .filter(({ text }) => text.trim() !== '');
     if (writtenTexts.length === 0) return { texts };
 
     const task = createTranslationTask({

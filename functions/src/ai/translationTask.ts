@@ -22,7 +22,14 @@ export type TranslationOutput = z.infer<typeof formatSchema>;
 
 export function createTranslationTask(input: TranslationInput): ChatTask<TranslationOutput> {
   const outputSchema = z
-    .object({ texts: z.array(z.object({ index: z.number(), text: z.string().trim().min(1).max(MAX_DRAFT_TEXT_LENGTH) })).length(input.texts.length) })
-    .refine(({ texts }) => texts.every(({ index }, position) => index === input.texts[position]?.index), 'texts must keep their index and order');
+    .object({
+      texts: z
+        .array(z.object({ index: z.number(), text: z.string().trim().min(1).max(MAX_DRAFT_TEXT_LENGTH) }))
+        .length(input.texts.length),
+    })
+    .refine(
+      ({ texts }) => texts.every(({ index }, position) => index === input.texts[position]?.index),
+      'texts must keep their index and order',
+    );
   return { name: TRANSLATION_TASK_NAME, instructions: INSTRUCTIONS, input, formatSchema, outputSchema };
 }

@@ -17,7 +17,11 @@ export function DocumentCard({ document, onRemove }: { document: DocumentSummary
         title={fileName}
         subtitle={[...pageLabel, formatSize(sizeBytes)].join(' · ')}
         pictureId={mime.startsWith('image/') ? 'camera' : 'document'}
-        action={onRemove && <IconButton icon="close" accessibilityLabel={t('documents.removeFile')} onPress={onRemove} />}
+        action={
+          onRemove && (
+            <IconButton icon="close" accessibilityLabel={t('documents.removeFile')} onPress={onRemove} />
+          )
+        }
       />
     </Card>
   );

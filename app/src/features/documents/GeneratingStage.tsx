@@ -8,7 +8,12 @@ export function GeneratingStage() {
 
   return (
     <StageScreen stage="draft">
-      <EmptyState compact pictureId="sparkles" title={t('documents.draft.generatingTitle')} message={t('documents.draft.generatingMessage')} />
+      <EmptyState
+        compact
+        pictureId="sparkles"
+        title={t('documents.draft.generatingTitle')}
+        message={t('documents.draft.generatingMessage')}
+      />
       <ListSkeleton />
     </StageScreen>
   );

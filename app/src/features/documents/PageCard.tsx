@@ -44,12 +44,29 @@ export function PageCard({ page, isIncluded, onToggle, onOpen }: PageCardProps) 
     <Card padding="list" gap="none">
       <Row wrap justify="space-between">
         {title}
-        <Toggle compact label={t(isIncluded ? 'documents.page.included' : 'documents.page.leftOut')} accessibilityLabel={t('documents.page.include', { number })} value={isIncluded} onChange={onToggle} />
+        <Toggle
+          compact
+          label={t(isIncluded ? 'documents.page.included' : 'documents.page.leftOut')}
+          accessibilityLabel={t('documents.page.include', { number })}
+          value={isIncluded}
+          onChange={onToggle}
+        />
       </Row>
-      <AppText variant="caption" color="textMuted" numberOfLines={2}>{getPreview(page.text)}</AppText>
+      <AppText variant="caption" color="textMuted" numberOfLines={2}>
+        {getPreview(page.text)}
+      </AppText>
       <Row wrap justify="space-between">
-        <Button variant="text" compact icon="text-box-search-outline" label={t('documents.page.read')} accessibilityLabel={t('documents.page.readLabel', { number })} onPress={onOpen} />
-        {page.usedOcr && <StatusChip tone="info" icon="text-recognition" label={t('documents.page.scanned')} />}
+        <Button
+          variant="text"
+          compact
+          icon="text-box-search-outline"
+          label={t('documents.page.read')}
+          accessibilityLabel={t('documents.page.readLabel', { number })}
+          onPress={onOpen}
+        />
+        {page.usedOcr && (
+          <StatusChip tone="info" icon="text-recognition" label={t('documents.page.scanned')} />
+        )}
       </Row>
     </Card>
   );

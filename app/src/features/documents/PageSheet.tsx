@@ -34,11 +34,14 @@ function getRowTexts(cells: string[][]): string[] {
 }
 
 function Block({ block }: { block: TextBlock }) {
-  if (block.type !== 'row') return <AppText variant={block.type === 'heading' ? 'cardTitle' : 'body'}>{block.text}</AppText>;
+  if (block.type !== 'row')
+    return <AppText variant={block.type === 'heading' ? 'cardTitle' : 'body'}>{block.text}</AppText>;
   return (
     <Stack gap="sm" style={styles.row}>
       {getRowTexts(block.cells).map((text, index) => (
-        <AppText key={index} variant={index === 0 ? 'bodyStrong' : 'body'}>{text}</AppText>
+        <AppText key={index} variant={index === 0 ? 'bodyStrong' : 'body'}>
+          {text}
+        </AppText>
       ))}
     </Stack>
   );
@@ -48,9 +51,18 @@ export function PageSheet({ page, isIncluded, onToggle, onClose }: PageSheetProp
   const { t } = useTranslation();
 
   return (
-    <Sheet visible title={t('documents.page.title', { number: page.pageNumber })} onClose={onClose} footer={<Toggle label={t('documents.page.includeThis')} value={isIncluded} onChange={onToggle} />}>
-      {page.usedOcr && <Banner tone="info" icon="text-recognition" message={t('documents.page.scannedNotice')} />}
-      {parsePageText(page.text).map((block, index) => <Block key={index} block={block} />)}
+    <Sheet
+      visible
+      title={t('documents.page.title', { number: page.pageNumber })}
+      onClose={onClose}
+      footer={<Toggle label={t('documents.page.includeThis')} value={isIncluded} onChange={onToggle} />}
+    >
+      {page.usedOcr && (
+        <Banner tone="info" icon="text-recognition" message={t('documents.page.scannedNotice')} />
+      )}
+      {parsePageText(page.text).map((block, index) => (
+        <Block key={index} block={block} />
+      ))}
     </Sheet>
   );
 }

@@ -9,7 +9,20 @@ export function PickerErrorBanner({ error }: { error: Error }) {
   const refusalText = useRefusalText(error);
 
   if (error instanceof PermissionDeniedError) {
-    return <Banner tone="warning" icon="camera-off-outline" message={t('documents.choose.cameraDenied')} action={{ label: t('common.openSettings'), onPress: () => void Linking.openSettings() }} />;
+    return (
+      <Banner
+        tone="warning"
+        icon="camera-off-outline"
+        message={t('documents.choose.cameraDenied')}
+        action={{ label: t('common.openSettings'), onPress: () => void Linking.openSettings() }}
+      />
+    );
   }
-  return <Banner tone="danger" title={refusalText?.title} message={refusalText?.message ?? t('documents.choose.pickFailed')} />;
+  return (
+    <Banner
+      tone="danger"
+      title={refusalText?.title}
+      message={refusalText?.message ?? t('documents.choose.pickFailed')}
+    />
+  );
 }

@@ -23,12 +23,24 @@ interface ReadingStageProps {
   onDiscard: () => void;
 }
 
-function TaskRow({ icon, tone, title, children }: { icon: IconName; tone: Tone; title: string; children?: ReactNode }) {
+function TaskRow({
+  icon,
+  tone,
+  title,
+  children,
+}: {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  children?: ReactNode;
+}) {
   return (
     <Row gap="md">
       <IconTile icon={icon} tone={tone} />
       <Stack fill>
-        <AppText variant="bodyStrong" color={tone === 'neutral' ? 'textMuted' : 'text'}>{title}</AppText>
+        <AppText variant="bodyStrong" color={tone === 'neutral' ? 'textMuted' : 'text'}>
+          {title}
+        </AppText>
       </Stack>
       {children}
     </Row>
@@ -41,7 +53,9 @@ function OcrStatus({ completedPageCount, pageCount }: OcrProgress) {
 
   return (
     <Stack gap="sm">
-      <AppText variant="captionStrong" color="textSecondary">{label}</AppText>
+      <AppText variant="captionStrong" color="textSecondary">
+        {label}
+      </AppText>
       <ProgressBar progress={(completedPageCount + 0.5) / pageCount} accessibilityLabel={label} />
     </Stack>
   );
@@ -72,7 +86,9 @@ export function ReadingStage({ document, isUploading, ocrProgress, onDiscard }: 
           </>
         )}
       </Card>
-      <AppText variant="caption" color="textMuted" align="center">{t('documents.read.canLeave')}</AppText>
+      <AppText variant="caption" color="textMuted" align="center">
+        {t('documents.read.canLeave')}
+      </AppText>
     </StageScreen>
   );
 }

@@ -9,5 +9,12 @@ export function SaveErrorBanner({ creation }: { creation: DraftCreation }) {
   const getErrorMessage = useErrorMessage('modules');
 
   if (!creation.saveError) return null;
-  return <Banner tone="danger" title={t('documents.draft.saveFailedTitle')} message={getErrorMessage(creation.saveError)} action={{ label: t('common.retry'), onPress: creation.retrySave }} />;
+  return (
+    <Banner
+      tone="danger"
+      title={t('documents.draft.saveFailedTitle')}
+      message={getErrorMessage(creation.saveError)}
+      action={{ label: t('common.retry'), onPress: creation.retrySave }}
+    />
+  );
 }

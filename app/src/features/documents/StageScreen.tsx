@@ -20,7 +20,12 @@ export function StageScreen({ stage, footer, children }: StageScreenProps) {
     <Screen
       title={t('documents.title')}
       onBack={navigation.goBack}
-      subheader={<Stepper labels={STAGES.map((name) => t(`documents.stages.${name}`))} currentIndex={STAGES.indexOf(stage)} />}
+      subheader={
+        <Stepper
+          labels={STAGES.map((name) => t(`documents.stages.${name}`))}
+          currentIndex={STAGES.indexOf(stage)}
+        />
+      }
       footer={footer}
     >
       {children}

@@ -31,19 +31,44 @@ export function UploadedDocument({ document, creation, onTogglePage, onDiscard }
     const action = isTemporaryError(error) ? { label: t('common.retry'), onPress: retry } : chooseAnother;
     return <ProblemStage {...shared} {...text} stage="read" pictureId="warning" action={action} />;
   }
-  if (!extraction) return <ReadingStage document={document} isUploading={isUploading} ocrProgress={ocrProgress} onDiscard={onDiscard} />;
+  if (!extraction)
+    return (
+      <ReadingStage
+        document={document}
+        isUploading={isUploading}
+        ocrProgress={ocrProgress}
+        onDiscard={onDiscard}
+      />
+    );
 
   const { sourceDocumentId, pages } = extraction;
   if (pages.every((page) => page.text === '')) {
-    return <ProblemStage {...shared} stage="read" pictureId="magnifier" title={t('documents.read.noTextTitle')} message={t('documents.read.noTextMessage')} action={chooseAnother} />;
+    return (
+      <ProblemStage
+        {...shared}
+        stage="read"
+        pictureId="magnifier"
+        title={t('documents.read.noTextTitle')}
+        message={t('documents.read.noTextMessage')}
+        action={chooseAnother}
+      />
+    );
   }
 
-  const generate = () => creation.generate({ sourceDocumentId, excludedPageNumbers: document.excludedPageNumbers });
+  const generate = () =>
+    creation.generate({ sourceDocumentId, excludedPageNumbers: document.excludedPageNumbers });
   if (creation.isGenerating) return <GeneratingStage />;
   if (creation.generationError) {
-    return <ProblemStage {...shared} stage="draft" pictureId="memo" title={t('documents.draft.failedTitle')} message={getErrorMessage(creation.generationError)} action={{ label: t('documents.draft.tryAgain'), onPress: generate }} />;
+    return (
+      <ProblemStage
+        {...shared}
+        stage="draft"
+        pictureId="memo"
+        title={t('documents.draft.failedTitle')}
+        message={getErrorMessage(creation.generationError)}
+        action={{ label: t('documents.draft.tryAgain'), onPress: generate }}
+      />
+    );
   }
-  return (
-    <ReviewStage {...shared} pages={pages} onTogglePage={onTogglePage} onGenerate={generate} />
-  );
+  return <ReviewStage {...shared} pages={pages} onTogglePage={onTogglePage} onGenerate={generate} />;
 }

@@ -14,7 +14,13 @@ function useOcrProgress(fileKey: string, isEnabled: boolean): OcrProgress | null
   useEffect(() => {
     if (!isEnabled) return undefined;
     return database.subscribeToQuery(
-      { collection: 'sourceDocuments', where: [['orgId', '==', getKeyOrgId(fileKey)], ['fileKey', '==', fileKey]] },
+      {
+        collection: 'sourceDocuments',
+        where: [
+          ['orgId', '==', getKeyOrgId(fileKey)],
+          ['fileKey', '==', fileKey],
+        ],
+      },
       ({ documents }) => {
         const ocrProgress = sourceDocumentSchema.safeParse(documents[0]).data?.ocrProgress;
         if (ocrProgress) setProgress(ocrProgress);

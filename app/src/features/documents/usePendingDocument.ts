@@ -31,7 +31,11 @@ export function usePendingDocument() {
   const { orgId } = useManagedOrganisation();
   const queue = useUploadQueue();
   const isQueueLoaded = useIsUploadQueueLoaded();
-  const { isLoaded, value, setValue } = useStoredValue(useUserStorage(), `pendingDocument/${orgId}`, storedSchema);
+  const { isLoaded, value, setValue } = useStoredValue(
+    useUserStorage(),
+    `pendingDocument/${orgId}`,
+    storedSchema,
+  );
   const document = value ?? null;
 
   return {

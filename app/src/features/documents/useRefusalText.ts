@@ -18,7 +18,10 @@ export function useRefusalText(error: unknown): { title: string; message: string
   const replace = {
     ...refusal,
     // Rounded up to 0.1 MB, so that a file just over the limit does not read as equal to it.
-    size: 'sizeBytes' in refusal ? formatSize(Math.max(refusal.sizeBytes, LIMITS.document.sizeBytes + 100_000)) : '',
+    size:
+      'sizeBytes' in refusal
+        ? formatSize(Math.max(refusal.sizeBytes, LIMITS.document.sizeBytes + 100_000))
+        : '',
     maxSize: formatSize(LIMITS.document.sizeBytes),
     maxPageCount: LIMITS.document.pageCount,
     maxMegapixels: LIMITS.document.pixelCount / 1e6,

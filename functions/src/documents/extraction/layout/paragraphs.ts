@@ -21,7 +21,8 @@ function startsParagraph(previous: TextRun, line: TextRun, rightEdge: number, li
 
 /** A cell narrower than a word wraps it without a hyphen, as in "specificatio" and "ns". */
 function isWordWrapped(previousText: string, text: string): boolean {
-  const isEnding = WORD_ENDING.test(text.replace(/\.$/, '')) || (previousText.endsWith('ti') && text.startsWith('on'));
+  const isEnding =
+    WORD_ENDING.test(text.replace(/\.$/, '')) || (previousText.endsWith('ti') && text.startsWith('on'));
   return isEnding && /^\(?\p{L}{7,}$/u.test(previousText);
 }
 
