@@ -97,6 +97,8 @@ test('sites, crews and job roles', async ({ page }) => {
   await expect(page.getByText(/already have one/)).toBeVisible();
   await captureScreen(page, 'organisation/job-role-taken');
   await pressButton(page, 'Close');
+  await captureScreen(page, 'organisation/job-role-discard');
+  await pressButton(page, 'Discard');
   await pressButton(page, /^Organisation details/);
   await captureScreen(page, 'organisation/edit');
   await pressButton(page, 'Back');
