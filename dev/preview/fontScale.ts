@@ -27,12 +27,17 @@ export function reportFontScaleInDimensions(): void {
   });
 }
 
+/** A production bundle hashes its class names, so text is recognised by its content. */
+function showsText(element: HTMLElement): boolean {
+  return element.matches('input, textarea') || [...element.childNodes].some((node) => node instanceof Text);
+}
+
 function scaleTextElements() {
   originalStyles.forEach((style, element) => Object.assign(element.style, style));
   originalStyles.clear();
   if (currentScale === 1) return;
 
-  const elements = [...document.querySelectorAll<HTMLElement>('[class*="css-text"], input, textarea')];
+  const elements = [...document.body.querySelectorAll<HTMLElement>('*')].filter(showsText);
   // Measure every element before changing any, because nested text inherits its size.
   const scaledStyles = elements.map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);

@@ -22,8 +22,8 @@ interface ChoiceCardProps {
 function ChoiceCard({ pictureId, title, description, onPress }: ChoiceCardProps) {
   return (
     <Card onPress={onPress}>
-      <Row gap="lg">
-        <PictureTile pictureId={pictureId} size={88} />
+      <Row>
+        <PictureTile pictureId={pictureId} size={64} />
         <Stack gap="xs" fill>
           <AppText variant="cardTitle">{title}</AppText>
           <AppText color="textMuted">{description}</AppText>
