@@ -3,6 +3,8 @@ import type { Page, Route } from '@playwright/test';
 
 import { ports, previewOrigin } from './addresses';
 
+// No route is ever removed: that would settle its requests in flight, and their handlers would then throw.
+
 const PREVIEW_PATTERN = `${previewOrigin}/**`;
 
 /** A phone holds its bundle and fonts, so the preview's own files still load while offline. */
@@ -27,7 +29,6 @@ export async function goOffline(page: Page): Promise<void> {
 
 export async function goOnline(page: Page): Promise<void> {
   await page.context().setOffline(false);
-  await page.context().unroute(PREVIEW_PATTERN, serveBundledFile);
 }
 
 /** One callable, all callables, Firestore reads, or both of the last two (`backend`). */
@@ -50,16 +51,20 @@ async function interceptRequests(
   target: RequestTarget,
   handler: (route: Route) => Promise<void>,
 ) {
-  const matcher = (url: URL) => matchesTarget(url, target);
-  await page.route(matcher, handler);
-  return () => page.unroute(matcher, handler);
+  let isActive = true;
+  await page.route(
+    (url) => matchesTarget(url, target),
+    (route) => (isActive ? handler(route) : route.fallback()),
+  );
+  return async () => {
+    isActive = false;
+  };
 }
 
 /** Holds this page's requests, for a loading state. They continue when the returned function is called. */
 export async function holdRequests(page: Page, target: RequestTarget = 'backend'): Promise<Restore> {
   let release = () => {};
   const released = new Promise<void>((resolve) => (release = resolve));
-  // The route stays registered, because removing it would also settle the held requests.
   await interceptRequests(page, target, (route) => released.then(() => route.fallback()));
   return async () => release();
 }
