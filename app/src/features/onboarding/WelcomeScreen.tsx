@@ -25,7 +25,9 @@ function ChoiceCard({ pictureId, title, description, onPress }: ChoiceCardProps)
       <Row>
         <PictureTile pictureId={pictureId} size={64} />
         <Stack gap="xs" fill>
-          <AppText variant="cardTitle">{title}</AppText>
+          <AppText variant="cardTitle" maxFontSizeMultiplier={1.7}>
+            {title}
+          </AppText>
           <AppText color="textMuted">{description}</AppText>
         </Stack>
         <Icon name="chevron-right" color="textMuted" />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -11,6 +11,9 @@ import { StatusChip } from '../../components/StatusChip';
 import type { SiteTraining } from '../../sync/training/myTraining';
 
 const RING_SIZE = 56;
+
+/** The chip moves under the text when less than this, times the font scale, is left beside it. */
+const MIN_TEXT_WIDTH = 140;
 
 function ClearanceChip({ remainingCount, hasPendingSync }: SiteTraining) {
   const { t } = useTranslation();
@@ -28,6 +31,7 @@ function ClearanceChip({ remainingCount, hasPendingSync }: SiteTraining) {
 export function SiteStatusCard({ training }: { training: SiteTraining }) {
   const { t } = useTranslation();
   const { site, organisationName, crewName, jobRoleName, requiredCount, remainingCount } = training;
+  const { fontScale } = useWindowDimensions();
   const completedCount = requiredCount - remainingCount;
 
   return (
@@ -47,7 +51,7 @@ export function SiteStatusCard({ training }: { training: SiteTraining }) {
           />
         )}
         <Row wrap fill gap="xs">
-          <Stack gap="none" style={styles.text}>
+          <Stack gap="none" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             <AppText variant="bodyStrong">{site.name}</AppText>
             <AppText variant="caption" color="textMuted">
               {[crewName, jobRoleName].filter(Boolean).join(' · ') || organisationName}
@@ -60,5 +64,4 @@ export function SiteStatusCard({ training }: { training: SiteTraining }) {
   );
 }
 
-// The chip moves under the text when less than `flexBasis` is left beside it.
-const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });
+const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1 } });
