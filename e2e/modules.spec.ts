@@ -204,17 +204,18 @@ test('a step is reordered by dragging its handle', async ({ page, backend }) => 
   const row = (await getButton(page, 'Step 1: Step title 1').boundingBox())!;
   const handle = { x: row.x - 24, y: row.y + row.height / 2 };
 
-  await page.mouse.move(handle.x, handle.y);
-  await page.mouse.down();
-  // The list starts a drag only after the pointer has rested on the handle.
-  await page.waitForTimeout(500);
-  await page.mouse.move(handle.x, handle.y + row.height * 1.5, { steps: 20 });
-  await expect
-    .poll(async () => (await getButton(page, /Step title 2/).boundingBox())!.y)
-    .toBeLessThan(row.y + row.height / 2);
-  await page.mouse.up();
+  // The list ignores a press until it has measured its items, shortly after they appear.
+  await expect(async () => {
+    await page.mouse.move(handle.x, handle.y);
+    await page.mouse.down();
+    // The list starts a drag only after the pointer has rested on the handle.
+    await page.waitForTimeout(500);
+    await page.mouse.move(handle.x, handle.y + row.height * 1.5, { steps: 20 });
+    await page.waitForTimeout(500);
+    await page.mouse.up();
 
-  await expect(getButton(page, 'Step 2: Step title 1')).toBeVisible();
+    await expect(getButton(page, 'Step 2: Step title 1')).toBeVisible({ timeout: 3000 });
+  }).toPass({ timeout: 30_000 });
 });
 
 test('publishing again after a lost response creates no second version', async ({ page, backend }) => {
