@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { QueryContent } from '../../data/QueryContent';
 import type { RootScreenProps } from '../../navigation/types';
@@ -10,6 +9,7 @@ import { WorkerList } from '../dashboard/WorkerList';
 import { RemindButton } from '../reminders/RemindButton';
 import { AssignmentCard } from './AssignmentCard';
 import { AssignmentMenu } from './AssignmentMenu';
+import { EndedAssignmentState } from './EndedAssignmentState';
 import { useAssignmentSummaries } from './useAssignmentSummaries';
 
 export function AssignmentDetailScreen({ route, navigation }: RootScreenProps<'AssignmentDetail'>) {
@@ -24,15 +24,7 @@ export function AssignmentDetailScreen({ route, navigation }: RootScreenProps<'A
   if (!summary) {
     return (
       <Screen title={t('assignments.detailTitle')} onBack={navigation.goBack}>
-        <QueryContent result={result}>
-          {() => (
-            <EmptyState
-              pictureId="clipboard"
-              title={t('assignments.ended')}
-              message={t('assignments.endedBody')}
-            />
-          )}
-        </QueryContent>
+        <QueryContent result={result}>{() => <EndedAssignmentState />}</QueryContent>
       </Screen>
     );
   }

@@ -39,6 +39,8 @@ export function AssignmentForm({ title, defaults, modules, groups }: AssignmentF
   const { values, changeValues, errors, hasChanges, reachedWorkerCount, submit, save } =
     useAssignmentForm(defaults);
   const isEditing = defaults.assignment !== undefined;
+  const { targetType } = values;
+  const targets = groups[targetType];
   const latestVersion = modules.find(({ id }) => id === values.moduleId)?.currentVersion ?? 1;
 
   useEffect(() => {
@@ -95,15 +97,20 @@ export function AssignmentForm({ title, defaults, modules, groups }: AssignmentF
               value,
               label: t(`dashboard.groups.${value}`),
             }))}
-            value={values.targetType}
-            onChange={(targetType) => changeValues({ targetType, targetId: '' })}
+            value={targetType}
+            onChange={(value) => changeValues({ targetType: value, targetId: '' })}
           />
         </Field>
       )}
       <SelectField
-        label={t(`dashboard.groups.${values.targetType}`)}
+        label={t(`dashboard.groups.${targetType}`)}
         hideLabel={!isEditing}
-        options={groups[values.targetType].map((group) => ({ value: group.id, label: getGroupLabel(group) }))}
+        hint={
+          targetType !== 'site' && targets.length === 0
+            ? t(`assignments.form.noGroups.${targetType}`)
+            : undefined
+        }
+        options={targets.map((group) => ({ value: group.id, label: getGroupLabel(group) }))}
         value={values.targetId || null}
         onChange={(targetId) => changeValues({ targetId })}
         disabled={isEditing}

@@ -7,6 +7,7 @@ import { combineResults } from '../../data/queryResult';
 import type { RootScreenProps } from '../../navigation/types';
 import { useGroups } from '../dashboard/useGroups';
 import { AssignmentForm } from './AssignmentForm';
+import { EndedAssignmentState } from './EndedAssignmentState';
 
 export function AssignmentFormScreen({ route, navigation }: RootScreenProps<'AssignmentForm'>) {
   const { t } = useTranslation();
@@ -32,15 +33,8 @@ export function AssignmentFormScreen({ route, navigation }: RootScreenProps<'Ass
     return <AssignmentForm title={title} defaults={defaults} modules={modules} groups={result.data.groups} />;
   }
 
-  function renderObstacle() {
-    if (hasEnded)
-      return (
-        <EmptyState
-          pictureId="clipboard"
-          title={t('assignments.ended')}
-          message={t('assignments.endedBody')}
-        />
-      );
+  function renderFallback() {
+    if (hasEnded) return <EndedAssignmentState />;
     if (sites.length === 0) {
       const action = {
         label: t('assignments.form.noSitesAction'),
@@ -71,7 +65,7 @@ export function AssignmentFormScreen({ route, navigation }: RootScreenProps<'Ass
 
   return (
     <Screen title={title} onBack={navigation.goBack}>
-      <QueryContent result={result}>{renderObstacle}</QueryContent>
+      <QueryContent result={result}>{renderFallback}</QueryContent>
     </Screen>
   );
 }

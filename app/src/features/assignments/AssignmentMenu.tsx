@@ -19,7 +19,7 @@ export function AssignmentMenu({
   const end = useCallable(endAssignment);
   const assignmentId = assignment.id;
 
-  async function endAndLeave(): Promise<void> {
+  async function endAndGoBack(): Promise<void> {
     await end.mutateAsync({ orgId: assignment.orgId, assignmentId });
     if (navigation.isFocused()) navigation.goBack();
   }
@@ -54,7 +54,7 @@ export function AssignmentMenu({
           confirmLabel={t('assignments.end')}
           successMessage={t('assignments.ended')}
           errorNamespace="assignments"
-          action={endAndLeave}
+          action={endAndGoBack}
           onClose={() => setIsConfirming(false)}
         />
       )}

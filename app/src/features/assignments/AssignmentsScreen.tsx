@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ExpandableList } from '../../components/ExpandableList';
+import { NoMatchState } from '../../components/NoMatchState';
 import { SearchField } from '../../components/SearchField';
 import { QueryContent } from '../../data/QueryContent';
 import { useRefresh } from '../../data/useRefresh';
@@ -14,6 +15,7 @@ import { AssignmentCard } from './AssignmentCard';
 import { useAssignmentSummaries, type AssignmentSummary } from './useAssignmentSummaries';
 
 const MIN_SEARCHABLE_COUNT = 4;
+const PAGE_SIZE = 20;
 
 function AssignmentList({ summaries }: { summaries: AssignmentSummary[] }) {
   const { t } = useTranslation();
@@ -29,10 +31,10 @@ function AssignmentList({ summaries }: { summaries: AssignmentSummary[] }) {
       {(summaries.length >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
         <SearchField label={t('assignments.search')} value={searchText} onChangeText={setSearchText} />
       )}
-      {matches.length === 0 && <EmptyState compact pictureId="magnifier" title={t('common.noResults')} />}
+      {matches.length === 0 && <NoMatchState onClear={() => setSearchText('')} />}
       <ExpandableList
         items={matches}
-        pageSize={20}
+        pageSize={PAGE_SIZE}
         renderItem={(summary) => (
           <AssignmentCard
             key={summary.assignment.id}

@@ -20,7 +20,7 @@ import { WorkerRow } from './WorkerRow';
 interface WorkerListProps {
   list: WorkerListState;
   filters: WorkerFilter[];
-  /** An assignment's list says "Done" and "Outstanding". */
+  /** An assignment's list says "Done" instead of "Complete". */
   wording: 'dashboard' | 'assignments';
   header?: ReactNode;
 }

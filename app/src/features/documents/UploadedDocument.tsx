@@ -2,7 +2,7 @@ import { isTemporaryError } from '@lanyard/domain/api/callable';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../data/useErrorMessage';
 import { GeneratingStage } from './GeneratingStage';
-import { ProblemStage } from './ProblemStage';
+import { ErrorStage } from './ErrorStage';
 import { ReadingStage } from './ReadingStage';
 import { ReviewStage } from './ReviewStage';
 import type { DraftCreation } from './useDraftCreation';
@@ -29,7 +29,7 @@ export function UploadedDocument({ document, creation, onTogglePage, onDiscard }
   if (error) {
     const text = refusalText ?? { title: t('documents.read.failedTitle'), message: getErrorMessage(error) };
     const action = isTemporaryError(error) ? { label: t('common.retry'), onPress: retry } : chooseAnother;
-    return <ProblemStage {...shared} {...text} stage="read" pictureId="warning" action={action} />;
+    return <ErrorStage {...shared} {...text} stage="read" pictureId="warning" action={action} />;
   }
   if (!extraction)
     return (
@@ -44,7 +44,7 @@ export function UploadedDocument({ document, creation, onTogglePage, onDiscard }
   const { sourceDocumentId, pages } = extraction;
   if (pages.every((page) => page.text === '')) {
     return (
-      <ProblemStage
+      <ErrorStage
         {...shared}
         stage="read"
         pictureId="magnifier"
@@ -60,7 +60,7 @@ export function UploadedDocument({ document, creation, onTogglePage, onDiscard }
   if (creation.isGenerating) return <GeneratingStage />;
   if (creation.generationError) {
     return (
-      <ProblemStage
+      <ErrorStage
         {...shared}
         stage="draft"
         pictureId="memo"

@@ -77,18 +77,38 @@ it("does not show one user's upload to another", async () => {
   await waitFor(() => expect(queue.store.getState()).toEqual({ isLoaded: true, uploads: {} }));
 });
 
-it('does not retry a file that the server refused', async () => {
-  const put = jest
-    .spyOn(services.mediaStore, 'put')
-    .mockRejectedValue(new ApiError('video-unsupported', 'HEVC'));
-  const queue = startQueue();
-  await queue.enqueue(KEY, FILE);
-  await waitFor(() => expect(getUpload(queue)?.status).toBe('refused'));
+describe('a file that the server refused', () => {
+  async function startQueueWithRefusedUpload() {
+    jest.spyOn(services.mediaStore, 'put').mockRejectedValue(new ApiError('video-unsupported', 'HEVC'));
+    const queue = startQueue();
+    await queue.enqueue(KEY, FILE);
+    await waitFor(() => expect(getUpload(queue)?.status).toBe('refused'));
+    return queue;
+  }
 
-  queue.retry();
+  it('is not retried', async () => {
+    const queue = await startQueueWithRefusedUpload();
 
-  expect(getUpload(queue)?.status).toBe('refused');
-  expect(put).toHaveBeenCalledTimes(1);
+    queue.retry();
+
+    expect(getUpload(queue)?.status).toBe('refused');
+    expect(services.mediaStore.put).toHaveBeenCalledTimes(1);
+  });
+
+  it('is deleted from the phone', async () => {
+    await startQueueWithRefusedUpload();
+
+    expect(await services.files.listFiles('uploads')).toEqual([]);
+  });
+
+  it('keeps its reason after a restart', async () => {
+    await startQueueWithRefusedUpload();
+    stopQueue();
+
+    const queue = startQueue();
+
+    await waitFor(() => expect(getUpload(queue)?.error).toMatchObject({ code: 'video-unsupported' }));
+  });
 });
 
 it('queues a transfer again when it hangs', async () => {

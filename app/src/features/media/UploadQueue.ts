@@ -1,4 +1,5 @@
-import { ApiError, isTemporaryError } from '@lanyard/domain/api/callable';
+import { ApiError, hasErrorCode, isTemporaryError } from '@lanyard/domain/api/callable';
+import { finaliseMediaUpload } from '@lanyard/domain/api/media';
 import { mediaKeySchema } from '@lanyard/domain/fields';
 import { checkMediaSize, getDeclaredKind, getMediaFileId } from '@lanyard/domain/media/mediaKey';
 import { z } from 'zod';
@@ -13,7 +14,15 @@ const RETRY_INTERVAL_MS = 30_000;
 /** The media players of iOS choose a decoder by the extension of a local file. */
 const EXTENSIONS = { document: 'bin', photo: 'jpg', video: 'mp4', narration: 'm4a' };
 
-const entrySchema = z.object({ key: mediaKeySchema, mime: z.string(), path: z.string() });
+const entrySchema = z.object({
+  key: mediaKeySchema,
+  mime: z.string(),
+  path: z.string(),
+  /** Set once the server has refused the file's content. The file at `path` is then deleted. */
+  refusal: z
+    .object({ code: z.string(), parameters: z.record(z.string(), z.union([z.string(), z.number()])) })
+    .optional(),
+});
 type Entry = z.infer<typeof entrySchema>;
 
 export interface Upload extends Entry {
@@ -132,13 +141,29 @@ export class UploadQueue {
       await this.send(upload, this.transfer.controller.signal);
       await this.discard(upload.key);
     } catch (error) {
-      this.updateUpload(upload.key, { status: isTemporaryError(error) ? 'queued' : 'refused', error });
+      await this.recordFailure(upload, error);
     }
     this.transfer = null;
     void this.sendNext();
   }
 
-  private async send({ key, mime, path }: Entry, signal: AbortSignal): Promise<void> {
+  /** A file that can never be accepted is deleted now, because its step may already be gone from the draft. */
+  private async recordFailure({ key, mime, path }: Entry, error: unknown): Promise<void> {
+    const isDiscarded = !(key in this.store.getState().uploads);
+    if (!isDiscarded && hasErrorCode(error, ...finaliseMediaUpload.errorCodes)) {
+      const refusal = { code: error.code, parameters: error.parameters };
+      this.updateUpload(key, { refusal });
+      // A storage failure must not stop the queue.
+      await Promise.allSettled([
+        this.storage.write(STORAGE_PREFIX + key, { key, mime, path, refusal }),
+        this.services.files.delete(path),
+      ]);
+    }
+    this.updateUpload(key, { status: isTemporaryError(error) ? 'queued' : 'refused', error });
+  }
+
+  private async send({ key, mime, path, refusal }: Entry, signal: AbortSignal): Promise<void> {
+    if (refusal) throw new ApiError(refusal.code, `key "${key}" was refused earlier`, refusal.parameters);
     const { files, mediaStore } = this.services;
     if (!(await files.getInfo(path)))
       throw new ApiError('media-missing', `path "${path}" of key "${key}" does not exist`);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../data/useErrorMessage';
 import { useFormatters } from '../../i18n/useFormatters';
 
-/** Returns a function that words a failure to queue or upload a file. */
+/** Returns a function that formats a failure to queue or upload a file. */
 export function useMediaErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
   const { formatSize } = useFormatters();

@@ -8,7 +8,8 @@ const URL_STALE_TIME_MS = (SIGNED_URL_LIFETIME_SECONDS * 1000) / 2;
 /** Returns the local copy while `key` is uploading, then a signed URL. Null while neither is available. */
 export function useMediaUri(key: string | null): string | null {
   const { files, mediaStore } = useServices();
-  const localPath = useUpload(key)?.path ?? null;
+  const upload = useUpload(key);
+  const localPath = upload?.path ?? null;
   const isQueueLoaded = useIsUploadQueueLoaded();
 
   const { data } = useQuery({
@@ -18,5 +19,5 @@ export function useMediaUri(key: string | null): string | null {
     networkMode: 'always',
     staleTime: URL_STALE_TIME_MS,
   });
-  return data ?? null;
+  return upload?.refusal ? null : (data ?? null);
 }

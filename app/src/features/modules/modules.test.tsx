@@ -1,4 +1,5 @@
 import { createTestServices } from '@lanyard/dev/testing/app/createTestServices';
+import { mockHardwareBack } from '@lanyard/dev/testing/app/mockHardwareBack';
 import { renderScreen } from '@lanyard/dev/testing/app/renderScreen';
 import { translateDraft } from '@lanyard/domain/api/ai';
 import {
@@ -139,6 +140,26 @@ describe('ModuleEditorScreen', () => {
     await press('Record');
 
     expect(await screen.findByText('Allow microphone access to record.')).toBeOnTheScreen();
+  });
+
+  it("goes back one stage on Android's back button", async () => {
+    const pressBack = mockHardwareBack();
+    await renderEditor();
+    await press(/Publish/, 'tab');
+
+    await pressBack();
+
+    expect(screen.getByRole('tab', { name: /Translate/ })).toBeSelected();
+  });
+
+  it("closes on Android's back button at the first stage", async () => {
+    const pressBack = mockHardwareBack();
+    const { navigation } = await renderEditor();
+    await screen.findByLabelText('Module title');
+
+    await pressBack();
+
+    expect(navigation.getCurrentRoute()?.name).toBe('Previous');
   });
 
   it('shows the pass mark as a number of right answers', async () => {

@@ -5,6 +5,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useCrews, useJobRoles, useSites } from '../../data/organisationQueries';
 import { QueryContent } from '../../data/QueryContent';
 import { combineResults } from '../../data/queryResult';
+import { useRefresh } from '../../data/useRefresh';
 import { AdminHeader } from '../../navigation/AdminHeader';
 import { AddGroupButton } from './components/AddGroupButton';
 import { CrewList } from './components/CrewList';
@@ -20,10 +21,12 @@ export function OrganisationScreen() {
   const { t } = useTranslation();
   const [entityType, setEntityType] = useState<GroupType>('site');
   const result = combineResults({ sites: useSites(), crews: useCrews(), jobRoles: useJobRoles() });
+  const refresh = useRefresh(result.refetch);
   const activeSites = result.data?.sites.filter(({ archived }) => !archived) ?? [];
 
   return (
     <AdminHeader
+      {...refresh}
       title={t('organisation.title')}
       headerContent={<PeopleCard />}
       footer={result.data && <AddGroupButton entityType={entityType} sites={activeSites} />}

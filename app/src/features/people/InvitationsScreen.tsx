@@ -28,7 +28,7 @@ export function InvitationsScreen({ navigation }: RootScreenProps<'Invitations'>
     <Screen
       title={t('people.invitations.title')}
       onBack={navigation.goBack}
-      scrollable={false}
+      scrollable={!result.data}
       footer={
         <Button
           label={t('people.invite.title')}

@@ -69,12 +69,14 @@ export function InvitePeopleScreen({ navigation, route }: RootScreenProps<'Invit
       title={t('people.invite.title')}
       onBack={navigation.goBack}
       footer={
-        <SaveFooter
-          label={t('people.invite.send', { count: emails.length })}
-          mutation={mutation}
-          errorNamespace="people.invite"
-          onPress={sendInvitations}
-        />
+        directory.data && (
+          <SaveFooter
+            label={t('people.invite.send', { count: emails.length })}
+            mutation={mutation}
+            errorNamespace="people.invite"
+            onPress={sendInvitations}
+          />
+        )
       }
     >
       <QueryContent result={directory}>

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { NoMatchState } from '../../components/NoMatchState';
 import { Screen } from '../../components/Screen';
 import { QueryContent } from '../../data/QueryContent';
 import { useNow } from '../../data/useNow';
@@ -15,48 +16,13 @@ import { PeopleFilters } from './components/PeopleFilters';
 import { usePeople, type PeopleFilter } from './hooks/usePeople';
 import { useSelection } from './hooks/useSelection';
 
-function EmptyPeople({
-  filter,
-  onChange,
-}: {
-  filter: PeopleFilter;
-  onChange: (filter: PeopleFilter) => void;
-}) {
-  const { t } = useTranslation();
-  if (filter.query === '' && filter.category === 'active') {
-    return (
-      <EmptyState
-        pictureId="worker"
-        title={t('people.list.emptyTitle')}
-        message={t('people.list.emptyMessage')}
-      />
-    );
-  }
-  return (
-    <EmptyState
-      compact
-      pictureId="magnifier"
-      title={t('people.list.noMatchTitle')}
-      message={t('people.list.noMatchMessage')}
-    >
-      <Button
-        variant="text"
-        label={t('people.list.clearFilters')}
-        onPress={() => onChange({ query: '', siteId: undefined, category: 'active' })}
-      />
-    </EmptyState>
-  );
-}
+const NO_FILTER: PeopleFilter = { query: '', siteId: undefined, category: 'active' };
 
 export function PeopleScreen({ navigation, route }: RootScreenProps<'People'>) {
   const { t } = useTranslation();
   const { isAdmin } = useManagedOrganisation();
   const now = useNow();
-  const [filter, setFilter] = useState<PeopleFilter>({
-    query: '',
-    siteId: route.params?.siteId,
-    category: 'active',
-  });
+  const [filter, setFilter] = useState({ ...NO_FILTER, siteId: route.params?.siteId });
   const { result, entriesByCategory, visibleEntries } = usePeople(filter);
   const { selectedIds, toggleId, selectIds, endSelection } = useSelection();
   const openMember = useCallback(
@@ -68,6 +34,7 @@ export function PeopleScreen({ navigation, route }: RootScreenProps<'People'>) {
   const selectedMembers = selectedIds
     ? entriesByCategory.active.map(({ member }) => member).filter(({ userId }) => selectedIds.has(userId))
     : [];
+  const isFiltered = filter.query !== '' || filter.category !== 'active';
   const canSelect = filter.category !== 'removed' && visibleEntries.length > 0;
 
   function renderSelectButton() {
@@ -133,7 +100,7 @@ export function PeopleScreen({ navigation, route }: RootScreenProps<'People'>) {
           />
         )
       }
-      scrollable={false}
+      scrollable={!result.data}
       footer={renderFooter()}
     >
       <QueryContent result={result}>
@@ -147,7 +114,17 @@ export function PeopleScreen({ navigation, route }: RootScreenProps<'People'>) {
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             ListHeaderComponent={filter.query === '' ? <InvitationsLink /> : null}
-            ListEmptyComponent={<EmptyPeople filter={filter} onChange={setFilter} />}
+            ListEmptyComponent={
+              isFiltered ? (
+                <NoMatchState onClear={() => setFilter(NO_FILTER)} />
+              ) : (
+                <EmptyState
+                  pictureId="worker"
+                  title={t('people.list.emptyTitle')}
+                  message={t('people.list.emptyMessage')}
+                />
+              )
+            }
             renderItem={({ item }) => {
               const isSelectable = item.member.status === 'active';
               const isSelected = isSelectable ? selectedIds?.has(item.member.userId) : undefined;

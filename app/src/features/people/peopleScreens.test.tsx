@@ -1,3 +1,4 @@
+import { mockHardwareBack } from '@lanyard/dev/testing/app/mockHardwareBack';
 import { renderScreen } from '@lanyard/dev/testing/app/renderScreen';
 import * as api from '@lanyard/domain/api/people';
 import type { Invitation } from '@lanyard/domain/entities/invitation';
@@ -64,6 +65,16 @@ describe('PeopleScreen', () => {
 
     expect(await screen.findByText('Minh Nguyễn')).toBeVisible();
     expect(screen.queryByText('Sione Taufa')).toBeNull();
+  });
+
+  it("ends the selection on Android's back button", async () => {
+    const pressBack = mockHardwareBack();
+    await renderScreen(PeopleScreen, { documents: buildDocuments() });
+    await pressButton('Select');
+
+    await pressBack();
+
+    expect(screen.getByRole('button', { name: 'Invite people' })).toBeVisible();
   });
 
   it('saves a change for the selected people', async () => {

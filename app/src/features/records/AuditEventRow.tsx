@@ -34,7 +34,7 @@ function getPictureId({ type, details }: AuditEvent): string {
   return PICTURE_IDS[type] ?? modulePictureId ?? PICTURE_IDS[type.replace(/\..*/, '')] ?? 'clipboard';
 }
 
-/** Below this width, in points at the default text size, a time column would squeeze the sentence. */
+/** Below this width, in points at the default text size, a time column leaves too little width for the sentence. */
 const MIN_TIME_COLUMN_WIDTH = 350;
 
 /** One event as a sentence. An event about a completion opens its record. */

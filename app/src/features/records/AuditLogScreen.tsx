@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { NoMatchState } from '../../components/NoMatchState';
 import { Screen } from '../../components/Screen';
 import { QueryContent } from '../../data/QueryContent';
 import type { RootScreenProps } from '../../navigation/types';
@@ -14,23 +15,13 @@ import { useAuditLog, type AuditLog } from './log/useAuditLog';
 
 function EmptyLog({ log }: { log: AuditLog }) {
   const { t } = useTranslation();
-  if (!log.isFiltered) {
-    return (
-      <EmptyState
-        pictureId="shield"
-        title={t('records.log.emptyTitle')}
-        message={t('records.log.emptyMessage')}
-      />
-    );
-  }
+  if (log.isFiltered) return <NoMatchState onClear={log.clearFilters} />;
   return (
     <EmptyState
-      pictureId="magnifier"
-      title={t('records.log.noMatchTitle')}
-      message={t('records.log.noMatchMessage')}
-    >
-      <Button variant="text" label={t('records.log.clearFilters')} onPress={log.clearFilters} />
-    </EmptyState>
+      pictureId="shield"
+      title={t('records.log.emptyTitle')}
+      message={t('records.log.emptyMessage')}
+    />
   );
 }
 

@@ -8,7 +8,7 @@ export interface EventDescription {
   detail: string;
 }
 
-/** The `details` fields that hold an enum value, which `records.eventValues` words. */
+/** The `details` fields that hold an enum value, whose labels are in `records.eventValues`. */
 const ENUM_FIELDS = ['kind', 'role'];
 
 function getPersonName(t: TFunction, person: PersonReference | null): string {
@@ -34,7 +34,7 @@ function getContext({ details, actor, subject }: AuditEvent): string | undefined
   return actor?.userId && actor.userId === subject?.userId ? 'self' : undefined;
 }
 
-/** Words an audit event as a plain sentence and a line of detail. */
+/** Formats an audit event as a plain sentence and a line of detail. */
 export function describeEvent(t: TFunction, event: AuditEvent): EventDescription {
   const prefix = `records.events.${isAuditEventType(event.type) ? event.type : 'unknown'}`;
   const options = {

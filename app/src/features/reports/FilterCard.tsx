@@ -1,14 +1,11 @@
 import type { ReportFilters } from '@lanyard/domain/api/reports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { DateField } from '../../components/DateField';
+import { FilterSheet } from '../../components/FilterSheet';
 import { ListRow } from '../../components/ListRow';
-import type { SelectOption } from '../../components/OptionSheet';
-import { toOptions } from '../../components/OptionSheet';
+import { toOptions, type SelectOption } from '../../components/OptionSheet';
 import { SelectField } from '../../components/SelectField';
-import { Sheet } from '../../components/Sheet';
 import { useModules, useSites } from '../../data/organisationQueries';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Report } from './useReport';
@@ -76,31 +73,29 @@ export function FilterCard({
   );
   const rowCount = preview.data?.rowCount;
 
-  const footer = (
-    <>
-      {isFiltered && <Button variant="text" label={t('reports.clearFilters')} onPress={clearFilters} />}
-      <Button
-        label={
-          rowCount === undefined
-            ? t('reports.showResults')
-            : t('reports.showCount', { count: rowCount, value: formatNumber(rowCount) })
-        }
-        onPress={() => setIsOpen(false)}
-      />
-    </>
-  );
+  const doneLabel =
+    rowCount === undefined
+      ? t('reports.showResults')
+      : t('reports.showCount', { count: rowCount, value: formatNumber(rowCount) });
 
   return (
     <Card padding="list">
       <ListRow
         icon="tune-variant"
-        title={t('reports.filters')}
+        title={t('filters.title')}
         subtitle={
           isFiltered ? [...choiceLabels, datesLabel].filter(Boolean).join(' · ') : t('reports.filtersHint')
         }
         onPress={() => setIsOpen(true)}
       />
-      <Sheet visible={isOpen} title={t('reports.filters')} footer={footer} onClose={() => setIsOpen(false)}>
+      <FilterSheet
+        visible={isOpen}
+        dateRange={filters}
+        doneLabel={doneLabel}
+        onChangeDateRange={changeFilters}
+        onClear={isFiltered ? clearFilters : undefined}
+        onClose={() => setIsOpen(false)}
+      >
         {choiceFilters.map(({ name, ...fieldProps }) => (
           <SelectField
             key={name}
@@ -110,23 +105,7 @@ export function FilterCard({
             onClear={() => changeFilters({ [name]: null })}
           />
         ))}
-        <DateField
-          clearable
-          label={t('reports.fromDate')}
-          placeholder={t('reports.anyDate')}
-          value={filters.fromDate}
-          maxDate={filters.toDate ?? undefined}
-          onChange={(fromDate) => changeFilters({ fromDate })}
-        />
-        <DateField
-          clearable
-          label={t('reports.toDate')}
-          placeholder={t('reports.anyDate')}
-          value={filters.toDate}
-          minDate={filters.fromDate ?? undefined}
-          onChange={(toDate) => changeFilters({ toDate })}
-        />
-      </Sheet>
+      </FilterSheet>
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { buildCompletion } from '@lanyard/domain/testing/recordBuilders';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ReportsScreen } from './ReportsScreen';
 
-async function openExportSheet(rowCount) {
+async function openExportSheet(rowCount: number) {
   const services = createTestServices();
   services.api.respond(previewReport, () => ({ rowCount, latestRows: [buildCompletion()] }));
   services.api.respond(listFormerNames, () => ({ people: [] }));

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { NoMatchState } from '../../components/NoMatchState';
 import { SectionTitle } from '../../components/SectionTitle';
 import { QueryContent } from '../../data/QueryContent';
 import { useRefresh } from '../../data/useRefresh';
@@ -16,24 +17,9 @@ import { useReportExport } from './useReportExport';
 
 function EmptyReport({ report }: { report: Report }) {
   const { t } = useTranslation();
-  if (!report.isFiltered)
-    return (
-      <EmptyState
-        compact
-        pictureId="folder"
-        title={t('reports.emptyTitle')}
-        message={t('reports.emptyBody')}
-      />
-    );
+  if (report.isFiltered) return <NoMatchState onClear={report.clearFilters} />;
   return (
-    <EmptyState
-      compact
-      pictureId="magnifier"
-      title={t('reports.noMatchTitle')}
-      message={t('reports.noMatchBody')}
-    >
-      <Button variant="text" label={t('reports.clearFilters')} onPress={report.clearFilters} />
-    </EmptyState>
+    <EmptyState compact pictureId="folder" title={t('reports.emptyTitle')} message={t('reports.emptyBody')} />
   );
 }
 

@@ -23,7 +23,7 @@ export function useReportExport(filters: ReportFilters) {
   const controllerRef = useRef<AbortController>(null);
   const deleteTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  // Deleting at the start removes what a killed app left behind.
+  // Deleting on mount removes the files of a process that was terminated.
   useEffect(() => {
     const deleteFiles = () => void files.delete(REPORT_DIRECTORY);
     deleteFiles();

@@ -117,7 +117,7 @@ export class DraftSession {
     await this.sync();
   }
 
-  /** Forgets the draft of a deleted module. */
+  /** Removes a deleted module's draft from memory and storage. */
   async discard(): Promise<void> {
     clearTimeout(this.syncTimer);
     this.store.setState(INITIAL_STATE);

@@ -24,9 +24,9 @@ function createItemActions<Item extends { id: string }>(
   return {
     maxCount,
     insert(item, index) {
-      const hasRoom = getItems(session.getDraft().content).length < maxCount;
-      if (hasRoom) editItems((items) => insertItem(items, item, index));
-      return hasRoom;
+      const hasCapacity = getItems(session.getDraft().content).length < maxCount;
+      if (hasCapacity) editItems((items) => insertItem(items, item, index));
+      return hasCapacity;
     },
     update: (id, getFields) =>
       editItems((items) => replaceItem(items, id, (item) => ({ ...item, ...getFields(item) }))),

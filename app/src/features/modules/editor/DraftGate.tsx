@@ -29,7 +29,7 @@ export function DraftGate({ session, children }: { session: DraftSession; childr
     return () => subscription.remove();
   }, [session]);
 
-  function renderObstacle() {
+  function renderFallback() {
     if (loadError) {
       const isOffline = hasErrorCode(loadError, 'network');
       return (
@@ -48,11 +48,11 @@ export function DraftGate({ session, children }: { session: DraftSession; childr
     return conflictingDraft && <ConflictNotice session={session} serverDraft={conflictingDraft} />;
   }
 
-  const obstacle = renderObstacle();
-  if (!obstacle) return children;
+  const fallback = renderFallback();
+  if (!fallback) return children;
   return (
     <Screen title={t('modules.editor.title')} onBack={navigation.goBack}>
-      {obstacle}
+      {fallback}
     </Screen>
   );
 }

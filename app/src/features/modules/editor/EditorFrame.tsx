@@ -9,10 +9,11 @@ import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { Stepper } from '../../../components/Stepper';
 import { useKeyboardVisible } from '../../../components/useKeyboardVisible';
+import { useScreenHardwareBack } from '../../../navigation/useScreenHardwareBack';
 import type { DraftSession } from '../draft/DraftSession';
 import { useDraftContent } from '../draft/useDraftSession';
 import { ModuleStatusChip } from '../ModuleStatusChip';
-import { SaveProblem } from './SaveProblem';
+import { SyncErrorBanner } from './SyncErrorBanner';
 import { SaveStatus } from './SaveStatus';
 import { STAGES, type Stage } from './stages';
 
@@ -53,6 +54,9 @@ export function EditorFrame({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isKeyboardVisible = useKeyboardVisible();
+  const stageIndex = STAGES.indexOf(stage);
+  const previousStage = STAGES[stageIndex - 1];
+  useScreenHardwareBack(previousStage && (() => onSelectStage(previousStage)));
 
   const footer = (
     <Row gap="sm">
@@ -75,10 +79,10 @@ export function EditorFrame({
         <>
           <Stepper
             labels={STAGES.map((name) => t(`modules.stages.${name}`))}
-            currentIndex={STAGES.indexOf(stage)}
+            currentIndex={stageIndex}
             onSelect={(index) => onSelectStage(STAGES[index] ?? stage)}
           />
-          {notice || <SaveProblem session={session} />}
+          {notice || <SyncErrorBanner session={session} />}
         </>
       }
       footer={!isKeyboardVisible && footer}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { ExpandableList } from '../../../components/ExpandableList';
+import { NoMatchState } from '../../../components/NoMatchState';
 import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useDraftSessionGetter } from '../draft/useDraftSession';
@@ -50,13 +51,12 @@ export function ModuleList({ modules }: { modules: Module[] }) {
         pageSize={PAGE_SIZE}
         renderItem={(module) => <ModuleCard key={module.id} module={module} />}
       />
-      {matchingModules.length === 0 && (
-        <EmptyState
-          compact
-          pictureId={query ? 'magnifier' : 'folder'}
-          title={query ? t('common.noResults') : t(`modules.list.none.${filter}`)}
-        />
-      )}
+      {matchingModules.length === 0 &&
+        (query ? (
+          <NoMatchState onClear={() => setQuery('')} />
+        ) : (
+          <EmptyState compact pictureId="folder" title={t(`modules.list.none.${filter}`)} />
+        ))}
     </>
   );
 }

@@ -13,7 +13,7 @@ import type { RootScreenProps } from '../../../navigation/types';
 import type { DraftSession } from '../draft/DraftSession';
 import { useDraftContent, useDraftSession } from '../draft/useDraftSession';
 import { DraftGate } from '../editor/DraftGate';
-import { SaveProblem } from '../editor/SaveProblem';
+import { SyncErrorBanner } from '../editor/SyncErrorBanner';
 import { ReviewList } from './ReviewList';
 import { TranslationStatusChip } from './TranslationStatusChip';
 
@@ -24,7 +24,7 @@ function ApprovalFooter({ session, language }: { session: DraftSession; language
   const content = useDraftContent(session, (current) => current);
   const { status, pendingTexts } = getTranslationProgress(content, language);
 
-  function approveAndLeave() {
+  function approveAndGoBack() {
     session.edit((current) => approveTranslation(current, language));
     showToast(t('modules.review.approved', { language: getLanguage(language).englishName }));
     navigation.goBack();
@@ -51,7 +51,7 @@ function ApprovalFooter({ session, language }: { session: DraftSession; language
           icon="check"
           label={t('modules.review.approve')}
           disabled={pendingTexts.length > 0}
-          onPress={approveAndLeave}
+          onPress={approveAndGoBack}
         />
       )}
     </>
@@ -68,7 +68,7 @@ export function TranslationReviewScreen({ route, navigation }: RootScreenProps<'
       <Screen
         title={getLanguage(language).nativeName}
         onBack={navigation.goBack}
-        subheader={<SaveProblem session={session} />}
+        subheader={<SyncErrorBanner session={session} />}
         scrollable={false}
         padded={false}
         footer={!isKeyboardVisible && <ApprovalFooter session={session} language={language} />}

@@ -6,7 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
 import { GroupList } from './GroupList';
 
-/** Lists the crews under each of `sites` that has any. */
+/** Lists the crews by site. A site without crews is omitted. */
 export function CrewList({ sites, crews }: { sites: Site[]; crews: Crew[] }) {
   const { t } = useTranslation();
   const sections = sites

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkforce } from '../../../data/WorkforceProvider';
 
-/** Returns a function that words the size of a site, crew or job role, once the workforce has loaded. */
+/** Returns a function that formats the member count of a site, crew or job role, once the workforce has loaded. */
 export function useMemberCountLabel(): (groupId: string) => string | undefined {
   const { t } = useTranslation();
   const members = useWorkforce().data;

@@ -10,7 +10,7 @@ export function useRestore(entityType: GroupType, { id, orgId, name }: Group) {
   const getErrorMessage = useErrorMessage('organisation');
   const { mutateAsync, isPending } = useCallable(setArchived);
 
-  // The row unmounts as soon as the list hears of the change, which would drop `mutate`'s callbacks.
+  // The row unmounts as soon as the listener delivers the change, which would drop `mutate`'s callbacks.
   function restore() {
     mutateAsync({ orgId, entityType, entityId: id, archived: false }).then(
       () => showToast(t('organisation.restoredToast', { name })),

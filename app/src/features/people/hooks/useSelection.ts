@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
+import { useScreenHardwareBack } from '../../../navigation/useScreenHardwareBack';
 
-/** `selectedIds` is null outside selection mode. Toggling an id enters that mode. */
+/** `selectedIds` is null outside selection mode. Toggling an id enters that mode, and Android's back button ends it. */
 export function useSelection() {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
 
@@ -12,10 +13,13 @@ export function useSelection() {
     });
   }, []);
 
+  const endSelection = () => setSelectedIds(null);
+  useScreenHardwareBack(selectedIds ? endSelection : undefined);
+
   return {
     selectedIds,
     toggleId,
     selectIds: (ids: string[]) => setSelectedIds(new Set(ids)),
-    endSelection: () => setSelectedIds(null),
+    endSelection,
   };
 }

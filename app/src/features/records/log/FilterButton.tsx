@@ -2,10 +2,9 @@ import { sortByText } from '@lanyard/domain/search';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { DateField } from '../../../components/DateField';
+import { FilterSheet } from '../../../components/FilterSheet';
 import { toOptions } from '../../../components/OptionSheet';
 import { SelectField } from '../../../components/SelectField';
-import { Sheet } from '../../../components/Sheet';
 import { useSites } from '../../../data/organisationQueries';
 import { useWorkforce } from '../../../data/WorkforceProvider';
 import { useManagedOrganisation } from '../../../session/SessionContext';
@@ -45,21 +44,16 @@ export function FilterButton({
         compact
         variant="secondary"
         icon="tune-variant"
-        label={filterCount > 0 ? t('records.log.filtersActive', { filterCount }) : t('records.log.filters')}
+        label={filterCount > 0 ? t('records.log.filtersActive', { filterCount }) : t('filters.title')}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet
+      <FilterSheet
         visible={isOpen}
-        title={t('records.log.filters')}
+        dateRange={filters}
+        doneLabel={t('common.done')}
+        onChangeDateRange={changeFilters}
+        onClear={isFiltered ? clearFilters : undefined}
         onClose={() => setIsOpen(false)}
-        footer={
-          <>
-            {isFiltered && (
-              <Button variant="text" label={t('records.log.clearFilters')} onPress={clearFilters} />
-            )}
-            <Button label={t('common.done')} onPress={() => setIsOpen(false)} />
-          </>
-        }
       >
         <SelectField
           label={t('records.log.site')}
@@ -77,23 +71,7 @@ export function FilterButton({
           onChange={(value) => changeFilters({ userId: value })}
           onClear={() => changeFilters({ userId: null })}
         />
-        <DateField
-          clearable
-          label={t('records.log.fromDate')}
-          placeholder={t('records.log.anyDate')}
-          value={fromDate}
-          maxDate={toDate ?? undefined}
-          onChange={(value) => changeFilters({ fromDate: value })}
-        />
-        <DateField
-          clearable
-          label={t('records.log.toDate')}
-          placeholder={t('records.log.anyDate')}
-          value={toDate}
-          minDate={fromDate ?? undefined}
-          onChange={(value) => changeFilters({ toDate: value })}
-        />
-      </Sheet>
+      </FilterSheet>
     </>
   );
 }

@@ -7,7 +7,7 @@ import { useErrorMessage } from '../../../data/useErrorMessage';
 import type { DraftSession } from '../draft/DraftSession';
 
 /** Says why edits have not reached the server. Renders nothing while saving works. */
-export function SaveProblem({ session }: { session: DraftSession }) {
+export function SyncErrorBanner({ session }: { session: DraftSession }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage('modules');
   const { hasUnsentEdits, syncError, storageError } = useStore(

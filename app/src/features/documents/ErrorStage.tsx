@@ -10,7 +10,7 @@ import { StageScreen } from './StageScreen';
 import type { DraftCreation } from './useDraftCreation';
 import type { PendingDocument } from './usePendingDocument';
 
-interface ProblemStageProps {
+interface ErrorStageProps {
   stage: 'read' | 'draft';
   document: PendingDocument;
   creation: DraftCreation;
@@ -22,7 +22,7 @@ interface ProblemStageProps {
   onDiscard: () => void;
 }
 
-export function ProblemStage({
+export function ErrorStage({
   stage,
   document,
   creation,
@@ -31,7 +31,7 @@ export function ProblemStage({
   message,
   action,
   onDiscard,
-}: ProblemStageProps) {
+}: ErrorStageProps) {
   const { t } = useTranslation();
 
   return (
