@@ -1,0 +1,1 @@
+module.exports = require('@lanyard/app/babel.config');

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@lanyard/app/config/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);
