@@ -37,6 +37,12 @@ it('sends a refusal with its error code', async () => {
   await expect(callAs(workerId, createJobRole, request)).rejects.toMatchObject({ code: 'permission-denied' });
 });
 
+it('refuses a request that the SDK cannot decode', async () => {
+  const request = { orgId, name: { '@type': 'unknown' } };
+
+  await expect(callAs(adminId, createJobRole, request)).rejects.toMatchObject({ code: 'invalid-request' });
+});
+
 it('signs a completion with the secret key', async () => {
   const session = { userId: workerId, siteId, language: 'en', version: moduleVersion, signedAt: new Date() };
 

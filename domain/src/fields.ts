@@ -41,6 +41,11 @@ export const nameSchema = z
   .min(1, 'validation.nameRequired')
   .max(LIMITS.nameLength, 'validation.nameTooLong');
 
+/** Two names with the same key are the same name. */
+export function getNameKey(name: string): string {
+  return name.toLowerCase();
+}
+
 export const emailSchema = z
   .string()
   .overwrite((text) => normaliseLine(text).toLowerCase())

@@ -4,7 +4,7 @@ const MB = 1024 * KB;
 export const LIMITS = {
   nameLength: 100,
   /** Of any callable. The largest module has about 20,000 values. */
-  request: { valueCount: 50_000, textLength: 10_000 },
+  request: { valueCount: 50_000, textLength: 10_000, depth: 32 },
   document: {
     sizeBytes: 25 * MB,
     pageCount: 40,

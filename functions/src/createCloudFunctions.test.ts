@@ -26,6 +26,10 @@ describe('createCloudFunctions', () => {
     );
   });
 
+  it('deploys each callable with a callable trigger', () => {
+    expect(Object.keys(callables).filter((name) => !callables[name].__endpoint.callableTrigger)).toEqual([]);
+  });
+
   it('runs every function in Sydney', () => {
     expect(new Set(endpoints.map(({ regions }) => String(regions)))).toEqual(
       new Set(['australia-southeast1']),

@@ -3,6 +3,7 @@ import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { toHttpsError } from './core/errors';
+import { guardCallable } from './core/guardCallable';
 import { FEATURES, type Handlers } from './createHandlers';
 
 /**
@@ -17,7 +18,7 @@ export function createCloudFunctions(getHandlers: () => Handlers) {
           .call(data, auth?.uid ?? null)
           .catch((error: ApiError) => Promise.reject(toHttpsError(error))),
       );
-      return [name, cloudFunction] as const;
+      return [name, guardCallable(cloudFunction)] as const;
     },
   );
 

@@ -72,7 +72,14 @@ function bindCallable(
 
 function bindSchedule(schedule: ScheduleHandler, dependencies: Dependencies): BoundSchedule {
   const context = createContext(dependencies, schedule.name, schedule.options.secrets ?? []);
-  return { ...schedule, run: () => schedule.run(context) };
+  return {
+    ...schedule,
+    // The SDK logs the message of a rejection, and an unexpected error's message can quote personal data.
+    run: () =>
+      schedule.run(context).catch((error: unknown) => {
+        throw toApiError(schedule.name, error);
+      }),
+  };
 }
 
 function createWebApp(dependencies: Dependencies): Express {

@@ -4,6 +4,8 @@ import { documentSchema, idSchema, timestampSchema } from '../fields';
 export const siteSchema = documentSchema.extend({
   orgId: idSchema,
   name: z.string(),
+  /** `getNameKey(name)`, by which the server finds a duplicate. It adds the key to a site that has none. */
+  nameKey: z.string().optional(),
   timeZone: z.string(),
   codeRotatedAt: timestampSchema,
   archived: z.boolean(),

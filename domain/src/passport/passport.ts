@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Completion } from '../entities/completion';
-import { groupBy } from './groupBy';
+import { groupBy } from '../collections';
 import { getStanding, OPEN_TERMS, recordTermsSchema, type RecordStatus } from './standing';
 
 /** What only the server can tell about a completion. */

@@ -3,7 +3,7 @@ import { DEFAULT_TIME_ZONE } from '../dates';
 import type { Completion } from '../entities/completion';
 import { dateSchema, timestampSchema } from '../fields';
 import type { PictureId } from '../pictures/pictureLibrary';
-import { groupBy } from './groupBy';
+import { groupBy } from '../collections';
 import { getStanding, recordStatusSchema, type RecordTerms } from './standing';
 
 const verifiedRecordSchema = z.object({

@@ -1,3 +1,4 @@
+import { indexById } from '../collections';
 import type { Crew } from '../entities/crew';
 import type { JobRole } from '../entities/jobRole';
 import type { Membership } from '../entities/membership';
@@ -25,10 +26,6 @@ export interface Placement {
   sites: SitePlacement[];
   jobRole: JobRole | undefined;
   isJobRoleUnknown: boolean;
-}
-
-function indexById<T extends { id: string }>(items: T[]): Map<string, T> {
-  return new Map(items.map((item) => [item.id, item]));
 }
 
 export function createDirectory(allSites: Site[], allCrews: Crew[], allJobRoles: JobRole[]): Directory {

@@ -1,3 +1,4 @@
+import { indexById } from '../collections';
 import type { Attempt } from '../entities/attempt';
 import type { AuditEvent } from '../entities/auditEvent';
 import type { Checkpoint } from '../entities/checkpoint';
@@ -23,10 +24,6 @@ export interface RecordSet {
   moduleVersions: ModuleVersion[];
   auditEvents: AuditEvent[];
   checkpoints: Checkpoint[];
-}
-
-function indexById<T extends { id: string }>(records: T[]): Map<string, T> {
-  return new Map(records.map((record) => [record.id, record]));
 }
 
 function compareHash(actualHash: string | undefined, expectedHash: string): Problem | null {

@@ -13,6 +13,7 @@ import {
 import type { Organisation } from '../entities/organisation';
 import type { Site } from '../entities/site';
 import type { User } from '../entities/user';
+import { getNameKey } from '../fields';
 import type { Answer } from '../training/scoring';
 
 const CREATED_AT = '2026-01-05T00:00:00.000Z';
@@ -43,12 +44,13 @@ export function buildOrganisation(fields: Partial<Organisation> = {}): Organisat
   };
 }
 
-export function buildSite(fields: Partial<Site> = {}): Site {
+export function buildSite({ name = 'Harbour Tower', ...fields }: Partial<Site> = {}): Site {
   return {
     id: 'site1',
     schemaVersion: 1,
     orgId: 'org1',
-    name: 'Harbour Tower',
+    name,
+    nameKey: getNameKey(name),
     timeZone: 'Australia/Sydney',
     codeRotatedAt: CREATED_AT,
     archived: false,

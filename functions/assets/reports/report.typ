@@ -1,91 +1,19 @@
-#import "/pdf/theme.typ": colors, data, fonts
-
-#let caption(body) = text(size: 7.5pt, fill: colors.text-secondary, body)
-#let svg(source, ..size) = image(bytes(source), format: "svg", ..size)
+// Joins the pages of a report's parts, and adds the footers.
+#import "/pdf/theme.typ": data
+#import "pageStyle.typ": caption, report-page
 
 #set document(title: data.title + ": " + data.organisationName)
-#set text(font: fonts, fill: colors.text, size: 8pt)
-#set page(
-  paper: "a4",
-  flipped: true,
-  margin: (x: 12mm, top: 12mm, bottom: 18mm),
-  footer: grid(
-    columns: (1fr, auto),
-    column-gutter: 8mm,
-    caption(data.organisationName + " · " + data.title + " · " + data.createdAt),
-    context caption("Page " + counter(page).display("1 of 1", both: true)),
-  ),
-)
+#show: report-page
 
-#block(width: 100%, radius: 4mm, fill: colors.secondary, inset: 6mm, grid(
-  columns: (auto, 1fr, auto),
-  column-gutter: 5mm,
-  align: horizon,
-  svg(data.logoSvg, width: 13mm),
-  stack(
-    spacing: 2.8mm,
-    text(size: 17pt, weight: 600, fill: white, data.title),
-    text(size: 10.5pt, fill: white, data.organisationName + if data.abn != none { " · ABN " + data.abn }),
-  ),
-  grid(
-    columns: data.figures.len(),
-    column-gutter: 3mm,
-    ..data.figures.map(((label, value)) => box(fill: white, radius: 2.5mm, inset: (x: 4mm, y: 3mm), stack(
-      spacing: 2mm,
-      text(size: 15pt, weight: 600, fill: colors.secondary, value),
-      caption(label),
-    ))),
-  ),
-))
-
-#block(width: 100%, radius: 3mm, fill: colors.surface-muted, inset: 4mm, grid(
-  columns: (1fr,) * data.scopeLines.len() + (2.2fr,),
-  column-gutter: 5mm,
-  ..(data.scopeLines + (("Created", data.createdAt),)).map(((label, value)) => stack(
-    spacing: 2mm,
-    caption(label),
-    text(size: 9pt, weight: 600, value),
-  )),
-))
-
-#let render-cell(cell) = if type(cell) == str {
-  cell
-} else if "svg" in cell {
-  svg(cell.svg, width: 100%, height: 8mm, fit: "contain")
-} else {
-  text(weight: 600, fill: rgb("#B91C1C"), cell.alert)
+#for (index, (path, pageNumber)) in data.pages.enumerate() {
+  page(
+    background: image("/" + path, page: pageNumber),
+    footer: grid(
+      columns: (1fr, auto),
+      column-gutter: 8mm,
+      caption(data.organisationName + " · " + data.title + " · " + data.createdAt),
+      caption("Page " + str(index + 1) + " of " + str(data.pages.len())),
+    ),
+    none,
+  )
 }
-
-#if data.rows.len() == 0 {
-  pad(y: 12mm, align(center, text(size: 11pt, data.emptyText)))
-} else {
-  set table.cell(breakable: false)
-  // Typst lays out each run of pages apart, which needs far less memory and time than one long table.
-  for (index, rows) in data.rows.chunks(400).enumerate() {
-    if index > 0 { pagebreak() }
-    table(
-      columns: data.columns.map(column => column.width * 1fr),
-      align: left + horizon,
-      inset: (x: 1.4mm, y: 2mm),
-      stroke: (x: none, y: 0.5pt + colors.border),
-      fill: (_, row) => if row == 0 { colors.secondary },
-      table.header(..data.columns.map(column => text(weight: 600, fill: white, column.label))),
-      ..rows.flatten().map(render-cell),
-    )
-  }
-}
-
-#block(breakable: false, width: 100%, above: 6mm, radius: 3mm, stroke: 0.5pt + colors.border, inset: 4mm, stack(
-  spacing: 2.5mm,
-  ..if data.checkpoint != none {
-    (
-      text(weight: 600, "Fingerprint of checkpoint " + str(data.checkpoint.sequence)),
-      text(size: 9pt, fill: colors.secondary, data.checkpoint.fingerprint),
-      caption(
-        "The checkpoint seals this organisation's audit log up to this report. To check the records, ask for their audit archive and open it at "
-          + data.checkerUrl,
-      ),
-    )
-  },
-  ..data.notes.map(caption),
-))

@@ -1,14 +1,9 @@
 import { getQuizResults } from '@lanyard/domain/api/dashboard';
 import { getLocalisedText, type LocalisedText } from '@lanyard/domain/entities/moduleVersion';
-import type { Query } from 'firebase-admin/firestore';
 import { requireAdmin } from '../core/access';
-import { getOrganisationDocument } from '../core/documents';
+import { countDocuments, getOrganisationDocument } from '../core/documents';
 import { defineHandler } from '../core/feature';
 import { getRecordCollections } from '../records/collections';
-
-async function countDocuments(query: Query): Promise<number> {
-  return (await query.count().get()).data().count;
-}
 
 // Attempts belong to no site, so a supervisor cannot be given their sites' share of them.
 export const getQuizResultsHandler = defineHandler(

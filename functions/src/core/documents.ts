@@ -41,3 +41,7 @@ export async function listDocuments<T extends DocumentData>(
   const snapshot = await (transaction ? transaction.get(query) : query.get());
   return snapshot.docs.map((document) => document.data());
 }
+
+export async function countDocuments(query: Query): Promise<number> {
+  return (await query.count().get()).data().count;
+}

@@ -8,6 +8,15 @@ const publicKeySetSchema = z.object({
     .min(1),
 });
 
+function parseJson(text: string, context: z.RefinementCtx): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    context.addIssue('Invalid JSON');
+    return z.NEVER;
+  }
+}
+
 const environmentSchema = z.object({
   PUBLIC_ORIGIN: httpUrlSchema,
   MAIL_FROM: z.string().min(1),
@@ -16,10 +25,7 @@ const environmentSchema = z.object({
   OBJECT_STORE_ACCESS_KEY_ID: z.string().min(1),
   AI_BASE_URL: httpUrlSchema,
   AI_MODEL: z.string().min(1),
-  SIGNING_PUBLIC_KEYS: z
-    .string()
-    .transform((text): unknown => JSON.parse(text))
-    .pipe(publicKeySetSchema),
+  SIGNING_PUBLIC_KEYS: z.string().transform(parseJson).pipe(publicKeySetSchema),
   APP_LINK_PREFIX: z.string().min(1).default('lanyard://'),
   IOS_APP_ID: z.string().min(1),
   ANDROID_PACKAGE_NAME: z.string().min(1),

@@ -17,8 +17,12 @@ export interface ModuleRequest {
   moduleId: string;
 }
 
+export function getDrafts(context: Context) {
+  return getCollection<StoredDraft>(context.firestore, 'moduleDrafts');
+}
+
 export function getDraftReference(context: Context, moduleId: string) {
-  return getCollection<StoredDraft>(context.firestore, 'moduleDrafts').doc(moduleId);
+  return getDrafts(context).doc(moduleId);
 }
 
 /** Returns the module, if the caller is an admin of its organisation. */

@@ -6,7 +6,7 @@ import { getDocument } from '../core/documents';
 import { defineHandler } from '../core/feature';
 import { getTranslator, resolveLanguage } from '../locales/translate';
 import { renderPdf } from '../pdf/renderPdf';
-import { getActiveGroup } from './guards';
+import { getActiveGroup } from './groups';
 import { getActiveSiteCode } from './siteCodes';
 
 const POSTER_LANGUAGE_COUNT = 7;

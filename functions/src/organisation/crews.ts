@@ -4,7 +4,7 @@ import { writeAuditEvent } from '../audit/writeAuditEvent';
 import { requireAdmin } from '../core/access';
 import { findDocument, getOrganisationDocument } from '../core/documents';
 import { defineHandler } from '../core/feature';
-import { getActiveGroup, requireUnusedName } from './guards';
+import { getActiveGroup, requireUnusedName } from './groups';
 import { deriveId } from './requestIds';
 
 export const createCrewHandler = defineHandler(createCrew, ({ orgId, siteId, requestId, name }, context) =>

@@ -4,7 +4,7 @@ import { writeAuditEvent } from '../audit/writeAuditEvent';
 import { requireAdmin } from '../core/access';
 import { findDocument, getOrganisationDocument } from '../core/documents';
 import { defineHandler } from '../core/feature';
-import { requireUnusedName } from './guards';
+import { requireUnusedName } from './groups';
 import { deriveId } from './requestIds';
 
 export const createJobRoleHandler = defineHandler(createJobRole, ({ orgId, requestId, name }, context) =>

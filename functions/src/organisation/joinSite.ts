@@ -12,7 +12,7 @@ import {
   requireNotRemoved,
   saveMembership,
 } from '../people/memberships';
-import { getActiveCrew, getActiveGroup } from './guards';
+import { getActiveCrew, getActiveGroup } from './groups';
 import { resolveSiteCode } from './siteCodes';
 
 async function hasActiveJobRole(context: Context, { jobRoleId }: Membership): Promise<boolean> {

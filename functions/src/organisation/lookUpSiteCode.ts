@@ -6,7 +6,7 @@ import type { Context } from '../core/context';
 import { findDocument, getDocument, listDocuments } from '../core/documents';
 import { defineHandler } from '../core/feature';
 import { getMembershipReference, requireNotRemoved } from '../people/memberships';
-import type { Group } from './guards';
+import type { Group } from './groups';
 import { resolveSiteCode } from './siteCodes';
 
 async function listOptions<T extends Group>(query: Query<T, T>) {

@@ -1,6 +1,7 @@
 import { useTestBackend } from '@lanyard/dev/testing/backend/useTestBackend';
 import type { Callable } from '@lanyard/domain/api/callable';
 import * as api from '@lanyard/domain/api/organisation';
+import { FieldValue } from 'firebase-admin/firestore';
 import { extractText } from 'unpdf';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { getDocument, listDocuments } from '../core/documents';
@@ -107,6 +108,26 @@ describe('sites', () => {
     await expect(createSite({ name: ' harbour  TOWER' })).rejects.toMatchObject({ code: 'name-taken' });
   });
 
+  it('refuses the name of a site that was stored without a nameKey', async () => {
+    await collections.sites.doc(org.siteId).update({ nameKey: FieldValue.delete() });
+
+    await expect(createSite({ name: 'HARBOUR TOWER' })).rejects.toMatchObject({ code: 'name-taken' });
+  });
+
+  it('refuses the new name of a renamed site', async () => {
+    await callAs(org.adminId, api.updateSite, { ...SITE_FIELDS, orgId: org.orgId, siteId: org.siteId });
+
+    await expect(createSite()).rejects.toMatchObject({ code: 'name-taken' });
+  });
+
+  it("refuses to rename a site to a new site's name", async () => {
+    await createSite();
+
+    await expect(
+      callAs(org.adminId, api.updateSite, { ...SITE_FIELDS, orgId: org.orgId, siteId: org.siteId }),
+    ).rejects.toMatchObject({ code: 'name-taken' });
+  });
+
   it('changes the name and time zone', async () => {
     await callAs(org.adminId, api.updateSite, { ...SITE_FIELDS, orgId: org.orgId, siteId: org.siteId });
 
@@ -143,29 +164,41 @@ describe('regenerateSiteCode', () => {
 });
 
 describe('crews and job roles', () => {
-  it('creates and renames a crew', async () => {
-    const { orgId, siteId, adminId } = org;
-    const { crewId } = await callAs(adminId, api.createCrew, {
-      orgId,
-      siteId,
-      name: 'Steel',
-      requestId: 'request1',
-    });
-    await callAs(adminId, api.renameCrew, { orgId, crewId, name: 'Steel fixers' });
+  const callAsAdmin = (callable, fields) =>
+    callAs(org.adminId, callable, { orgId: org.orgId, requestId: 'request1', ...fields });
 
-    expect(await getDocument(collections.crews.doc(crewId))).toMatchObject({ siteId, name: 'Steel fixers' });
+  it('creates a crew at its site', async () => {
+    const { crewId } = await callAsAdmin(api.createCrew, { siteId: org.siteId, name: 'Steel' });
+
+    expect(await getDocument(collections.crews.doc(crewId))).toMatchObject({
+      siteId: org.siteId,
+      name: 'Steel',
+    });
   });
 
-  it('creates and renames a job role', async () => {
-    const { orgId, adminId } = org;
-    const { jobRoleId } = await callAs(adminId, api.createJobRole, {
-      orgId,
-      name: 'Dogger',
-      requestId: 'request1',
-    });
-    await callAs(adminId, api.renameJobRole, { orgId, jobRoleId, name: 'Rigger' });
+  it('renames a crew', async () => {
+    const { id: crewId } = await fixtures.createCrew(org.site);
 
-    expect(await getDocument(collections.jobRoles.doc(jobRoleId))).toMatchObject({ orgId, name: 'Rigger' });
+    await callAsAdmin(api.renameCrew, { crewId, name: 'Steel fixers' });
+
+    expect(await getDocument(collections.crews.doc(crewId))).toMatchObject({ name: 'Steel fixers' });
+  });
+
+  it('creates a job role', async () => {
+    const { jobRoleId } = await callAsAdmin(api.createJobRole, { name: 'Dogger' });
+
+    expect(await getDocument(collections.jobRoles.doc(jobRoleId))).toMatchObject({
+      orgId: org.orgId,
+      name: 'Dogger',
+    });
+  });
+
+  it('renames a job role', async () => {
+    const { id: jobRoleId } = await fixtures.createJobRole(org.orgId);
+
+    await callAsAdmin(api.renameJobRole, { jobRoleId, name: 'Rigger' });
+
+    expect(await getDocument(collections.jobRoles.doc(jobRoleId))).toMatchObject({ name: 'Rigger' });
   });
 });
 

@@ -5,7 +5,7 @@ import { requireAdmin } from '../core/access';
 import { getCollection } from '../core/collections';
 import { getOrganisationDocument, listDocuments } from '../core/documents';
 import { defineHandler } from '../core/feature';
-import type { Group } from './guards';
+import type { Group } from './groups';
 
 /** An assignment's `siteId` covers both the site's own assignments and those of its crews. */
 const ENTITY_TYPES = {

@@ -1,64 +1,77 @@
 import { createSite, regenerateSiteCode, updateSite } from '@lanyard/domain/api/organisation';
-import { SCHEMA_VERSION } from '@lanyard/domain/fields';
+import { getNameKey, SCHEMA_VERSION } from '@lanyard/domain/fields';
 import { writeAuditEvent } from '../audit/writeAuditEvent';
 import { requireAdmin } from '../core/access';
 import { findDocument, getOrganisationDocument } from '../core/documents';
 import { defineHandler } from '../core/feature';
-import { requireUnusedName } from './guards';
 import { deriveId } from './requestIds';
 import { getActiveSiteCode, issueSiteCode } from './siteCodes';
+import { addMissingNameKeys, requireUnusedSiteName } from './siteNames';
 
-export const createSiteHandler = defineHandler(createSite, ({ orgId, requestId, name, timeZone }, context) =>
-  context.firestore.runTransaction(async (transaction) => {
-    const { sites } = context.collections;
-    const admin = await requireAdmin(context, orgId, transaction);
-    const siteId = deriveId(context, orgId, requestId);
-    if (await findDocument(sites.doc(siteId), transaction)) {
-      return { siteId, code: await getActiveSiteCode(context, siteId, transaction) };
-    }
-    await requireUnusedName(sites.where('orgId', '==', orgId), { id: siteId, name }, transaction);
+export const createSiteHandler = defineHandler(
+  createSite,
+  async ({ orgId, requestId, name, timeZone }, context) => {
+    await requireAdmin(context, orgId);
+    await addMissingNameKeys(context, orgId);
 
-    const code = await issueSiteCode(context, transaction, { id: siteId, orgId });
-    transaction.create(sites.doc(siteId), {
-      id: siteId,
-      schemaVersion: SCHEMA_VERSION,
-      orgId,
-      name,
-      timeZone,
-      codeRotatedAt: context.getNow().toISOString(),
-      archived: false,
+    return context.firestore.runTransaction(async (transaction) => {
+      const { sites } = context.collections;
+      const admin = await requireAdmin(context, orgId, transaction);
+      const siteId = deriveId(context, orgId, requestId);
+      if (await findDocument(sites.doc(siteId), transaction)) {
+        return { siteId, code: await getActiveSiteCode(context, siteId, transaction) };
+      }
+      await requireUnusedSiteName(context, { id: siteId, orgId, name }, transaction);
+
+      const code = await issueSiteCode(context, transaction, { id: siteId, orgId });
+      transaction.create(sites.doc(siteId), {
+        id: siteId,
+        schemaVersion: SCHEMA_VERSION,
+        orgId,
+        name,
+        nameKey: getNameKey(name),
+        timeZone,
+        codeRotatedAt: context.getNow().toISOString(),
+        archived: false,
+      });
+      writeAuditEvent(context, transaction, {
+        orgId,
+        type: 'site.created',
+        entityId: siteId,
+        actor: admin,
+        siteIds: [siteId],
+        details: { siteName: name, timeZone },
+      });
+      return { siteId, code };
     });
-    writeAuditEvent(context, transaction, {
-      orgId,
-      type: 'site.created',
-      entityId: siteId,
-      actor: admin,
-      siteIds: [siteId],
-      details: { siteName: name, timeZone },
-    });
-    return { siteId, code };
-  }),
+  },
 );
 
-export const updateSiteHandler = defineHandler(updateSite, ({ orgId, siteId, name, timeZone }, context) =>
-  context.firestore.runTransaction(async (transaction) => {
-    const { sites } = context.collections;
-    const admin = await requireAdmin(context, orgId, transaction);
-    const site = await getOrganisationDocument(sites.doc(siteId), orgId, transaction);
-    if (site.name === name && site.timeZone === timeZone) return {};
-    await requireUnusedName(sites.where('orgId', '==', orgId), { id: siteId, name }, transaction);
+export const updateSiteHandler = defineHandler(
+  updateSite,
+  async ({ orgId, siteId, name, timeZone }, context) => {
+    await requireAdmin(context, orgId);
+    await addMissingNameKeys(context, orgId);
 
-    transaction.update(sites.doc(siteId), { name, timeZone });
-    writeAuditEvent(context, transaction, {
-      orgId,
-      type: 'site.updated',
-      entityId: siteId,
-      actor: admin,
-      siteIds: [siteId],
-      details: { siteName: name, previousName: site.name, timeZone },
+    return context.firestore.runTransaction(async (transaction) => {
+      const { sites } = context.collections;
+      const admin = await requireAdmin(context, orgId, transaction);
+      const site = await getOrganisationDocument(sites.doc(siteId), orgId, transaction);
+      if (site.name === name && site.timeZone === timeZone) return {};
+      await requireUnusedSiteName(context, { id: siteId, orgId, name }, transaction);
+
+      transaction.update(sites.doc(siteId), { name, nameKey: getNameKey(name), timeZone });
+      writeAuditEvent(context, transaction, {
+        orgId,
+        type: 'site.updated',
+        entityId: siteId,
+        actor: admin,
+        siteIds: [siteId],
+        details: { siteName: name, previousName: site.name, timeZone },
+      });
+      return {};
     });
-    return {};
-  }),
+  },
 );
 
 export const regenerateSiteCodeHandler = defineHandler(

@@ -2,7 +2,7 @@ import type { Assignment } from '@lanyard/domain/entities/assignment';
 import type { Completion } from '@lanyard/domain/entities/completion';
 import type { Membership } from '@lanyard/domain/entities/membership';
 import type { Context } from '../core/context';
-import { listWhereIn } from '../reports/batchedReads';
+import { listWhereIn } from '../records/batchedReads';
 
 /** A tampered record can hold any value, and must fail its own check rather than the query. */
 function listDistinctIds(ids: (string | null)[]): string[] {

@@ -1,4 +1,4 @@
-import type { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
+import type { CompileDocArgs, NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
 import { readFile } from 'node:fs/promises';
 import { getAssetPath, getPackageFilePath } from '../assets';
 
@@ -31,6 +31,12 @@ const FONT_FAMILIES = {
 };
 const FONT_WEIGHTS = ['400Regular', '600SemiBold'];
 
+/** Tags take more time and memory than the rest of a long table. */
+const PDF_OPTIONS = { pdfTags: false };
+
+/** Content that a template can read as if it were in `functions/assets/`, by relative path. */
+type VirtualFiles = Record<string, Buffer>;
+
 let compilerPromise: Promise<NodeCompiler> | undefined;
 
 async function createCompiler(): Promise<NodeCompiler> {
@@ -45,20 +51,38 @@ async function createCompiler(): Promise<NodeCompiler> {
   return NodeCompiler.create({ workspace: getAssetPath(''), fontArgs: [{ fontBlobs }] });
 }
 
+/** `render` is synchronous, so that concurrent requests never see each other's `files`. */
+async function runCompiler<T>(render: (compiler: NodeCompiler) => T, files: VirtualFiles = {}): Promise<T> {
+  compilerPromise ??= createCompiler();
+  const compiler = await compilerPromise;
+  try {
+    for (const [path, content] of Object.entries(files)) compiler.mapShadow(getAssetPath(path), content);
+    return render(compiler);
+  } finally {
+    compiler.resetShadow();
+    // Typst memoises layout without a bound.
+    compiler.evictCache(0);
+  }
+}
+
+function getCompileArguments(templatePath: string, data: object): CompileDocArgs {
+  return { mainFilePath: getAssetPath(templatePath), inputs: { data: JSON.stringify(data) } };
+}
+
 /**
  * Renders the Typst template at `templatePath`, relative to `functions/assets/`. The template receives `data`
  * as JSON and never as markup, so users' text stays text.
  */
-export async function renderPdf(templatePath: string, data: object): Promise<Buffer> {
-  compilerPromise ??= createCompiler();
-  const compiler = await compilerPromise;
-  try {
-    return compiler.pdf(
-      { mainFilePath: getAssetPath(templatePath), inputs: { data: JSON.stringify(data) } },
-      { pdfTags: false },
-    );
-  } finally {
-    // Typst memoises layout without a bound.
-    compiler.evictCache(0);
-  }
+export function renderPdf(templatePath: string, data: object, files?: VirtualFiles): Promise<Buffer> {
+  return runCompiler((compiler) => compiler.pdf(getCompileArguments(templatePath, data), PDF_OPTIONS), files);
+}
+
+/** Like `renderPdf`. It also returns the value of the template's `<result>` metadata. */
+export function renderPdfPart<Result>(templatePath: string, data: object) {
+  return runCompiler((compiler) => {
+    const compileArguments = getCompileArguments(templatePath, data);
+    const [result]: [Result] = compiler.query(compileArguments, { selector: '<result>', field: 'value' });
+    // The layout is memoised. A document from `compile` would keep its native memory until garbage collection.
+    return { pdf: compiler.pdf(compileArguments, PDF_OPTIONS), result };
+  });
 }

@@ -15,7 +15,7 @@ import { defineHandler } from '../core/feature';
 import { checkRateLimit, type RateLimit } from '../core/rateLimit';
 import { getTranslator, resolveLanguage } from '../locales/translate';
 import { sendMails, type Mail } from '../mail/sendMail';
-import { getActiveSites } from '../organisation/guards';
+import { getActiveSites } from '../organisation/groups';
 import { getInvitations } from './invitations';
 import { getMembershipReference } from './memberships';
 

@@ -7,7 +7,7 @@ import { requireAdmin } from '../core/access';
 import type { Context, UserContext } from '../core/context';
 import { findDocument, getOrganisationDocument, listDocuments } from '../core/documents';
 import { createRefusal, defineHandler } from '../core/feature';
-import { getActiveSites } from '../organisation/guards';
+import { getActiveSites } from '../organisation/groups';
 import { getMembershipReference, requireNotRemoved, saveMembership } from './memberships';
 
 interface AccessChange {
@@ -100,6 +100,11 @@ export const reinstateMemberHandler = defineHandler(reinstateMember, (target, co
     if (!user || user.deletionRequestedAt !== null) {
       throw createRefusal(reinstateMember, 'account-deleted', 'the account of userId is deleted');
     }
-    return { member: { ...member, status: 'active' }, event: { type: 'member.reinstated' } };
+    // `updateProfile` skips a removed membership, and the member's next records take their name from it.
+    const { displayName, preferredLanguage } = user;
+    return {
+      member: { ...member, status: 'active', displayName, preferredLanguage },
+      event: { type: 'member.reinstated' },
+    };
   }),
 );

@@ -2,6 +2,7 @@ import { useTestBackend } from '@lanyard/dev/testing/backend/useTestBackend';
 import type { Callable } from '@lanyard/domain/api/callable';
 import { joinSite } from '@lanyard/domain/api/organisation';
 import * as api from '@lanyard/domain/api/people';
+import { updateProfile } from '@lanyard/domain/api/profile';
 import type { Role } from '@lanyard/domain/entities/membership';
 import type { MemberChange } from '@lanyard/domain/people/memberChange';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -202,6 +203,15 @@ describe('reinstateMember', () => {
       role: 'worker',
       siteIds: [org.siteId],
     });
+  });
+
+  it('takes the name that the person chose while they were removed', async () => {
+    await removeMember(org.adminId, org.workerId);
+    await callAs(org.workerId, updateProfile, { displayName: 'Minh Trần' });
+
+    await reinstateMember(org.workerId);
+
+    expect((await getMember(org.workerId)).displayName).toBe('Minh Trần');
   });
 
   it('refuses a member whose account is deleted', async () => {

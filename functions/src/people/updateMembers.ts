@@ -7,7 +7,7 @@ import { requireRole } from '../core/access';
 import type { Context } from '../core/context';
 import { getOrganisationDocument, listDocuments } from '../core/documents';
 import { createRefusal, defineHandler } from '../core/feature';
-import { getActiveCrew, getActiveGroup } from '../organisation/guards';
+import { getActiveCrew, getActiveGroup } from '../organisation/groups';
 import { getMembershipReference, requireNotRemoved, saveMembership } from './memberships';
 
 const EVENT_TYPES: Record<MemberChange['type'], AuditEventInput['type']> = {

@@ -5,6 +5,7 @@ import { writeAuditEvent } from '../audit/writeAuditEvent';
 import type { UserContext } from '../core/context';
 import { findDocument, getDocument, listDocuments } from '../core/documents';
 import { createRefusal } from '../core/feature';
+import { getDrafts } from '../modules/drafts';
 import { writeDraftOwner } from '../modules/transferDraftOwnership';
 import { saveMembership } from '../people/memberships';
 import { deleteSsoConnection, getSsoConnections } from '../sso/ssoConnections';
@@ -48,10 +49,7 @@ async function prepareDraftHandover(
   admin: Membership,
   successor: Membership,
 ): Promise<Write> {
-  const query = context.firestore
-    .collection('moduleDrafts')
-    .where('orgId', '==', admin.orgId)
-    .where('ownerId', '==', admin.userId);
+  const query = getDrafts(context).where('orgId', '==', admin.orgId).where('ownerId', '==', admin.userId);
   const { docs } = await transaction.get(query.select());
   const modules = await Promise.all(
     docs.map(({ id }) => getDocument(context.collections.modules.doc(id), transaction)),

@@ -1,7 +1,7 @@
 import { previewDeletion } from '@lanyard/domain/api/profile';
 import { addDaysToDate } from '@lanyard/domain/dates';
 import type { Completion } from '@lanyard/domain/entities/completion';
-import { groupBy } from '@lanyard/domain/passport/groupBy';
+import { groupBy } from '@lanyard/domain/collections';
 import { getRetainUntil } from '@lanyard/domain/records/retention';
 import type { Context } from '../core/context';
 import { getDocument, listDocuments } from '../core/documents';

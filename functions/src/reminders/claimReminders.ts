@@ -1,23 +1,15 @@
 import { ApiError } from '@lanyard/domain/api/callable';
 import { getLocalDate } from '@lanyard/domain/dates';
-import type { Assignment } from '@lanyard/domain/entities/assignment';
 import { getMembershipId, type Membership } from '@lanyard/domain/entities/membership';
 import type { Site } from '@lanyard/domain/entities/site';
 import { getRequirements, type Requirement } from '@lanyard/domain/training/requirements';
 import { writeAuditEvent } from '../audit/writeAuditEvent';
 import type { Context } from '../core/context';
+import { readTraining } from './readTraining';
 
 export interface Reminder {
   member: Membership;
   requirements: Requirement[];
-}
-
-interface ReminderRequest {
-  manager: Membership;
-  userIds: string[];
-  /** The sites that `manager` manages. */
-  sites: Site[];
-  assignments: Assignment[];
 }
 
 function wasRemindedToday({ remindedAt, siteIds }: Membership, sites: Site[], now: Date): boolean {
@@ -35,7 +27,7 @@ function getSiteIds(reminders: Reminder[]): string[] {
 }
 
 /** Sets `remindedAt` in a transaction, so that two managers who remind at once send one mail. */
-export function claimReminders(context: Context, { manager, userIds, sites, assignments }: ReminderRequest) {
+export function claimReminders(context: Context, manager: Membership, userIds: string[]) {
   const { orgId } = manager;
   const { memberships } = context.collections;
   const references = [...new Set(userIds)].map((userId) => memberships.doc(getMembershipId(orgId, userId)));
@@ -43,6 +35,8 @@ export function claimReminders(context: Context, { manager, userIds, sites, assi
   return context.firestore.runTransaction(async (transaction) => {
     const now = context.getNow();
     const members = (await transaction.getAll(...references)).flatMap((snapshot) => snapshot.data() ?? []);
+    // Read outside the transaction, which then locks no document that other members share.
+    const { sites, assignments } = await readTraining(context, manager, members);
     const isSupervised = (member: Membership) => sites.some((site) => member.siteIds.includes(site.id));
     if (manager.role !== 'admin' && members.filter(isSupervised).length < references.length) {
       throw new ApiError('permission-denied', 'userIds names a person outside the supervised sites');

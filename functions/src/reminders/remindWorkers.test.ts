@@ -37,6 +37,26 @@ it('keeps markup in a title as text', async () => {
   expect((await listMessages())[0].html).toContain('&#60;b&#62;x&#60;/b&#62;');
 });
 
+it("reminds a worker of their job role's and their crew's training", async () => {
+  const { fixtures } = backend;
+  const { orgId, site, remind } = await setUp();
+  const [jobRole, crew] = await Promise.all([fixtures.createJobRole(orgId), fixtures.createCrew(site)]);
+  const assign = async (title, fields) =>
+    fixtures.assignModule(await fixtures.publishModule(orgId, { title: { en: title } }), site.id, fields);
+  await assign('Rigging', { targetType: 'role', targetId: jobRole.id, siteId: null });
+  await assign('Formwork', { targetType: 'crew', targetId: crew.id, siteId: site.id });
+  const { userId } = await fixtures.createMember(orgId, {
+    siteIds: [site.id],
+    crewIds: [crew.id],
+    jobRoleId: jobRole.id,
+  });
+
+  await remind(undefined, userId);
+
+  const [{ text }] = backend.inbox.listMessages(`${userId}@example.com`);
+  expect(text.match(/^- .*/gm).sort()).toEqual(['- Formwork', '- Rigging', '- Working at heights']);
+});
+
 it('sends one mail when two managers remind at once', async () => {
   const { adminId, remind, listMessages } = await setUp();
 

@@ -2,7 +2,7 @@ import type { ReportRow } from '@lanyard/domain/api/reports';
 import { formatDate } from '@lanyard/domain/format';
 import { renderSignatureSvg } from '../pdf/renderSignatureSvg';
 import { getRecordCollections } from '../records/collections';
-import { readByIds } from './batchedReads';
+import { readByIds } from '../records/batchedReads';
 import { listScopeLines } from './describeScope';
 
 import { renderReportPdf, type Cell } from './renderReportPdf';

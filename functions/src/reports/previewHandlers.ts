@@ -4,7 +4,7 @@ import type { Context } from '../core/context';
 import { listDocuments } from '../core/documents';
 import { defineHandler } from '../core/feature';
 import { getRecordCollections } from '../records/collections';
-import { readAll } from './batchedReads';
+import { readAll } from '../records/batchedReads';
 import { countRows, createReportQueries, listRows } from './reportQueries';
 
 const PREVIEW_ROW_COUNT = 20;

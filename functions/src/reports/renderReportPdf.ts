@@ -2,8 +2,8 @@ import { formatInstant } from '@lanyard/domain/format';
 import { LINK_PATHS } from '@lanyard/domain/links';
 import { formatAbn } from '@lanyard/domain/organisation/abn';
 import { readAssetText } from '../pages/pageAssets';
-import { renderPdf } from '../pdf/renderPdf';
 import { createCheckpoint } from '../records/createCheckpoint';
+import { renderInParts } from './renderInParts';
 import type { ReportJob } from './reportJob';
 
 /** Text, text that stands out in red, or a drawn signature. */
@@ -36,12 +36,11 @@ function allowLineBreaks(cell: Cell): Cell {
 /** Call it after reading the rows, so that the checkpoint whose fingerprint it prints covers them. */
 export async function renderReportPdf(
   { context, organisation, scope, createdAt }: ReportJob,
-  table: ReportTable,
+  { rows, ...table }: ReportTable,
 ): Promise<Buffer> {
   const checkpoint = await createCheckpoint(context, organisation.id);
-  return renderPdf('reports/report.typ', {
+  const data = {
     ...table,
-    rows: table.rows.map((row) => row.map(allowLineBreaks)),
     figures: table.figures.map(([label, value]) => [label, value.toLocaleString('en-AU')]),
     organisationName: organisation.name,
     abn: organisation.abn && formatAbn(organisation.abn),
@@ -49,5 +48,9 @@ export async function renderReportPdf(
     checkpoint: checkpoint && { sequence: checkpoint.sequence, fingerprint: checkpoint.hash },
     checkerUrl: context.settings.publicOrigin + LINK_PATHS.checkArchive,
     logoSvg: readAssetText('pages/logo.svg'),
-  });
+  };
+  return renderInParts(
+    data,
+    rows.map((row) => row.map(allowLineBreaks)),
+  );
 }

@@ -2,8 +2,9 @@ import { reportRowSchema, type ReportFilters, type ReportRow } from '@lanyard/do
 import type { Completion } from '@lanyard/domain/entities/completion';
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { Context } from '../core/context';
+import { countDocuments } from '../core/documents';
 import { getRecordCollections } from '../records/collections';
-import { IN_FILTER_SIZE, readAll, splitIntoChunks } from './batchedReads';
+import { IN_FILTER_SIZE, readAll, splitIntoChunks } from '../records/batchedReads';
 
 export type ReportQuery = Query<Completion, Completion>;
 
@@ -45,7 +46,7 @@ export async function createReportQueries(
 }
 
 export async function countRows(queries: ReportQuery[]): Promise<number> {
-  const counts = await readAll(queries, async (query) => [(await query.count().get()).data().count]);
+  const counts = await readAll(queries, async (query) => [await countDocuments(query)]);
   return counts.reduce((total, count) => total + count, 0);
 }
 

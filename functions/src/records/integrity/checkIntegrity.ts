@@ -7,6 +7,7 @@ import {
 } from '@lanyard/domain/api/records';
 import { deduplicateFindings } from '@lanyard/domain/records/findings';
 import { requireAdmin } from '../../core/access';
+import { countDocuments } from '../../core/documents';
 import { defineHandler, type RuntimeOptions } from '../../core/feature';
 import { getRecordCollections } from '../collections';
 import { CHECKPOINT_SECRETS, createCheckpoint } from '../createCheckpoint';
@@ -40,11 +41,11 @@ export const startIntegrityCheckHandler = defineHandler(
     const { auditEvents, moduleVersions } = context.collections;
     const counts = await Promise.all(
       [auditEvents, completions, attempts, moduleVersions].map((collection) =>
-        collection.where('orgId', '==', orgId).count().get(),
+        countDocuments(collection.where('orgId', '==', orgId)),
       ),
     );
     return {
-      totalCount: counts.reduce((total, snapshot) => total + snapshot.data().count, 0),
+      totalCount: counts.reduce((total, count) => total + count, 0),
       latestCheckpoint: summariseCheckpoint(latestCheckpoint),
     };
   },

@@ -1,4 +1,9 @@
 import { useTestBackend } from '@lanyard/dev/testing/backend/useTestBackend';
+import { buildTextPdf } from '@lanyard/dev/testing/documents/buildPdf';
+import { uploadSourceDocument } from '@lanyard/dev/testing/documents/uploadSourceDocument';
+import { createDraftModule } from '@lanyard/dev/testing/modules/createDraftModule';
+import { removeMember } from '@lanyard/domain/api/people';
+import { deleteAccount } from '@lanyard/domain/api/profile';
 import type { Completion } from '@lanyard/domain/entities/completion';
 import { getRecordEventId } from '@lanyard/domain/records/recordHashes';
 import { beforeEach, expect, it, vi } from 'vitest';
@@ -53,13 +58,31 @@ it("leaves the person's id, name and coordinates in no collection", async () => 
   }
 });
 
-it('keeps the completion and deletes its signature', async () => {
+it("removes a former admin's id from their uploads and drafts on its first run", async () => {
+  const { orgId } = scenario;
+  const { userId } = await backend.fixtures.createMember(orgId, { role: 'admin' });
+  await uploadSourceDocument(backend, { orgId, adminId: userId }, await buildTextPdf(1));
+  await createDraftModule(backend, { orgId, adminId: userId });
+  await backend.callAs(scenario.adminId, removeMember, { orgId, userId });
+  await backend.callAs(userId, deleteAccount, {});
+
+  await runJobAt('2027-03-11T00:00:00Z');
+
+  expect(await listCollectionsContaining(userId)).toEqual(['auditEvents', 'deletionRequests', 'memberships']);
+});
+
+it('keeps the completion', async () => {
   await runJobAt(AFTER_RETENTION);
 
   expect(await getDocument(scenario.completions.doc(completion.id))).toMatchObject({
     userId: null,
     scorePct: 100,
   });
+});
+
+it('deletes the signature', async () => {
+  await runJobAt(AFTER_RETENTION);
+
   expect(await findDocument(scenario.signatures.doc(completion.id))).toBeUndefined();
 });
 

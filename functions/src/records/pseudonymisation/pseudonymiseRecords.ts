@@ -6,6 +6,7 @@ import { listDocuments } from '../../core/documents';
 import { logError } from '../../core/errors';
 import type { ScheduleHandler } from '../../core/feature';
 import { getRecordCollections } from '../collections';
+import { eraseUserReferences } from './eraseUserReferences';
 import { listPersonalRecordSources, type PersonalRecord, type PersonalRecordSource } from './personalRecords';
 
 const BATCH_RECORD_COUNT = 100;
@@ -56,6 +57,7 @@ async function deleteUnreferencedMembership(
 
 /** Returns the earliest `retainUntil` of the records that still name the person. */
 async function pseudonymisePerson(context: Context, userId: string): Promise<string | undefined> {
+  await eraseUserReferences(context, userId);
   const memberships = await listDocuments(context.collections.memberships.where('userId', '==', userId));
   const sources = listPersonalRecordSources(context, userId, memberships);
 

@@ -14,7 +14,7 @@ import { createHash } from 'node:crypto';
 import { createRefusal } from '../../core/feature';
 import { getObjectStore } from '../../core/objectStore';
 import { signHash } from '../../records/signing';
-import { splitIntoChunks } from '../batchedReads';
+import { splitIntoChunks } from '../../records/batchedReads';
 import { createCsv } from '../createCsv';
 import { listScopeLines } from '../describeScope';
 import type { ReportFile, ReportJob } from '../reportJob';

@@ -11,7 +11,7 @@ import type { Context } from '../../core/context';
 import { getRecordCollections } from '../../records/collections';
 import { createCheckpoint } from '../../records/createCheckpoint';
 import { listRecords } from '../../records/readDocuments';
-import { listWhereIn, readByIds } from '../batchedReads';
+import { listWhereIn, readByIds } from '../../records/batchedReads';
 import { createCheckedQueries, type ReportJob } from '../reportJob';
 import { listCompletions } from '../reportQueries';
 

@@ -9,3 +9,7 @@ export function groupBy<T>(items: T[], getKey: (item: T) => string): [T, ...T[]]
   }
   return [...groupsByKey.values()];
 }
+
+export function indexById<T extends { id: string }>(items: T[]): Map<string, T> {
+  return new Map(items.map((item) => [item.id, item]));
+}

@@ -1,6 +1,7 @@
 import { ApiError } from '@lanyard/domain/api/callable';
 import type { Crew } from '@lanyard/domain/entities/crew';
 import type { Site } from '@lanyard/domain/entities/site';
+import { getNameKey } from '@lanyard/domain/fields';
 import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 import type { Context } from '../core/context';
 import { getOrganisationDocument, listDocuments } from '../core/documents';
@@ -34,7 +35,7 @@ export async function requireUnusedName<T extends Group>(
   transaction: Transaction,
 ): Promise<void> {
   const duplicate = (await listDocuments(siblings, transaction)).find(
-    (sibling) => sibling.id !== id && sibling.name.toLowerCase() === name.toLowerCase(),
+    (sibling) => sibling.id !== id && getNameKey(sibling.name) === getNameKey(name),
   );
   if (duplicate) {
     throw new ApiError('name-taken', `name is already used by id "${duplicate.id}"`, {

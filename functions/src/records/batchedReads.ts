@@ -1,6 +1,6 @@
 import type { CollectionReference, DocumentData, Query } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
-import { listRecords, readDocuments } from '../records/readDocuments';
+import { listRecords, readDocuments } from './readDocuments';
 
 /** Firestore allows 30 values in an `in` filter. */
 export const IN_FILTER_SIZE = 30;

@@ -1,0 +1,54 @@
+import { startHttpServer } from '@lanyard/dev/servers/localServer';
+import { LOOPBACK_HOST } from '@lanyard/dev/stack/constants';
+import express from 'express';
+import { afterAll, expect, it } from 'vitest';
+import { createCloudFunctions } from '../createCloudFunctions';
+
+const { callables } = createCloudFunctions(() => ({
+  callables: [{ name: 'updateProfile', call: async () => ({}) }],
+}));
+const server = await startHttpServer(
+  { host: LOOPBACK_HOST, port: 0 },
+  express().post('/:name', express.json({ limit: '1mb' }), (request, response) =>
+    callables[request.params.name](request, response),
+  ),
+);
+afterAll(server.stop);
+
+async function postData(name: string, dataJson: string) {
+  const response = await fetch(`${server.url}/${name}`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: `{"data":${dataJson}}`,
+  });
+  return { status: response.status, ...(await response.json()) };
+}
+
+function nestArrays(depth: number): string {
+  return '['.repeat(depth) + ']'.repeat(depth);
+}
+
+it('refuses an unknown @type at every callable', async () => {
+  const names = Object.keys(callables);
+
+  const responses = await Promise.all(names.map((name) => postData(name, '{"@type":"unknown"}')));
+
+  expect(names.filter((_, index) => responses[index].status !== 400)).toEqual([]);
+});
+
+it.each([
+  ['an unknown @type in an array', '{"a":[{"@type":"unknown"}]}', '"@type"'],
+  ['an unknown @type under __proto__', '{"__proto__":{"@type":"unknown"}}', '"@type"'],
+  ['an integer without a value', '{"@type":"type.googleapis.com/google.protobuf.Int64Value"}', '"@type"'],
+  ['33 levels', nestArrays(33), 'more than 32 levels'],
+  ['enough levels to overflow the stack', nestArrays(100_000), 'more than 32 levels'],
+])('refuses %s and names the cause', async (_label, dataJson, cause) => {
+  expect(await postData('updateProfile', dataJson)).toMatchObject({
+    status: 400,
+    error: { message: expect.stringContaining(cause), details: { code: 'invalid-request' } },
+  });
+});
+
+it('passes 32 levels to the handler', async () => {
+  expect(await postData('updateProfile', nestArrays(32))).toEqual({ status: 200, result: {} });
+});
