@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { captureScreen, expect } from '../support';
 
 export interface ScreenPath {
   tab: string;
@@ -18,5 +19,16 @@ export async function openScreen(page: Page, { tab, buttons = [] }: ScreenPath):
 
 /** Returns from `openScreen` to the tab. */
 export async function closeScreen(page: Page, { buttons = [] }: ScreenPath): Promise<void> {
-  for (let depth = buttons.length; depth > 0; depth--) await pressButton(page, /^Back$/);
+  for (let depth = buttons.length; depth > 0; depth--) await pressButton(page, /^(Back|Close)$/);
+}
+
+/** Captures the screen once it shows `text`. */
+export async function captureWhenVisible(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+  options?: Parameters<typeof captureScreen>[2],
+): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible({ timeout: 60_000 });
+  await captureScreen(page, name, options);
 }

@@ -2,17 +2,20 @@ import type { Page } from '@playwright/test';
 import { captureScreen, expect, failRequests, goOffline, holdRequests, signInAs, test } from '../support';
 import { ports } from '../support/addresses';
 import { backend } from '../support/backend';
+import { closeScreen, openScreen } from './adminNavigation';
 
-/** `link` names the button on the tab that opens the screen. */
 const SCREENS = [
   { name: 'dashboard/tab', tab: 'Dashboard' },
   { name: 'modules/list', tab: 'Modules' },
   { name: 'assignments/list', tab: 'Assignments' },
+  { name: 'assignments/form', tab: 'Assignments', buttons: ['Assign training'] },
   { name: 'reports/tab', tab: 'Reports' },
   { name: 'organisation/tab', tab: 'Organisation' },
-  { name: 'people/list', tab: 'Organisation', link: /^People/ },
-  { name: 'records/log', tab: 'Organisation', link: /^Audit log/ },
-  { name: 'sso/settings', tab: 'Organisation', link: /^Single sign-on/ },
+  { name: 'organisation/edit', tab: 'Organisation', buttons: [/^Organisation details/] },
+  { name: 'people/list', tab: 'Organisation', buttons: [/^People/] },
+  { name: 'people/invite', tab: 'Organisation', buttons: [/^People/, 'Invite people'] },
+  { name: 'records/log', tab: 'Organisation', buttons: [/^Audit log/] },
+  { name: 'sso/settings', tab: 'Organisation', buttons: [/^Single sign-on/] },
 ];
 
 /** Lets the session load, and holds the organisation's queries and every callable. */
@@ -29,15 +32,14 @@ async function signInWithHeldQueries(page: Page): Promise<void> {
 
 /** Captures each of `SCREENS` once its accessibility tree contains `marker`. */
 async function captureScreens(page: Page, stateName: string, marker: RegExp): Promise<void> {
-  for (const { name, tab, link } of SCREENS) {
-    await page.getByRole('tab', { name: tab }).click();
-    if (link) await page.getByRole('button', { name: link }).click();
+  for (const { name, ...path } of SCREENS) {
+    await openScreen(page, path);
     await expect
       .configure({ soft: true })
       .poll(() => page.locator('body').ariaSnapshot(), name)
       .toMatch(marker);
     await captureScreen(page, `${name}-${stateName}`);
-    if (link) await page.getByRole('button', { name: 'Back' }).click();
+    await closeScreen(page, path);
   }
 }
 
@@ -55,7 +57,7 @@ test('admin screens offline, with nothing saved', async ({ page }) => {
 test('admin screens after an error', async ({ page }) => {
   const { adminId, orgId } = await backend.fixtures.createOrganisation();
   // Firestore retries a failed request without reporting it, so malformed documents cause the error.
-  const documents = ['sites', 'modules', 'auditEvents'].map((name) =>
+  const documents = ['organisations', 'sites', 'modules', 'auditEvents'].map((name) =>
     backend.firestore.doc(`${name}/${orgId}`),
   );
   await Promise.all(documents.map((document) => document.set({ orgId, id: orgId, at: '', name: '' })));

@@ -73,6 +73,9 @@ test('supervisor', async ({ page }) => {
   await signInAs(page, (await createWorkforce()).supervisorId);
   await expect(page.getByText('Joined today')).toBeVisible();
   await captureScreen(page, 'dashboard/supervisor');
+  await page.getByRole('tab', { name: 'Assignments' }).click();
+  await expect(page.getByText('5 of 7 done')).toBeVisible();
+  await captureScreen(page, 'assignments/list-supervisor');
 });
 
 test('assignments', async ({ page }) => {
@@ -82,7 +85,7 @@ test('assignments', async ({ page }) => {
   await captureScreen(page, 'assignments/list', { variants: true });
 
   await page.getByRole('button', { name: /^Fire and evacuation Parramatta/ }).click();
-  await captureScreen(page, 'assignments/detail');
+  await captureScreen(page, 'assignments/detail', { variants: true });
   await page.getByRole('button', { name: /^More actions/ }).click();
   await page.getByRole('button', { name: 'Edit assignment' }).click();
   await captureScreen(page, 'assignments/edit');
@@ -96,6 +99,8 @@ test('assignments', async ({ page }) => {
   await page.getByRole('button', { name: 'Assign', exact: true }).click();
   await expect(page.getByText('Choose a module')).toBeVisible();
   await captureScreen(page, 'assignments/form-errors');
+  await page.getByRole('tab', { name: 'Role' }).last().click();
+  await captureScreen(page, 'assignments/form-no-roles');
 });
 
 test('new organisation', async ({ page }) => {

@@ -1,37 +1,52 @@
 import type { Page } from '@playwright/test';
 import { createSignedRecords } from '../reportActions';
 import { captureScreen, expect, failRequests, goOffline, holdRequests, signInAs, test } from '../support';
+import { backend } from '../support/backend';
+import { closeScreen, openScreen } from './adminNavigation';
 
-/** `link` names the button on the tab that opens the screen. */
+const MODULE_BUTTON = /^Working at heights/;
+
+/** The screens that make a request of their own, after their tab has loaded. */
 const SCREENS = [
-  { name: 'records/detail', tab: 'Reports', link: /^Ana Souza/ },
-  { name: 'dashboard/quiz-results', tab: 'Dashboard', link: /^Working at heights Version/ },
-  { name: 'modules/detail', tab: 'Modules', link: /^Working at heights/ },
-  { name: 'organisation/site', tab: 'Organisation', link: /^Harbour Tower/ },
+  { name: 'records/detail', tab: 'Reports', buttons: [/^Ana Souza/] },
+  { name: 'dashboard/quiz-results', tab: 'Dashboard', buttons: [/^Working at heights Version/] },
+  { name: 'modules/detail', tab: 'Modules', buttons: [MODULE_BUTTON] },
+  { name: 'modules/editor', tab: 'Modules', buttons: [MODULE_BUTTON, /^Edit/] },
+  { name: 'modules/preview', tab: 'Modules', buttons: [MODULE_BUTTON, /^Version 1/] },
+  { name: 'people/member', tab: 'Organisation', buttons: [/^People/, /Ana Souza/] },
 ];
+
+/** Firestore retries a failed request without reporting it, so malformed documents cause its errors. */
+async function injectErrors(page: Page, orgId: string): Promise<void> {
+  await failRequests(page, 'callables');
+  for (const collection of ['moduleDrafts', 'moduleVersions', 'completions']) {
+    const { docs } = await backend.firestore.collection(collection).where('orgId', '==', orgId).get();
+    await Promise.all(docs.map(({ ref }) => ref.update({ schemaVersion: null })));
+  }
+}
 
 const FAULTS = {
   loading: (page: Page) => holdRequests(page),
-  error: (page: Page) => failRequests(page, 'callables'),
+  error: injectErrors,
   offline: goOffline,
 };
 
 for (const [stateName, injectFault] of Object.entries(FAULTS)) {
   test(`detail screens: ${stateName}`, async ({ page }) => {
-    await signInAs(page, (await createSignedRecords(['Ana Souza'])).adminId);
-    for (const { tab, link } of SCREENS) {
-      await page.getByRole('tab', { name: tab }).click();
-      await expect(page.getByRole('button', { name: link }).first()).toBeVisible();
+    const { adminId, orgId } = await createSignedRecords(['Ana Souza']);
+    await signInAs(page, adminId);
+    for (const { tab, buttons } of SCREENS) {
+      await openScreen(page, { tab });
+      await expect(page.getByRole('button', { name: buttons[0] }).first()).toBeVisible();
     }
-    await injectFault(page);
+    await injectFault(page, orgId);
 
-    for (const { name, tab, link } of SCREENS) {
-      await page.getByRole('tab', { name: tab }).click();
-      await page.getByRole('button', { name: link }).first().click();
-      if (stateName === 'error')
-        await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+    for (const { name, ...path } of SCREENS) {
+      await openScreen(page, path);
+      if (stateName !== 'loading')
+        await expect.soft(page.getByRole('progressbar', { name: 'Loading' }), name).toHaveCount(0);
       await captureScreen(page, `${name}-${stateName}`);
-      await page.getByRole('button', { name: 'Back' }).click();
+      await closeScreen(page, path);
     }
   });
 }

@@ -2,10 +2,10 @@ import { createUniqueId } from '@lanyard/dev/testing/backend/fixtures';
 import { invitePeople } from '@lanyard/domain/api/people';
 import { submitCompletion } from '@lanyard/domain/api/records';
 import { buildCompletionSubmission } from '@lanyard/domain/testing/recordBuilders';
-import type { Page } from '@playwright/test';
 
-import { captureScreen, expect, goOffline, signInAs, test } from '../support';
+import { captureScreen, expect, signInAs, test } from '../support';
 import { backend } from '../support/backend';
+import { captureWhenVisible, openScreen, pressButton } from './adminNavigation';
 
 const WORKER_NAMES = [
   'Sione Taufa',
@@ -15,8 +15,6 @@ const WORKER_NAMES = [
   'Lucía Fernández de la Cruz',
   'Jack Murphy',
 ];
-
-const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
 
 async function createWorkforce() {
   const { fixtures, callAs } = backend;
@@ -73,7 +71,13 @@ test('a new organisation', async ({ page }) => {
   await pressButton(page, 'Create organisation');
   await expect(page.getByText('Add your first site')).toBeVisible();
   await captureScreen(page, 'organisation/tab-empty');
-  await pressButton(page, 'Add site');
+  await page.getByRole('tab', { name: 'Crews' }).click();
+  await captureScreen(page, 'organisation/tab-crews-empty');
+  await page.getByRole('tab', { name: 'Job roles' }).click();
+  await captureScreen(page, 'organisation/tab-job-roles-empty');
+  await openScreen(page, { tab: 'Assignments', buttons: ['Assign training'] });
+  await captureWhenVisible(page, 'Add a site first', 'assignments/form-no-sites');
+  await pressButton(page, 'Add a site');
   await page.getByLabel('Site name').fill('Penrith Stage 2');
   await captureScreen(page, 'organisation/site-form');
   await pressButton(page, 'Create site');
@@ -120,10 +124,13 @@ test('people', async ({ page }) => {
   await page.getByRole('tab', { name: 'Organisation' }).click();
   await pressButton(page, /^People/);
   await captureScreen(page, 'people/list', { variants: true });
+  await page.getByRole('textbox').fill('nobody');
+  await captureWhenVisible(page, 'Nothing matches', 'people/list-no-match');
+  await pressButton(page, 'Clear filters');
   await pressButton(page, 'Select');
   await page.getByRole('checkbox', { name: /Minh/ }).click();
   await page.getByRole('checkbox', { name: /Harpreet/ }).click();
-  await captureScreen(page, 'people/list-selection');
+  await captureScreen(page, 'people/list-selection', { variants: true });
   await pressButton(page, 'Change 2 people');
   await captureScreen(page, 'people/bulk-actions');
   await pressButton(page, 'Set job role');
@@ -149,14 +156,17 @@ test('invitations', async ({ page }) => {
   await page.getByRole('tab', { name: 'Organisation' }).click();
   await pressButton(page, /^People/);
   await pressButton(page, /pending invitations/);
-  await captureScreen(page, 'people/invitations');
+  await captureScreen(page, 'people/invitations', { variants: true });
+  for (const email of ['dana.reid@example.com', 'tom.walker@example.com']) {
+    await pressButton(page, `More actions for ${email}`);
+    await pressButton(page, 'Withdraw');
+    await pressButton(page, 'Withdraw');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
+  await captureScreen(page, 'people/invitations-empty');
   await pressButton(page, 'Invite people');
   await page.getByLabel('Email addresses').fill('Ana Silva <ana@example.com>; bo@example.com');
   await captureScreen(page, 'people/invite', { variants: true });
-  await goOffline(page);
-  await pressButton(page, 'Send 2 invitations');
-  await expect(page.getByText(/No signal/)).toBeVisible();
-  await captureScreen(page, 'people/invite-offline');
 });
 
 test("a supervisor's site", async ({ page }) => {

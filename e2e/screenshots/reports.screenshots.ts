@@ -1,8 +1,9 @@
-import { exportReport, previewReport } from '@lanyard/domain/api/reports';
+import { exportReport } from '@lanyard/domain/api/reports';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
 import { createSignedRecords, exportFile, openReports } from '../reportActions';
 import { captureScreen, expect, failRequests, goOffline, holdRequests, test } from '../support';
+import { captureWhenVisible, pressButton } from './adminNavigation';
 
 test('reports and exports', async ({ page }) => {
   await openReports(
@@ -16,7 +17,7 @@ test('reports and exports', async ({ page }) => {
   await page.getByRole('button', { name: 'Show 8 completions' }).click();
 
   await page.getByRole('button', { name: 'Export' }).click();
-  await captureScreen(page, 'reports/export');
+  await captureScreen(page, 'reports/export', { variants: true });
   const restore = await failRequests(page, exportReport);
   await page.getByRole('button', { name: /^PDF report/ }).click();
   await expect(page.getByText('Something went wrong. Try again.')).toBeVisible();
@@ -33,12 +34,16 @@ test('reports and exports', async ({ page }) => {
 });
 
 test('reports with no records', async ({ page, backend }) => {
-  const release = await holdRequests(page, previewReport);
   await openReports(page, (await backend.fixtures.createOrganisation()).adminId);
-  await captureScreen(page, 'reports/loading');
-  await release();
+
   await expect(page.getByText('No records yet')).toBeVisible();
   await captureScreen(page, 'reports/empty');
+
+  await pressButton(page, /^Filters/);
+  await pressButton(page, /^Site/);
+  await page.getByRole('radio', { name: 'Harbour Tower' }).click();
+  await pressButton(page, /^Show/);
+  await captureWhenVisible(page, 'Nothing matches', 'reports/no-match');
 
   await goOffline(page);
   await page.reload();

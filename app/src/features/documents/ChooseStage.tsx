@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { OptionRow } from '../../components/OptionRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Stack } from '../../components/Stack';
@@ -12,9 +13,9 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useMediaErrorMessage } from '../media/useMediaErrorMessage';
 import { DocumentCard } from './DocumentCard';
 import { PickerErrorBanner } from './PickerErrorBanner';
-import { StageMessage } from './StageMessage';
 import { StageScreen } from './StageScreen';
 import { useDocumentPicker } from './useDocumentPicker';
+import { useIsCompactStage } from './useIsCompactStage';
 import type { CheckedFile } from './usePendingDocument';
 
 interface ChooseStageProps {
@@ -65,6 +66,7 @@ export function ChooseStage({ onUpload }: ChooseStageProps) {
   const { t } = useTranslation();
   const { formatSize } = useFormatters();
   const { file, pickFile, clearFile, isChecking, error } = useDocumentPicker();
+  const isCompact = useIsCompactStage();
 
   if (file) return <KindForm file={file} onUpload={onUpload} onRemove={clearFile} />;
   return (
@@ -89,7 +91,8 @@ export function ChooseStage({ onUpload }: ChooseStageProps) {
       }
     >
       {error && <PickerErrorBanner error={error} />}
-      <StageMessage
+      <EmptyState
+        compact={isCompact}
         pictureId="documents"
         title={t('documents.choose.title')}
         message={t('documents.choose.message', {

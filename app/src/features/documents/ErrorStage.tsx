@@ -1,13 +1,14 @@
 import type { PictureId } from '@lanyard/domain/pictures/pictureLibrary';
 import { useTranslation } from 'react-i18next';
-import type { Action } from '../../components/Banner';
+import { Banner, type Action } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Stack } from '../../components/Stack';
 import { DocumentCard } from './DocumentCard';
 import { SaveErrorBanner } from './SaveErrorBanner';
-import { StageMessage } from './StageMessage';
 import { StageScreen } from './StageScreen';
 import type { DraftCreation } from './useDraftCreation';
+import { useIsCompactStage } from './useIsCompactStage';
 import type { PendingDocument } from './usePendingDocument';
 
 interface ErrorStageProps {
@@ -33,6 +34,7 @@ export function ErrorStage({
   onDiscard,
 }: ErrorStageProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactStage();
 
   return (
     <StageScreen
@@ -54,11 +56,14 @@ export function ErrorStage({
         </Stack>
       }
     >
+      {isCompact && <Banner tone="danger" title={title} message={message} />}
       <DocumentCard document={document} onRemove={onDiscard} />
       <SaveErrorBanner creation={creation} />
-      <Stack fill role="alert">
-        <StageMessage pictureId={pictureId} title={title} message={message} />
-      </Stack>
+      {!isCompact && (
+        <Stack fill role="alert">
+          <EmptyState pictureId={pictureId} title={title} message={message} />
+        </Stack>
+      )}
     </StageScreen>
   );
 }

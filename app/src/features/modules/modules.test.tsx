@@ -130,6 +130,17 @@ describe('ModuleEditorScreen', () => {
     expect(screen.getByRole('button', { name: 'Step 2: Step title 2' })).toBeOnTheScreen();
   });
 
+  it('asks before it deletes a recording', async () => {
+    const steps = buildDraftSteps(1).map((step) => ({ ...step, narrationKeys: { en: 'org1/narration' } }));
+    await renderEditor({ content: buildDraftContent({ steps }) });
+    await press('Step 1: Step title 1');
+    await press(/^Narration/);
+
+    await press('Delete recording');
+
+    expect(screen.getByText('Delete this recording?')).toBeOnTheScreen();
+  });
+
   it('explains a refused microphone permission', async () => {
     const granted = await requestRecordingPermissionsAsync();
     jest.mocked(requestRecordingPermissionsAsync).mockResolvedValueOnce({ ...granted, granted: false });

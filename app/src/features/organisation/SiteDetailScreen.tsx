@@ -61,7 +61,7 @@ export function SiteDetailScreen({ navigation, route }: RootScreenProps<'SiteDet
   const { siteId } = route.params;
   const result = combineResults({ sites: useSites(), crews: useCrews(), codes: useSiteCodes(siteId) });
   const site = result.data?.sites.find(({ id }) => id === siteId);
-  const code = result.data?.codes[0]?.id;
+  const code = result.data?.codes.find((siteCode) => siteCode.siteId === siteId)?.id;
 
   function renderSite(crews: Crew[]) {
     if (!site || !code) {

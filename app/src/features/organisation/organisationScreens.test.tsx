@@ -26,6 +26,7 @@ function buildDocuments(manager: Partial<Membership> = { role: 'admin' }) {
     memberships: [buildMembership({ siteIds: [], ...manager }), buildMembership({ userId: 'worker1' })],
     sites: [buildSite(), buildSite({ id: 'site2', name: 'Manly Wharf', archived: true })],
     siteCodes: [
+      { id: 'B2C3D4', schemaVersion: 1, orgId: 'org1', siteId: 'site2', isActive: true, createdAt },
       { id: 'K7M4XP', schemaVersion: 1, orgId: 'org1', siteId: 'site1', isActive: true, createdAt },
     ],
     crews: [buildCrew()],
@@ -124,6 +125,12 @@ it('SiteFormScreen saves the time zone chosen by its city', async () => {
 describe('SiteDetailScreen', () => {
   const renderSite = (manager?: Partial<Membership>) =>
     renderScreen(SiteDetailScreen, { documents: buildDocuments(manager), params: { siteId: 'site1' } });
+
+  it("shows an admin this site's code among the organisation's", async () => {
+    await renderSite();
+
+    expect(await screen.findByRole('img', { name: 'Site code K 7 M 4 X P' })).toBeVisible();
+  });
 
   it('warns about printed posters before it regenerates the code', async () => {
     const { services } = await renderSite();

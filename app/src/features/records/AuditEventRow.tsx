@@ -2,11 +2,11 @@ import type { AuditEvent } from '@lanyard/domain/entities/auditEvent';
 import type { PictureId } from '@lanyard/domain/pictures/pictureLibrary';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { describeEvent } from './describeEvent';
 
 /** By event type, or else by the entity that starts the type. */
@@ -34,17 +34,13 @@ function getPictureId({ type, details }: AuditEvent): string {
   return PICTURE_IDS[type] ?? modulePictureId ?? PICTURE_IDS[type.replace(/\..*/, '')] ?? 'clipboard';
 }
 
-/** Below this width, in points at the default text size, a time column leaves too little width for the sentence. */
-const MIN_TIME_COLUMN_WIDTH = 350;
-
 /** One event as a sentence. An event about a completion opens its record. */
 export function AuditEventRow({ event, timeText }: { event: AuditEvent; timeText: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const hasTimeColumn = !useIsNarrowScreen();
   const { title, detail } = describeEvent(t, event);
   const hasRecord = event.type.startsWith('completion.');
-  const hasTimeColumn = width / fontScale >= MIN_TIME_COLUMN_WIDTH;
 
   const time = (
     <AppText variant="caption" color="textMuted">

@@ -7,6 +7,8 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ChoiceChip } from '../../../components/ChoiceChip';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
@@ -41,6 +43,7 @@ export function NarrationSheet({
   const uploadQueue = useUploadQueue();
   const content = useDraftContent(session, (draftContent) => draftContent);
   const [language, setLanguage] = useState(content.sourceLanguage);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { [language]: mediaKey = null, ...otherKeys } = narrationKeys;
 
   function replaceNarration(newKey: string | null) {
@@ -55,6 +58,12 @@ export function NarrationSheet({
   function closeSheet() {
     if (isRecording) void stopRecording().then(onClose);
     else if (status === 'idle') onClose();
+  }
+
+  function deleteRecording() {
+    setIsConfirmingDelete(false);
+    playback.pause();
+    replaceNarration(null);
   }
 
   function toggleRecording() {
@@ -84,11 +93,11 @@ export function NarrationSheet({
             disabled={!playback.isAvailable}
             onPress={playback.isPlaying ? playback.pause : playback.play}
           />
-          <Button
-            variant="dangerText"
+          <IconButton
             icon="trash-can-outline"
-            label={t('modules.narration.delete')}
-            onPress={() => replaceNarration(null)}
+            color="dangerText"
+            accessibilityLabel={t('modules.narration.delete')}
+            onPress={() => setIsConfirmingDelete(true)}
           />
         </Row>
       )}
@@ -130,6 +139,15 @@ export function NarrationSheet({
           );
         })}
       </Stack>
+      <ConfirmDialog
+        destructive
+        visible={isConfirmingDelete}
+        title={t('modules.narration.deleteTitle')}
+        message={t('modules.narration.deleteMessage', { language: getLanguage(language).englishName })}
+        confirmLabel={t('common.delete')}
+        onConfirm={deleteRecording}
+        onCancel={() => setIsConfirmingDelete(false)}
+      />
     </Sheet>
   );
 }

@@ -8,6 +8,7 @@ import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { Stepper } from '../../../components/Stepper';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import { useKeyboardVisible } from '../../../components/useKeyboardVisible';
 import { useScreenHardwareBack } from '../../../navigation/useScreenHardwareBack';
 import type { DraftSession } from '../draft/DraftSession';
@@ -54,6 +55,7 @@ export function EditorFrame({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isKeyboardVisible = useKeyboardVisible();
+  const isNarrow = useIsNarrowScreen();
   const stageIndex = STAGES.indexOf(stage);
   const previousStage = STAGES[stageIndex - 1];
   useScreenHardwareBack(previousStage && (() => onSelectStage(previousStage)));
@@ -74,7 +76,7 @@ export function EditorFrame({
     <Screen
       onBack={navigation.goBack}
       titleContent={<EditorTitle session={session} />}
-      trailing={<ModuleStatusChip status="draft" />}
+      trailing={!isNarrow && <ModuleStatusChip status="draft" />}
       subheader={
         <>
           <Stepper

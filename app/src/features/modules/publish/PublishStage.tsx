@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { EmptyState } from '../../../components/EmptyState';
 import { QueryContent } from '../../../data/QueryContent';
 import type { DraftSession } from '../draft/DraftSession';
 import { useFocusedContent } from '../draft/useFocusedContent';
@@ -86,14 +87,15 @@ export function PublishStage({ session, onOpenLocation }: PublishStageProps) {
       <QueryContent compact result={moduleResult}>
         {() =>
           isPublished ? (
-            <Banner
-              tone="success"
+            <EmptyState
+              compact
+              pictureId="thumbs-up"
               title={t('modules.publish.upToDateTitle')}
               message={t('modules.publish.upToDate', { version: currentVersion })}
             />
           ) : (
             <>
-              {blockers.length === 0 && (
+              {blockers.length === 0 && !publish.error && (
                 <Banner
                   tone="success"
                   title={t('modules.publish.readyTitle')}

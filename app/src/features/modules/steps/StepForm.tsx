@@ -9,7 +9,9 @@ import { ChoiceChip } from '../../../components/ChoiceChip';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
-import { spacing } from '../../../theme/spacing';
+import { Touchable } from '../../../components/Touchable';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
+import { sizes, spacing } from '../../../theme/spacing';
 import { UploadStatus } from '../../media/UploadStatus';
 import { NarrationButton, NarrationUploads } from '../attachments/NarrationButton';
 import { VisualSheets, type VisualSheetName } from '../attachments/VisualSheets';
@@ -30,6 +32,7 @@ export function StepForm({
 }: ItemFormProps<DraftStep>) {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<VisualSheetName | null>(null);
+  const isNarrow = useIsNarrowScreen();
   const narration = {
     narrationKeys: step.narrationKeys,
     onChange: (narrationKeys: DraftStep['narrationKeys']) => onChange(() => ({ narrationKeys })),
@@ -38,8 +41,10 @@ export function StepForm({
   return (
     <Card highlighted>
       <Row gap="none" align="flex-start" style={styles.header}>
-        <Row fill wrap>
-          <VisualTile visual={step} size={84} />
+        <Row fill wrap gap={isNarrow ? 'sm' : 'md'}>
+          <Touchable aria-label={t('modules.steps.changeVisual')} onPress={() => setOpenSheet('sources')}>
+            <VisualTile visual={step} size={isNarrow ? sizes.touchTarget : 84} />
+          </Touchable>
           <Stack gap="none" align="flex-start" style={styles.mediaButtons}>
             <ChoiceChip
               icon="camera-outline"

@@ -7,22 +7,19 @@ import {
   type SourceText,
 } from '@lanyard/domain/modules/sourceTexts';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import { spacing } from '../../../theme/spacing';
 import type { DraftSession } from '../draft/DraftSession';
 import { useDraftContent } from '../draft/useDraftSession';
 import { TranslationField } from './TranslationField';
 
-/** Below this width, divided by the font scale, a translation goes under its source. */
-const MIN_SIDE_BY_SIDE_WIDTH = 350;
-
 /** Every source text with its editable translation, grouped by step and question. */
 export function ReviewList({ session, language }: { session: DraftSession; language: string }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isSideBySide = width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
+  const isSideBySide = !useIsNarrowScreen();
   const { title, steps, questions, sourceLanguage } = useDraftContent(
     session,
     ({ translations: _translations, ...source }) => source,

@@ -3,13 +3,16 @@ import { useDocuments } from '../../../data/useDocuments';
 import type { QueryFilter } from '../../../services/database/Database';
 import { useManagedOrganisation } from '../../../session/SessionContext';
 
-/** Returns the active code of one site, or of every site, which only an admin may read. */
+/**
+ * Returns active codes. An admin always reads those of every site, so one saved list serves each site's
+ * screen offline. A supervisor may read only the code of `siteId`.
+ */
 export function useSiteCodes(siteId?: string) {
-  const { orgId } = useManagedOrganisation();
+  const { orgId, isAdmin } = useManagedOrganisation();
   const where: QueryFilter[] = [
     ['orgId', '==', orgId],
     ['isActive', '==', true],
   ];
-  if (siteId) where.push(['siteId', '==', siteId]);
+  if (!isAdmin && siteId) where.push(['siteId', '==', siteId]);
   return useDocuments({ collection: 'siteCodes', where }, siteCodeSchema, { isLive: true });
 }

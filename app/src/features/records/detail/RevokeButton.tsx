@@ -4,20 +4,22 @@ import type { Completion } from '@lanyard/domain/entities/completion';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { FormTextField } from '../../../components/FormTextField';
+import { Sheet } from '../../../components/Sheet';
 import { showToast } from '../../../components/showToast';
 import { useCallable } from '../../../data/useCallable';
 import { useErrorMessage } from '../../../data/useErrorMessage';
 
 const formSchema = revokeCompletion.request.pick({ reason: true });
 
-/** The form outlives the dialog, so that closing the dialog keeps the typed reason. */
+/** The form's state is held outside the sheet, so that closing the sheet keeps the typed reason. */
 export function RevokeButton({ completion }: { completion: Completion }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage('records');
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const revoke = useCallable(revokeCompletion);
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { reason: '' } });
 
@@ -25,11 +27,23 @@ export function RevokeButton({ completion }: { completion: Completion }) {
   const submit = form.handleSubmit(({ reason }) =>
     revoke.mutateAsync({ orgId: completion.orgId, completionId: completion.id, reason }).then(
       () => {
-        setIsDialogOpen(false);
+        setIsSheetOpen(false);
         showToast(t('records.revoke.done'));
       },
       () => undefined,
     ),
+  );
+
+  const footer = (
+    <>
+      {revoke.error && <Banner tone="danger" message={getErrorMessage(revoke.error)} />}
+      <Button
+        variant="danger"
+        label={t('records.revoke.confirm')}
+        loading={revoke.isPending}
+        onPress={() => void submit()}
+      />
+    </>
   );
 
   return (
@@ -38,22 +52,17 @@ export function RevokeButton({ completion }: { completion: Completion }) {
         variant="dangerText"
         icon="cancel"
         label={t('records.revoke.action')}
-        onPress={() => setIsDialogOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
-      <ConfirmDialog
-        destructive
-        visible={isDialogOpen}
+      <Sheet
+        visible={isSheetOpen}
         title={t('records.revoke.title')}
-        message={t('records.revoke.message', {
-          name: completion.workerName,
-          moduleTitle: completion.moduleTitle,
-        })}
-        confirmLabel={t('records.revoke.confirm')}
-        loading={revoke.isPending}
-        error={revoke.error && getErrorMessage(revoke.error)}
-        onConfirm={() => void submit()}
-        onCancel={() => setIsDialogOpen(false)}
+        footer={footer}
+        onClose={() => setIsSheetOpen(false)}
       >
+        <AppText color="textSecondary">
+          {t('records.revoke.message', { name: completion.workerName, moduleTitle: completion.moduleTitle })}
+        </AppText>
         <FormTextField
           multiline
           control={form.control}
@@ -63,7 +72,7 @@ export function RevokeButton({ completion }: { completion: Completion }) {
           characterLimit={MAX_REVOCATION_REASON_LENGTH}
           errorValues={{ max: MAX_REVOCATION_REASON_LENGTH }}
         />
-      </ConfirmDialog>
+      </Sheet>
     </>
   );
 }

@@ -14,7 +14,7 @@ export function CheckList({ isPassed }: { isPassed: boolean }) {
       {CHECK_NAMES.map((name) => (
         <Row key={name} align="flex-start">
           <Icon
-            name={isPassed ? 'check-circle' : 'circle-outline'}
+            name={isPassed ? 'check-circle' : 'progress-clock'}
             size={22}
             color={isPassed ? 'successText' : 'textMuted'}
           />

@@ -42,7 +42,7 @@ export function FilterButton({
     <>
       <Button
         compact
-        variant="secondary"
+        variant="text"
         icon="tune-variant"
         label={filterCount > 0 ? t('records.log.filtersActive', { filterCount }) : t('filters.title')}
         onPress={() => setIsOpen(true)}
