@@ -27,6 +27,8 @@ export const LIMITS = {
   videoSizeBytes: 100 * MB,
   narrationSizeBytes: 5 * MB,
   signatureSizeBytes: 8 * KB,
+  /** Attempts and completions in one `submitRecords` request. */
+  batchRecordCount: 20,
   reportRowCount: {
     csv: 50_000,
     pdf: 10_000,

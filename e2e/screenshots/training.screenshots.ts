@@ -192,6 +192,9 @@ test('My Training with work on the phone, and Pending items', async ({ page }) =
   await getButton(page, 'Retry').click();
   await expect(page.getByText('Not accepted', { exact: true })).toBeVisible();
   await captureScreen(page, 'training/pending-items-refused', { variants: true });
+  await getButton(page, 'Remove').click();
+  await captureScreen(page, 'training/pending-item-remove', { variants: true });
+  await getButton(page, 'Cancel').click();
 
   await storedVersion.update({ contentHash: signedVersion.contentHash });
   await getButton(page, 'Retry').click();

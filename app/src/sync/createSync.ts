@@ -37,11 +37,17 @@ export function createSync(userId: string, services: SyncServices, getNow = () =
   });
 
   async function load(): Promise<void> {
-    await Promise.all([outbox.load(), progress.load(), versions.load(), media.load(), downloader.load()]);
+    await Promise.all([
+      outbox.queue.load(),
+      progress.load(),
+      versions.load(),
+      media.load(),
+      downloader.load(),
+    ]);
     // The app can be killed between queueing a completion and clearing its progress.
     const signedEntries = progress
       .listAll()
-      .filter(({ result }) => result && outbox.findCompletionId(result.attempt.id));
+      .filter(({ result }) => result && outbox.queue.findCompletionId(result.attempt.id));
     await Promise.all(signedEntries.map((entry) => progress.remove(entry.moduleVersionId)));
   }
 

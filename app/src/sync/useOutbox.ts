@@ -20,6 +20,7 @@ export function useOutbox() {
     pendingCount: items.length + state.unreadableCount,
     unreadableCount: state.unreadableCount,
     retry: () => outbox.retry(),
+    removeRefusedItem: (key: string) => outbox.queue.removeRefusedItem(key),
     addAttempt: (version: ModuleLabel, request: AttemptSubmission) => outbox.addAttempt(version, request),
     /** Also clears the version's progress. Resolves with the id of the attempt's one completion. */
     async addCompletion(version: ModuleLabel, request: CompletionSubmission): Promise<string> {

@@ -39,6 +39,12 @@ export const completionSubmissionSchema = z.object({
   location: locationSchema.nullable(),
 });
 
+const recordSubmissionSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('attempt'), request: attemptSubmissionSchema }),
+  z.object({ kind: z.literal('completion'), request: completionSubmissionSchema }),
+]);
+
+export type RecordSubmission = z.infer<typeof recordSubmissionSchema>;
 export type AttemptSubmission = z.infer<typeof attemptSubmissionSchema>;
 export type CompletionSubmission = z.infer<typeof completionSubmissionSchema>;
 
@@ -65,6 +71,17 @@ export const submitCompletion = defineCallable({
     'signature-too-large',
     'site-not-joined',
   ],
+});
+
+/**
+ * Stores the records in order, as `submitAttempt` and `submitCompletion` do, in one transaction. A refusal
+ * of one record stores none. `completions` has one entry for each submitted completion.
+ */
+export const submitRecords = defineCallable({
+  name: 'submitRecords',
+  request: z.object({ records: z.array(recordSubmissionSchema).min(1).max(LIMITS.batchRecordCount) }),
+  response: z.object({ completions: z.array(completionSchema) }),
+  errorCodes: submitCompletion.errorCodes,
 });
 
 const revocationReasonSchema = z

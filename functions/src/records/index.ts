@@ -5,13 +5,13 @@ import { continueIntegrityCheckHandler, startIntegrityCheckHandler } from './int
 import { pseudonymiseRecordsSchedule } from './pseudonymisation/pseudonymiseRecords';
 import { createPublicKeysRouter } from './publicKeysRouter';
 import { revokeCompletionHandler } from './revokeCompletion';
-import { submitAttemptHandler } from './submitAttempt';
-import { submitCompletionHandler } from './submitCompletion';
+import { submitAttemptHandler, submitCompletionHandler, submitRecordsHandler } from './submission/handlers';
 
 export const recordsFeature: Feature = {
   callables: [
     submitAttemptHandler,
     submitCompletionHandler,
+    submitRecordsHandler,
     revokeCompletionHandler,
     getRecordDetailHandler,
     startIntegrityCheckHandler,

@@ -14,7 +14,7 @@ export function usePreloadPassport(): void {
 
   const uncheckedCount = checksById ? completions.filter(({ id }) => !(id in checksById)).length : 0;
   // Each check reads the whole Passport, so one follows the outbox's last item.
-  const isSending = useStore(useSync().outbox.store, (state) => state.sendingKey !== null);
+  const isSending = useStore(useSync().outbox.store, (state) => state.sendingKeys.length > 0);
   useEffect(() => {
     if (uncheckedCount > 0 && !isSending)
       void queryClient.invalidateQueries({ queryKey: RECORD_CHECKS_QUERY_KEY });

@@ -2,7 +2,6 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { TestServices } from '@lanyard/dev/testing/app/createTestServices';
 import { renderScreen } from '@lanyard/dev/testing/app/renderScreen';
-import { submitAttempt, submitCompletion } from '@lanyard/domain/api/records';
 import {
   buildAssignment,
   buildMembership,
@@ -14,9 +13,10 @@ import { buildCompletionSubmission } from '@lanyard/domain/testing/recordBuilder
 
 import { StorageUsage } from '../../sync/StorageUsage';
 import {
-  acceptCompletion,
   buildProgress,
   createPhone,
+  rejectRecords,
+  respondToRecords,
   startSync,
   storeMedia,
 } from '../../sync/testing/syncFixture';
@@ -150,7 +150,7 @@ describe('a refused item', () => {
   async function openRefusedItem() {
     const services = createPhone();
     await queueCompletion(services);
-    services.api.reject(submitCompletion, 'site-not-joined');
+    rejectRecords(services, 'completion', 'site-not-joined');
     await renderMyTraining(services);
     await screen.findByText('1 item was not accepted.');
     await userEvent.press(screen.getByRole('button', { name: 'View' }));
@@ -163,9 +163,29 @@ describe('a refused item', () => {
     expect(await screen.findByText(/You have not joined this site/)).toBeOnTheScreen();
   });
 
+  it('says what is lost before it is removed', async () => {
+    await openRefusedItem();
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Remove' }));
+
+    expect(
+      await screen.findByText(/Your signature for Working at heights will be deleted/),
+    ).toBeOnTheScreen();
+  });
+
+  it('leaves the phone once its removal is confirmed', async () => {
+    const services = await openRefusedItem();
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Remove' }));
+    await userEvent.press(await screen.findByRole('button', { name: 'Remove for good' }));
+
+    expect(await screen.findByText('Item removed')).toBeOnTheScreen();
+    expect(await services.storage.listKeys('users/user1/outbox/')).toEqual([]);
+  });
+
   it('is sent again on Retry', async () => {
     const services = await openRefusedItem();
-    services.api.respond(submitCompletion, acceptCompletion);
+    respondToRecords(services);
 
     await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
 
@@ -176,7 +196,7 @@ describe('a refused item', () => {
 it("shows the failure of a signed module's quiz on its one pending item", async () => {
   const services = createPhone();
   await queueCompletion(services);
-  services.api.reject(submitAttempt, 'timeout');
+  rejectRecords(services, 'attempt', 'timeout');
 
   await renderScreen(PendingItemsScreen, { services, documents });
 

@@ -12,6 +12,7 @@ import { useIsOnline } from '../../data/useIsOnline';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { PendingItem } from '../../sync/outbox/listPendingItems';
 import type { Tone } from '../../theme/colors';
+import { RemoveItemButton } from './RemoveItemButton';
 import { useModuleText } from './useModuleText';
 
 const STATE_STYLES = {
@@ -32,7 +33,7 @@ function getItemState(item: PendingItem, isOnline: boolean): keyof typeof STATE_
 export function PendingItemCard({ item }: { item: PendingItem }) {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
-  const { getTitle } = useModuleText();
+  const { title, language } = useModuleText().getTitle(item.moduleVersion);
   const getErrorMessage = useErrorMessage('training.pending');
   const state = getItemState(item, useIsOnline());
   const cause =
@@ -41,7 +42,8 @@ export function PendingItemCard({ item }: { item: PendingItem }) {
   return (
     <Card padding="list">
       <ListRow
-        {...getTitle(item.moduleVersion)}
+        title={title}
+        language={language}
         pictureId={item.moduleVersion.pictureId}
         subtitle={t(`training.pending.${item.kind}`, { time: formatInstant(item.queuedAt, 'dateTime') })}
       >
@@ -52,9 +54,12 @@ export function PendingItemCard({ item }: { item: PendingItem }) {
           </AppText>
         )}
         {state === 'refused' && (
-          <AppText variant="caption" color="dangerText">
-            {`${cause} ${t('training.pending.refusedAdvice')}`}
-          </AppText>
+          <>
+            <AppText variant="caption" color="dangerText">
+              {`${cause} ${t('training.pending.refusedAdvice')}`}
+            </AppText>
+            <RemoveItemButton item={item} title={title} />
+          </>
         )}
       </ListRow>
     </Card>

@@ -1,3 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,6 +17,7 @@ import { Toggle } from '../../components/Toggle';
 import { Touchable } from '../../components/Touchable';
 import type { TrainingItem } from '../../sync/training/myTraining';
 import { useModuleDownload } from '../../sync/useModuleDownload';
+import { useModuleProgress } from '../../sync/useModuleProgress';
 import { spacing } from '../../theme/spacing';
 import { DownloadNotice } from './DownloadNotice';
 import { DueDate } from './DueDate';
@@ -26,21 +30,37 @@ interface TrainingCardProps {
   isNext: boolean;
   /** Given when the worker has several sites. */
   siteNames?: string;
-  onOpen: () => void;
 }
 
-export function TrainingCard({ item, isNext, siteNames, onOpen }: TrainingCardProps) {
+/** Every recomputation of the training builds new items, of which few differ. */
+function arePropsEqual(previous: TrainingCardProps, next: TrainingCardProps): boolean {
+  return replaceEqualDeep(previous, next) === previous;
+}
+
+export const TrainingCard = memo(function TrainingCard({ item, isNext, siteNames }: TrainingCardProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  // Each step of the player saves progress, and this card behind it must not delay the step's paint.
+  const savedProgress = useDeferredValue(useModuleProgress(item.versionId).progress);
+  const progress = item.isStarted ? savedProgress : null;
   const { summary, download, requestDownload, setEnabled, retryDownload } = useModuleDownload(item);
-  const { title, language, details, actionLabel } = useCardText(item, summary, download.sizeBytes);
+  const { title, language, details, actionLabel } = useCardText(item, progress, summary, download.sizeBytes);
   const isDownloadIncomplete = download.status !== 'off' && download.status !== 'available';
   const toggleText = isDownloadIncomplete
     ? t('training.download.pendingToggle')
     : t('training.download.toggle');
 
+  function openModule() {
+    navigation.navigate('Player', {
+      moduleVersionId: item.versionId,
+      siteId: item.siteIds[0],
+      isReview: item.isCompleted,
+    });
+  }
+
   return (
     <Card gap="sm" style={!isNext && !isDownloadIncomplete && styles.endsWithToggle}>
-      <Touchable accessibilityHint={actionLabel} onPress={() => onOpen()} style={styles.heading}>
+      <Touchable accessibilityHint={actionLabel} onPress={openModule} style={styles.heading}>
         <PictureTile pictureId={summary?.pictureId ?? null} />
         <Stack gap="none" fill>
           <AppText variant="cardTitle" accessibilityLanguage={language}>
@@ -63,12 +83,10 @@ export function TrainingCard({ item, isNext, siteNames, onOpen }: TrainingCardPr
         {!isNext && <Icon name="chevron-right" color="textMuted" />}
       </Touchable>
 
-      {item.progress && summary && (
+      {progress && summary && (
         <Stack style={styles.progress}>
           <ProgressBar
-            progress={
-              countFinishedPages(item.progress, summary) / (summary.stepCount + summary.questionCount)
-            }
+            progress={countFinishedPages(progress, summary) / (summary.stepCount + summary.questionCount)}
             accessibilityLabel={t('training.card.progress', { title })}
           />
         </Stack>
@@ -94,11 +112,15 @@ export function TrainingCard({ item, isNext, siteNames, onOpen }: TrainingCardPr
       />
 
       {isNext && (
-        <Button label={actionLabel} icon={item.status === 'readyToSign' ? 'draw' : 'play'} onPress={onOpen} />
+        <Button
+          label={actionLabel}
+          icon={item.status === 'readyToSign' ? 'draw' : 'play'}
+          onPress={openModule}
+        />
       )}
     </Card>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   endsWithToggle: { paddingBottom: spacing.xs },

@@ -33,13 +33,6 @@ export const TrainingList = memo(function TrainingList({ training }: { training:
         item={item}
         isNext={item === nextItem}
         siteNames={sites.length > 1 ? siteNames.join(' · ') : undefined}
-        onOpen={() =>
-          navigation.navigate('Player', {
-            moduleVersionId: item.versionId,
-            siteId: item.siteIds[0],
-            isReview: item.isCompleted,
-          })
-        }
       />
     );
   }

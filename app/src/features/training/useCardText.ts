@@ -14,14 +14,19 @@ export function countFinishedPages(progress: ModuleProgress, summary: VersionSum
   return progress.quiz ? summary.stepCount + progress.quiz.questionIndex : progress.stepIndex;
 }
 
-function getActionName({ isCompleted, status, progress }: TrainingItem) {
+function getActionName({ isCompleted, status, isStarted }: TrainingItem) {
   if (isCompleted) return 'review';
   if (status === 'readyToSign') return 'sign';
-  if (progress) return 'continue';
+  if (isStarted) return 'continue';
   return status === 'revoked' || status === 'refresherDue' ? 'redo' : 'start';
 }
 
-export function useCardText(item: TrainingItem, summary: VersionSummary | undefined, sizeBytes: number) {
+export function useCardText(
+  item: TrainingItem,
+  progress: ModuleProgress | null,
+  summary: VersionSummary | undefined,
+  sizeBytes: number,
+) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { getTitle, formatLength } = useModuleText();
@@ -48,7 +53,7 @@ export function useCardText(item: TrainingItem, summary: VersionSummary | undefi
         : [signed];
     }
     if (!summary) return [];
-    return [item.progress ? describeProgress(item.progress, summary) : formatLength(summary, sizeBytes)];
+    return [progress ? describeProgress(progress, summary) : formatLength(summary, sizeBytes)];
   }
 
   return {

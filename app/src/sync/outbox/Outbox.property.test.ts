@@ -5,7 +5,12 @@ import { FakeAuth } from '@lanyard/dev/testing/app/FakeAuth';
 import { FakeNetwork } from '@lanyard/dev/testing/app/FakeNetwork';
 import { FakeStorage } from '@lanyard/dev/testing/app/FakeStorage';
 import { ApiError } from '@lanyard/domain/api/callable';
-import { submitAttempt, submitCompletion } from '@lanyard/domain/api/records';
+import {
+  type CompletionSubmission,
+  submitAttempt,
+  submitCompletion,
+  submitRecords,
+} from '@lanyard/domain/api/records';
 import { buildModuleVersion } from '@lanyard/domain/testing/builders';
 import {
   buildAttemptSubmission,
@@ -21,6 +26,11 @@ const FAULTS = ['requestLost', 'responseLost', 'timeout', 'slowResponse'] as con
 const version = buildModuleVersion();
 const storedCompletion = buildCompletion();
 
+const toCompletion = ({ id, attempt }: CompletionSubmission) => ({
+  ...storedCompletion,
+  id,
+  attemptId: attempt.id,
+});
 const wait = (durationMs: number) => new Promise((resolve) => setTimeout(resolve, durationMs));
 const hang = () => new Promise<never>(() => {});
 
@@ -43,11 +53,18 @@ class Simulation {
 
   constructor() {
     this.api.respond(submitAttempt, ({ id }, { userId }) =>
-      this.receive(id, userId, { scorePct: 100, passed: true }),
+      this.receive([id], userId, { scorePct: 100, passed: true }),
     );
-    this.api.respond(submitCompletion, ({ id, attempt }, { userId }) =>
-      this.receive(id, userId, { completion: { ...storedCompletion, id, attemptId: attempt.id } }),
+    this.api.respond(submitCompletion, (request, { userId }) =>
+      this.receive([request.id], userId, { completion: toCompletion(request) }),
     );
+    this.api.respond(submitRecords, ({ records }, { userId }) => {
+      const ids = records.map(({ request }) => request.id);
+      const completions = records.flatMap(({ kind, request }) =>
+        kind === 'completion' ? [toCompletion(request)] : [],
+      );
+      return this.receive(ids, userId, { completions });
+    });
     this.network.subscribe(() => void this.outbox?.send());
   }
 
@@ -66,7 +83,7 @@ class Simulation {
       network,
       getNow: () => new Date(),
     });
-    await this.outbox.load();
+    await this.outbox.queue.load();
     this.outbox.start();
     void this.outbox.send();
   }
@@ -89,12 +106,18 @@ class Simulation {
     this.savedIds.push(id);
   }
 
-  private async receive<Response>(id: string, userId: string | null, response: Response): Promise<Response> {
-    if (!id.startsWith(`${userId}-`)) this.violations.push(`"${id}" was sent as "${userId}"`);
-    if (id.endsWith('-refusable')) throw new ApiError('content-hash-mismatch', `"${id}" is refused`);
+  private async receive<Response>(
+    ids: string[],
+    userId: string | null,
+    response: Response,
+  ): Promise<Response> {
+    for (const id of ids) {
+      if (!id.startsWith(`${userId}-`)) this.violations.push(`"${id}" was sent as "${userId}"`);
+      if (id.endsWith('-refusable')) throw new ApiError('content-hash-mismatch', `"${id}" is refused`);
+    }
     const fault = this.faults.shift();
     if (fault === 'requestLost') throw new ApiError('network', 'request lost');
-    if (!this.storedIds.includes(id)) this.storedIds.push(id);
+    this.storedIds.push(...ids.filter((id) => !this.storedIds.includes(id)));
     await wait(fault === 'timeout' || fault === 'slowResponse' ? 15_000 : 20);
     if (fault === 'responseLost') throw new ApiError('network', 'response lost');
     if (fault === 'timeout') throw new ApiError('timeout', 'no response');

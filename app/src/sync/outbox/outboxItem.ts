@@ -5,9 +5,6 @@ import { completionSchema } from '@lanyard/domain/entities/completion';
 import { moduleVersionSchema } from '@lanyard/domain/entities/moduleVersion';
 import { timestampSchema } from '@lanyard/domain/fields';
 
-/** An item with this many server errors is still retried, but no longer blocks later items. */
-export const MAX_BLOCKING_SERVER_ERROR_COUNT = 5;
-
 /** Names the item in the pending list, whatever has been evicted. */
 const moduleLabelSchema = moduleVersionSchema.pick({
   id: true,
@@ -59,4 +56,10 @@ export function getSequenceNumber(key: string): number {
 
 export function isCompletionItem(item: OutboxItem): item is CompletionItem {
   return item.kind === 'completion';
+}
+
+/** Returns the queued attempt that `item` signs, when `item` is a completion. */
+export function findAttemptItem(items: OutboxItem[], item: OutboxItem): OutboxItem | undefined {
+  if (!isCompletionItem(item)) return undefined;
+  return items.find(({ request }) => request.id === item.request.attempt.id);
 }

@@ -1,15 +1,25 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
 import { omitKeys } from '../omitKeys';
 import { StoredCollection } from '../StoredCollection';
-import { type ModuleProgress, moduleProgressSchema } from './moduleProgress';
+import {
+  type ModuleProgress,
+  moduleProgressSchema,
+  type StartedModule,
+  toStartedModule,
+} from './moduleProgress';
+
+interface ProgressState {
+  progressByVersionId: Record<string, ModuleProgress>;
+  /** Keeps its identity while its content is equal, so that a saved step does not recompute My Training. */
+  startedModules: StartedModule[];
+}
 
 /** One user's position in each module version. State changes at once, and the promise is the write. */
 export class ProgressLibrary {
-  readonly store = createStore<{ progressByVersionId: Record<string, ModuleProgress> }>(() => ({
-    progressByVersionId: {},
-  }));
+  readonly store = createStore<ProgressState>(() => ({ progressByVersionId: {}, startedModules: [] }));
   private readonly entries: StoredCollection<ModuleProgress>;
 
   constructor(storage: KeyValueStorage, keyPrefix: string) {
@@ -17,7 +27,7 @@ export class ProgressLibrary {
   }
 
   async load(): Promise<void> {
-    this.store.setState({ progressByVersionId: await this.entries.readAll() });
+    this.setProgress(await this.entries.readAll());
   }
 
   listAll(): ModuleProgress[] {
@@ -25,16 +35,20 @@ export class ProgressLibrary {
   }
 
   save(progress: ModuleProgress): Promise<void> {
-    this.store.setState(({ progressByVersionId }) => ({
-      progressByVersionId: { ...progressByVersionId, [progress.moduleVersionId]: progress },
-    }));
+    this.setProgress({ ...this.store.getState().progressByVersionId, [progress.moduleVersionId]: progress });
     return this.entries.write(progress.moduleVersionId, progress);
   }
 
   remove(versionId: string): Promise<void> {
-    this.store.setState(({ progressByVersionId }) => ({
-      progressByVersionId: omitKeys(progressByVersionId, [versionId]),
-    }));
+    this.setProgress(omitKeys(this.store.getState().progressByVersionId, [versionId]));
     return this.entries.remove(versionId);
+  }
+
+  private setProgress(progressByVersionId: Record<string, ModuleProgress>): void {
+    const startedModules = Object.values(progressByVersionId).map(toStartedModule);
+    this.store.setState((state) => ({
+      progressByVersionId,
+      startedModules: replaceEqualDeep(state.startedModules, startedModules),
+    }));
   }
 }

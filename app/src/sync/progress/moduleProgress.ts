@@ -28,3 +28,17 @@ export const moduleProgressSchema = z.object({
 
 export type QuizProgress = z.infer<typeof quizProgressSchema>;
 export type ModuleProgress = z.infer<typeof moduleProgressSchema>;
+
+/** The part of the progress that decides a module's status. It does not change from step to step. */
+export interface StartedModule extends Pick<ModuleProgress, 'moduleVersionId' | 'moduleId' | 'version'> {
+  isPassed: boolean;
+}
+
+export function toStartedModule({
+  moduleVersionId,
+  moduleId,
+  version,
+  result,
+}: ModuleProgress): StartedModule {
+  return { moduleVersionId, moduleId, version, isPassed: result?.passed ?? false };
+}

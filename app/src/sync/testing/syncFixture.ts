@@ -1,7 +1,14 @@
 import { createHash } from 'node:crypto';
 
 import { createTestServices, type TestServices } from '@lanyard/dev/testing/app/createTestServices';
-import { type CompletionSubmission, submitAttempt, submitCompletion } from '@lanyard/domain/api/records';
+import { ApiError } from '@lanyard/domain/api/callable';
+import {
+  type CompletionSubmission,
+  type RecordSubmission,
+  submitAttempt,
+  submitCompletion,
+  submitRecords,
+} from '@lanyard/domain/api/records';
 import type { Completion } from '@lanyard/domain/entities/completion';
 import type { MediaReference, ModuleVersion } from '@lanyard/domain/entities/moduleVersion';
 import { buildCompletion } from '@lanyard/domain/testing/recordBuilders';
@@ -17,12 +24,47 @@ export function acceptCompletion(request: CompletionSubmission): { completion: C
   };
 }
 
+/** Makes the server accept each record for which `checkRecord` does not throw. A batch is accepted whole or not at all. */
+export function respondToRecords(
+  { api }: TestServices,
+  checkRecord: (record: RecordSubmission) => void = () => {},
+) {
+  api.respond(submitAttempt, (request) => {
+    checkRecord({ kind: 'attempt', request });
+    return { scorePct: 100, passed: true };
+  });
+  api.respond(submitCompletion, (request) => {
+    checkRecord({ kind: 'completion', request });
+    return acceptCompletion(request);
+  });
+  api.respond(submitRecords, ({ records }) => {
+    records.forEach(checkRecord);
+    const completionRecords = records.filter((record) => record.kind === 'completion');
+    return { completions: completionRecords.map(({ request }) => acceptCompletion(request).completion) };
+  });
+}
+
+/** Makes every request fail with `code` that holds a record of `kind`. */
+export function rejectRecords(services: TestServices, kind: RecordSubmission['kind'], code: string) {
+  respondToRecords(services, (record) => {
+    if (record.kind === kind) throw new ApiError(code, `${kind} "${record.request.id}" failed`);
+  });
+}
+
+/** Returns the record ids of each request that reached the server, oldest first. */
+export function listRequestedIds({ api }: TestServices): string[][] {
+  return api.calls.map(({ name, request }) =>
+    name === submitRecords.name
+      ? submitRecords.request.parse(request).records.map((record) => record.request.id)
+      : [(request as RecordSubmission['request']).id],
+  );
+}
+
 /** Returns a phone on Wi-Fi where `user1` is signed in, and whose server accepts every record. */
 export function createPhone(): TestServices {
   const services = createTestServices();
   services.auth.setUserId('user1');
-  services.api.respond(submitAttempt, () => ({ scorePct: 100, passed: true }));
-  services.api.respond(submitCompletion, acceptCompletion);
+  respondToRecords(services);
   return services;
 }
 

@@ -23,7 +23,7 @@ export function MyTrainingProvider({ children }: { children: ReactNode }) {
   const acknowledgedCompletions = useStore(outbox.store, (state) => state.acknowledgedCompletions);
   const completions = useMyCompletions().data ?? acknowledgedCompletions;
   const outboxItems = useStore(outbox.store, (state) => state.items);
-  const progressByVersionId = useStore(progress.store, (state) => state.progressByVersionId);
+  const startedModules = useStore(progress.store, (state) => state.startedModules);
   const now = useNow();
   const employers = plan.data;
 
@@ -35,10 +35,10 @@ export function MyTrainingProvider({ children }: { children: ReactNode }) {
         memberships,
         completions,
         completionItems: outboxItems.filter(isCompletionItem),
-        progressEntries: Object.values(progressByVersionId),
+        startedModules,
         now,
       }),
-    [employers, memberships, completions, outboxItems, progressByVersionId, now],
+    [employers, memberships, completions, outboxItems, startedModules, now],
   );
 
   useEffect(() => {
@@ -58,7 +58,7 @@ export function MyTrainingProvider({ children }: { children: ReactNode }) {
     updateTargets();
   }, [targetsHash]);
 
-  // Each step of the player saves progress; the screens behind it must not delay its paint.
+  // Starting or signing a module changes the training; the screens behind the player must not delay its paint.
   const result = useDeferredValue(withData(plan, training));
   return <MyTrainingContext value={result}>{children}</MyTrainingContext>;
 }

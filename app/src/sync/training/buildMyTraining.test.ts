@@ -13,15 +13,15 @@ import {
 } from '@lanyard/domain/testing/recordBuilders';
 
 import type { CompletionItem } from '../outbox/outboxItem';
+import { toStartedModule } from '../progress/moduleProgress';
 import { buildProgress } from '../testing/syncFixture';
 import { buildMyTraining, type TrainingSources } from './buildMyTraining';
 import type { Employer } from './trainingPlan';
 
 const NOW = '2026-03-10T01:00:00.000Z';
 const version = buildModuleVersion();
-const passedProgress = buildProgress(version, {
-  result: { attempt: buildAttemptSubmission(version), passed: true },
-});
+const startedModule = toStartedModule(buildProgress(version));
+const passedModule = { ...startedModule, isPassed: true };
 const pendingItem: CompletionItem = {
   key: '0000000001-completion1',
   schemaVersion: 1,
@@ -58,7 +58,7 @@ function buildTraining({ assignment, ...sources }: Scenario = {}) {
     memberships: [buildMembership()],
     completions: [],
     completionItems: [],
-    progressEntries: [],
+    startedModules: [],
     now: new Date(NOW),
     ...sources,
   });
@@ -66,8 +66,8 @@ function buildTraining({ assignment, ...sources }: Scenario = {}) {
 
 it.each<[string, Scenario]>([
   ['notStarted', {}],
-  ['inProgress', { progressEntries: [buildProgress(version)] }],
-  ['readyToSign', { progressEntries: [passedProgress] }],
+  ['inProgress', { startedModules: [startedModule] }],
+  ['readyToSign', { startedModules: [passedModule] }],
   ['pendingSync', { completionItems: [pendingItem] }],
   ['verified', { memberships: [buildCompletedMembership(NOW)] }],
   ['overdue', { assignment: { dueDate: '2026-03-09' } }],
@@ -119,7 +119,7 @@ it('still counts version 2 while version 1 waits in the outbox', () => {
 });
 
 it('keeps a started module on its version', () => {
-  const { items } = buildTraining({ assignment: { version: 2 }, progressEntries: [buildProgress(version)] });
+  const { items } = buildTraining({ assignment: { version: 2 }, startedModules: [startedModule] });
 
   expect(items).toMatchObject([{ versionId: 'module1_v1', status: 'inProgress' }]);
 });
@@ -127,7 +127,7 @@ it('keeps a started module on its version', () => {
 it('moves to the new version when the started one no longer counts', () => {
   const { items } = buildTraining({
     assignment: { version: 2, minVersion: 2 },
-    progressEntries: [buildProgress(version)],
+    startedModules: [startedModule],
   });
 
   expect(items).toMatchObject([{ versionId: 'module1_v2', status: 'notStarted' }]);

@@ -13,7 +13,7 @@ import {
 } from '@lanyard/domain/training/requirements';
 
 import type { CompletionItem } from '../outbox/outboxItem';
-import type { ModuleProgress } from '../progress/moduleProgress';
+import type { StartedModule } from '../progress/moduleProgress';
 import { addLocalCompletions } from './addLocalCompletions';
 import type { MyTraining, SiteTraining, TrainingItem, TrainingStatus } from './myTraining';
 import type { Employer } from './trainingPlan';
@@ -23,7 +23,7 @@ export interface TrainingSources {
   memberships: Membership[];
   completions: Completion[];
   completionItems: CompletionItem[];
-  progressEntries: ModuleProgress[];
+  startedModules: StartedModule[];
   now: Date;
 }
 
@@ -36,7 +36,7 @@ function isPendingSync(requirement: Requirement, sources: TrainingSources): bool
 }
 
 /** A started module keeps its version, unless that version no longer counts and is not yet passed. */
-function findProgress(requirement: Requirement, employment: Employment, sources: TrainingSources) {
+function findStartedModule(requirement: Requirement, employment: Employment, sources: TrainingSources) {
   if (requirement.status === 'complete') return null;
   const minVersion = Math.max(
     ...employment.assignments
@@ -44,30 +44,29 @@ function findProgress(requirement: Requirement, employment: Employment, sources:
       .map((assignment) => assignment.minVersion),
   );
   return (
-    sources.progressEntries.find(
-      (entry) =>
-        entry.moduleId === requirement.moduleId && (entry.version >= minVersion || entry.result?.passed),
+    sources.startedModules.find(
+      (entry) => entry.moduleId === requirement.moduleId && (entry.version >= minVersion || entry.isPassed),
     ) ?? null
   );
 }
 
 function getStatus(
   requirement: Requirement,
-  progress: ModuleProgress | null,
+  startedModule: StartedModule | null,
   sources: TrainingSources,
 ): TrainingStatus {
   if (requirement.status === 'complete')
     return isPendingSync(requirement, sources) ? 'pendingSync' : 'verified';
-  if (progress?.result?.passed) return 'readyToSign';
+  if (startedModule?.isPassed) return 'readyToSign';
   if (requirement.status === 'refresherDue')
     return isPendingSync(requirement, sources) ? 'pendingSync' : 'refresherDue';
 
   const latestCompletion = sources.completions.find(
     (completion) => completion.moduleId === requirement.moduleId,
   );
-  if (!progress && latestCompletion?.status === 'revoked') return 'revoked';
+  if (!startedModule && latestCompletion?.status === 'revoked') return 'revoked';
   if (requirement.status === 'overdue') return 'overdue';
-  return progress ? 'inProgress' : 'notStarted';
+  return startedModule ? 'inProgress' : 'notStarted';
 }
 
 /** Returns the completed modules that no assignment asks for any more, which can still be read again. */
@@ -92,13 +91,13 @@ function listPastRequirements(membership: Membership, requirements: Requirement[
 function buildItem(requirement: Requirement, employment: Employment, sources: TrainingSources): TrainingItem {
   const { moduleId, dueDate, validUntil, completion, siteIds } = requirement;
   const timeZone = employment.sites.find((site) => site.id === siteIds[0])?.timeZone ?? DEFAULT_TIME_ZONE;
-  const progress = findProgress(requirement, employment, sources);
-  const status = getStatus(requirement, progress, sources);
+  const startedModule = findStartedModule(requirement, employment, sources);
+  const status = getStatus(requirement, startedModule, sources);
   const isCompleted = status === 'verified' || status === 'pendingSync';
   return {
     orgId: employment.organisation.id,
     moduleId,
-    versionId: progress?.moduleVersionId ?? requirement.moduleVersionId,
+    versionId: startedModule?.moduleVersionId ?? requirement.moduleVersionId,
     status,
     siteIds,
     isAssigned: siteIds.length > 0,
@@ -108,7 +107,7 @@ function buildItem(requirement: Requirement, employment: Employment, sources: Tr
     daysUntilDue: dueDate === null ? null : countDaysBetween(getLocalDate(sources.now, timeZone), dueDate),
     validUntil,
     completedDate: completion && getLocalDate(completion.completedAt, timeZone),
-    progress,
+    isStarted: startedModule !== null,
     isRefused:
       !isCompleted &&
       sources.completionItems.some((item) => item.isRefused && item.moduleVersion.moduleId === moduleId),
@@ -159,7 +158,7 @@ export function buildMyTraining(sources: TrainingSources): MyTraining {
         Number(second.item.status === 'readyToSign') - Number(first.item.status === 'readyToSign') ||
         Number(first.item.status === 'verified') - Number(second.item.status === 'verified') ||
         compareUrgency(first.requirement, second.requirement) ||
-        Number(second.item.progress !== null) - Number(first.item.progress !== null),
+        Number(second.item.isStarted) - Number(first.item.isStarted),
     );
 
   return {

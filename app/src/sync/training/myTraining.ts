@@ -1,7 +1,6 @@
 import type { Site } from '@lanyard/domain/entities/site';
 
 import type { DownloadTarget } from '../downloads/downloadPolicy';
-import type { ModuleProgress } from '../progress/moduleProgress';
 
 export type TrainingStatus =
   | 'notStarted'
@@ -28,7 +27,8 @@ export interface TrainingItem extends DownloadTarget {
   validUntil: string | null;
   /** The local date of the completion that counts. */
   completedDate: string | null;
-  progress: ModuleProgress | null;
+  /** True when the saved progress of `versionId` counts towards this requirement. */
+  isStarted: boolean;
   /** True when the server refused the signed completion, which stays in the outbox. */
   isRefused: boolean;
 }

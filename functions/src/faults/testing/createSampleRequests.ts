@@ -152,6 +152,12 @@ export async function createSampleRequests(
       attempt,
       location: { lat: -33.9, lng: 151.2 },
     }),
+    submitRecords: {
+      records: [
+        { kind: 'attempt', request: attempt },
+        { kind: 'completion', request: buildCompletionSubmission(version, { id: UNIQUE, attempt }) },
+      ],
+    },
     revokeCompletion: { orgId, completionId: spare.completionId, reason: 'Signed by someone else' },
     getRecordDetail: { orgId, completionId },
     startIntegrityCheck: { orgId },

@@ -13,14 +13,14 @@ import {
   hashCompletionPersonalFields,
 } from '@lanyard/domain/records/recordHashes';
 import { resolveCompletionTime } from '@lanyard/domain/records/retention';
-import type { Context } from '../core/context';
-import { createRefusal } from '../core/feature';
-import { createToken } from '../core/random';
-import { getModuleTitle } from './attempts';
-import { readDocuments } from './readDocuments';
-import { signHash } from './signing';
+import type { Context } from '../../core/context';
+import { createRefusal } from '../../core/feature';
+import { createToken } from '../../core/random';
+import { getModuleTitle } from './getModuleTitle';
+import { readDocuments } from '../readDocuments';
+import { signHash } from '../signing';
 
-type Workplace = Pick<Completion, 'siteId' | 'siteName' | 'timeZone' | 'crewName' | 'jobRoleName'>;
+export type Workplace = Pick<Completion, 'siteId' | 'siteName' | 'timeZone' | 'crewName' | 'jobRoleName'>;
 
 function resolveSiteId({ siteIds, pastSiteIds }: Membership, submittedSiteId: string | null): string | null {
   if (submittedSiteId === null) return siteIds.length === 1 ? siteIds[0]! : null;

@@ -1,38 +1,23 @@
 import { ApiError } from '@lanyard/domain/api/callable';
 import type { AttemptSubmission } from '@lanyard/domain/api/records';
 import type { Attempt } from '@lanyard/domain/entities/attempt';
-import { type Membership } from '@lanyard/domain/entities/membership';
-import { getLocalisedText, type ModuleVersion } from '@lanyard/domain/entities/moduleVersion';
+import type { ModuleVersion } from '@lanyard/domain/entities/moduleVersion';
 import { SCHEMA_VERSION } from '@lanyard/domain/fields';
 import { hashAttempt, hashAttemptPersonalFields } from '@lanyard/domain/records/recordHashes';
 import { gradeAnswers } from '@lanyard/domain/training/scoring';
-import type { Transaction } from 'firebase-admin/firestore';
-import { writeAuditEvent } from '../audit/writeAuditEvent';
-import { requireActiveUser } from '../core/access';
-import type { UserContext } from '../core/context';
-import { createToken } from '../core/random';
-import { getRecordCollections } from './collections';
-
-/**
- * A removed member is accepted: they may have trained offline before their removal. One who deleted their
- * account is not, because the membership no longer holds the name that a record needs.
- */
-export async function requirePastOrPresentMember(
-  context: UserContext,
-  transaction: Transaction,
-  membership: Membership | undefined,
-  orgId: string,
-): Promise<Membership> {
-  if (!membership) throw new ApiError('never-a-member', `caller was never a member of orgId "${orgId}"`);
-  if (membership.status === 'removed') await requireActiveUser(context, transaction);
-  return membership;
-}
+import { writeAuditEvent } from '../../audit/writeAuditEvent';
+import type { UserContext } from '../../core/context';
+import { createToken } from '../../core/random';
+import { getRecordCollections } from '../collections';
+import { getModuleTitle } from './getModuleTitle';
+import { requireMembership, type SubmissionScope } from './runSubmissionTransaction';
 
 /** The version's module may be archived: that does not undo the training. */
 export function requireSubmittedVersion(
-  version: ModuleVersion | undefined,
+  { versions }: SubmissionScope,
   { orgId, moduleVersionId, contentHash, language }: AttemptSubmission,
 ): ModuleVersion {
+  const version = versions.get(moduleVersionId);
   if (version?.orgId !== orgId) {
     throw new ApiError('not-found', `moduleVersionId "${moduleVersionId}" not found in orgId "${orgId}"`);
   }
@@ -45,7 +30,7 @@ export function requireSubmittedVersion(
   return version;
 }
 
-export function checkStoredAttempt(context: UserContext, attempt: Attempt, version: ModuleVersion): void {
+function checkStoredAttempt(context: UserContext, attempt: Attempt, version: ModuleVersion): void {
   if (attempt.userId !== context.userId) {
     throw new ApiError('attempt-of-another-user', `attempt id "${attempt.id}" belongs to another user`);
   }
@@ -57,22 +42,25 @@ export function checkStoredAttempt(context: UserContext, attempt: Attempt, versi
   }
 }
 
-export function getModuleTitle(version: ModuleVersion, language = version.sourceLanguage): string {
-  return getLocalisedText(version.title, language, version.sourceLanguage);
-}
-
-/** Grades the submission. The query is outside any transaction, because its range lock would cover other workers. */
-export async function createAttempt(
-  context: UserContext,
-  submission: AttemptSubmission,
-  version: ModuleVersion,
-): Promise<Attempt> {
-  const earlierAttempts = await getRecordCollections(context)
+/** The query is outside the transaction, because its range lock would cover other workers. */
+async function hasEarlierAttempt({ context, attempts }: SubmissionScope, version: ModuleVersion) {
+  const isInScope = [...attempts.values()].some(({ moduleVersionId }) => moduleVersionId === version.id);
+  if (isInScope) return true;
+  const snapshot = await getRecordCollections(context)
     .attempts.where('userId', '==', context.userId)
     .where('moduleVersionId', '==', version.id)
     .select()
     .limit(1)
     .get();
+  return !snapshot.empty;
+}
+
+async function createAttempt(
+  scope: SubmissionScope,
+  submission: AttemptSubmission,
+  version: ModuleVersion,
+): Promise<Attempt> {
+  const { context } = scope;
   const personalFields = { userId: context.userId, salt: createToken() };
   return {
     id: submission.id,
@@ -87,17 +75,25 @@ export async function createAttempt(
     deviceOffline: submission.deviceOffline,
     answers: submission.answers,
     ...gradeAnswers(version, submission.answers),
-    isFirstAttempt: earlierAttempts.empty,
+    isFirstAttempt: !(await hasEarlierAttempt(scope, version)),
     ...personalFields,
     personalHash: hashAttemptPersonalFields(personalFields),
   };
 }
 
-export function writeAttempt(
-  context: UserContext,
-  transaction: Transaction,
-  { attempt, version, membership }: { attempt: Attempt; version: ModuleVersion; membership: Membership },
-): void {
+/** Grades and stores the submission. A repeat returns the stored attempt. */
+export async function acceptAttempt(scope: SubmissionScope, submission: AttemptSubmission): Promise<Attempt> {
+  const { context, transaction, attempts } = scope;
+  const membership = requireMembership(scope, submission.orgId);
+  const version = requireSubmittedVersion(scope, submission);
+  const storedAttempt = attempts.get(submission.id);
+  if (storedAttempt) {
+    checkStoredAttempt(context, storedAttempt, version);
+    return storedAttempt;
+  }
+
+  const attempt = await createAttempt(scope, submission, version);
+  attempts.set(attempt.id, attempt);
   transaction.create(getRecordCollections(context).attempts.doc(attempt.id), attempt);
   // No `siteIds`: supervisors do not read attempts.
   writeAuditEvent(context, transaction, {
@@ -109,4 +105,5 @@ export function writeAttempt(
     details: { moduleTitle: getModuleTitle(version), scorePct: attempt.scorePct, passed: attempt.passed },
     payloadHash: hashAttempt(attempt),
   });
+  return attempt;
 }

@@ -8,8 +8,8 @@ import {
   buildDrawnSignature,
 } from '@lanyard/domain/testing/recordBuilders';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { getDocument, listDocuments } from '../core/documents';
-import { createRecordScenario, type RecordScenario } from './testing/recordScenario';
+import { getDocument, listDocuments } from '../../core/documents';
+import { createRecordScenario, type RecordScenario } from '../testing/recordScenario';
 
 const backend = await useTestBackend();
 let scenario: RecordScenario;

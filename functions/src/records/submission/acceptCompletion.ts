@@ -10,22 +10,13 @@ import { SCHEMA_VERSION } from '@lanyard/domain/fields';
 import { LIMITS } from '@lanyard/domain/limits';
 import { addToSummary } from '@lanyard/domain/records/completionSummary';
 import { hashCompletion } from '@lanyard/domain/records/recordHashes';
-import type { Transaction } from 'firebase-admin/firestore';
-import { writeAuditEvent } from '../audit/writeAuditEvent';
-import type { UserContext } from '../core/context';
-import { listDocuments } from '../core/documents';
-import { createRefusal, defineHandler } from '../core/feature';
-import { getMembershipReference } from '../people/memberships';
-import {
-  checkStoredAttempt,
-  createAttempt,
-  requirePastOrPresentMember,
-  requireSubmittedVersion,
-  writeAttempt,
-} from './attempts';
-import { getRecordCollections } from './collections';
+import { writeAuditEvent } from '../../audit/writeAuditEvent';
+import { listDocuments } from '../../core/documents';
+import { createRefusal } from '../../core/feature';
+import { getRecordCollections } from '../collections';
+import { acceptAttempt, requireSubmittedVersion } from './acceptAttempt';
 import { createCompletion, readWorkplace } from './createCompletion';
-import { readDocuments } from './readDocuments';
+import { requireMembership, type SubmissionScope } from './runSubmissionTransaction';
 
 function checkSignature(signature: SignatureContent): void {
   if (!isWithinSizeLimit(signature)) {
@@ -37,11 +28,29 @@ function checkSignature(signature: SignatureContent): void {
   }
 }
 
+async function getWorkplace(
+  { context, workplaces }: SubmissionScope,
+  membership: Membership,
+  siteId: string | null,
+) {
+  const key = `${membership.id}/${siteId}`;
+  const workplace = workplaces.get(key) ?? (await readWorkplace(context, membership, siteId));
+  workplaces.set(key, workplace);
+  return workplace;
+}
+
+async function findCompletionOfAttempt(scope: SubmissionScope, attemptId: string) {
+  const completionInScope = [...scope.completions.values()].find((other) => other.attemptId === attemptId);
+  if (completionInScope || !scope.storedAttemptIds.has(attemptId)) return completionInScope;
+  const { completions } = getRecordCollections(scope.context);
+  return (await listDocuments(completions.where('attemptId', '==', attemptId).limit(1)))[0];
+}
+
 function writeCompletion(
-  context: UserContext,
-  transaction: Transaction,
+  scope: SubmissionScope,
   records: { completion: Completion; signature: SignatureContent; membership: Membership },
 ): void {
+  const { context, transaction } = scope;
   const { completion, signature, membership } = records;
   const { id, orgId, siteId, moduleTitle, pictureId, scorePct } = completion;
   const { completions, signatures } = getRecordCollections(context);
@@ -54,7 +63,8 @@ function writeCompletion(
     userId: context.userId,
     content: signature,
   });
-  transaction.set(context.collections.memberships.doc(membership.id), {
+  scope.completions.set(id, completion);
+  scope.membershipsByOrgId.set(orgId, {
     ...membership,
     completionSummary: addToSummary(membership.completionSummary, completion),
     updatedAt: completion.receivedAt,
@@ -71,41 +81,30 @@ function writeCompletion(
   });
 }
 
-/** Locks only the caller's own documents. Shared ones are read outside the transaction, so workers never wait for each other. */
-async function acceptCompletion(
-  context: UserContext,
-  transaction: Transaction,
+/** Stores the completion, and its attempt if that is new. A repeat returns the stored completion. */
+export async function acceptCompletion(
+  scope: SubmissionScope,
   submission: CompletionSubmission,
 ): Promise<Completion> {
-  const { orgId, moduleVersionId, id: attemptId } = submission.attempt;
-  const { attempts, completions } = getRecordCollections(context);
-  const [[storedMembership, storedCompletion, storedAttempt], [storedVersion, organisation]] =
-    await Promise.all([
-      readDocuments(transaction, [
-        getMembershipReference(context, orgId, context.userId),
-        completions.doc(submission.id),
-        attempts.doc(attemptId),
-      ]),
-      readDocuments(context.firestore, [
-        context.collections.moduleVersions.doc(moduleVersionId),
-        context.collections.organisations.doc(orgId),
-      ]),
-    ]);
-  const membership = await requirePastOrPresentMember(context, transaction, storedMembership, orgId);
+  checkSignature(submission.signature);
+  const { context } = scope;
+  const { orgId, id: attemptId } = submission.attempt;
+  const membership = requireMembership(scope, orgId);
+  const organisation = scope.organisations.get(orgId);
   if (!organisation) throw createRefusal(submitCompletion, 'not-found', `orgId "${orgId}" not found`);
 
+  const storedCompletion = scope.completions.get(submission.id);
   if (storedCompletion) {
     if (storedCompletion.userId === context.userId) return storedCompletion;
     const message = `id "${submission.id}" belongs to another user`;
     throw createRefusal(submitCompletion, 'completion-of-another-user', message);
   }
-  const version = requireSubmittedVersion(storedVersion, submission.attempt);
-  if (storedAttempt) checkStoredAttempt(context, storedAttempt, version);
 
-  const [workplace, attempt, [completionOfAttempt]] = await Promise.all([
-    readWorkplace(context, membership, submission.siteId),
-    storedAttempt ?? createAttempt(context, submission.attempt, version),
-    storedAttempt ? listDocuments(completions.where('attemptId', '==', attemptId).limit(1)) : [],
+  const version = requireSubmittedVersion(scope, submission.attempt);
+  const [attempt, workplace, completionOfAttempt] = await Promise.all([
+    acceptAttempt(scope, submission.attempt),
+    getWorkplace(scope, membership, submission.siteId),
+    findCompletionOfAttempt(scope, attemptId),
   ]);
   if (completionOfAttempt) return completionOfAttempt;
   if (!attempt.passed) {
@@ -115,19 +114,6 @@ async function acceptCompletion(
 
   const sources = { submission, attempt, version, organisation, membership, workplace };
   const completion = await createCompletion(context, sources);
-  if (!storedAttempt) writeAttempt(context, transaction, { attempt, version, membership });
-  writeCompletion(context, transaction, { completion, signature: submission.signature, membership });
+  writeCompletion(scope, { completion, signature: submission.signature, membership });
   return completion;
 }
-
-export const submitCompletionHandler = defineHandler(
-  submitCompletion,
-  async (submission, context) => {
-    checkSignature(submission.signature);
-    const completion = await context.firestore.runTransaction((transaction) =>
-      acceptCompletion(context, transaction, submission),
-    );
-    return { completion };
-  },
-  { secrets: ['SIGNING_PRIVATE_KEY'] },
-);

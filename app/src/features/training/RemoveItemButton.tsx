@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ConfirmActionDialog } from '../../data/ConfirmActionDialog';
+import type { PendingItem } from '../../sync/outbox/listPendingItems';
+import { useOutbox } from '../../sync/useOutbox';
+
+/** Discards a refused item, after a confirmation that says what is lost. */
+export function RemoveItemButton({ item, title }: { item: PendingItem; title: string }) {
+  const { t } = useTranslation();
+  const { removeRefusedItem } = useOutbox();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <Button
+        compact
+        variant="secondary"
+        icon="trash-can-outline"
+        label={t('common.remove')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmActionDialog
+          title={t('training.pending.remove.title')}
+          message={t(`training.pending.remove.${item.kind}`, { title })}
+          confirmLabel={t('training.pending.remove.confirm')}
+          successMessage={t('training.pending.remove.done')}
+          errorNamespace="training.pending"
+          action={() => removeRefusedItem(item.key)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
