@@ -1,6 +1,5 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
-import { connectFirestoreEmulator as connectFirestoreLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { Platform } from 'react-native';
 
@@ -34,7 +33,6 @@ export function createDevServices(options: DevServicesOptions): Services {
   const firebase = initialiseFirebase({ projectId, apiKey: 'demo-api-key' }, authPersistence);
   connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firebase.firestore, host, ports.firestore);
-  connectFirestoreLiteEmulator(firebase.firestoreLite, host, ports.firestore);
   connectFunctionsEmulator(firebase.functions, host, ports.functions);
 
   const network = createSwitchedNetwork(deviceServices.network, switches);

@@ -2,7 +2,6 @@ import { hasErrorCode } from '@lanyard/domain/api/callable';
 import type { Membership } from '@lanyard/domain/entities/membership';
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import type { QueryFilter } from '../services/database/Database';
 import { useServices } from '../services/ServicesContext';
 import { useManagedOrganisation } from '../session/SessionContext';
 import { OFFLINE_ERROR, type QueryResult } from './queryResult';
@@ -15,7 +14,7 @@ const WorkforceContext = createContext<Workforce | null>(null);
 
 /** Holds the admin app's one listener on the memberships in scope. */
 export function WorkforceProvider({ children }: { children: ReactNode }) {
-  const { database } = useServices();
+  const services = useServices();
   const { orgId, isAdmin, membership } = useManagedOrganisation();
   // A string, because the array is replaced when the saved session gives way to the server's.
   const joinedSiteIds = membership.supervisedSiteIds.join();
@@ -26,17 +25,13 @@ export function WorkforceProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!hasScope) return;
-    const where: QueryFilter[] = [['orgId', '==', orgId]];
-    if (!isAdmin) where.push(['siteIds', 'array-contains-any', joinedSiteIds.split(',')]);
-    // A worker can leave a supervisor's query, which only a listener on the whole query reports.
-    const listener = startWorkforceListener(
-      database,
-      { collection: 'memberships', where, isLarge: isAdmin },
-      (change) => setState((current) => ({ ...current, ...change })),
+    const scope = { orgId, siteIds: isAdmin ? null : joinedSiteIds.split(',') };
+    const listener = startWorkforceListener(services, scope, (change) =>
+      setState((current) => ({ ...current, ...change })),
     );
     listenerRef.current = listener;
     return listener.stop;
-  }, [database, orgId, isAdmin, joinedSiteIds, hasScope]);
+  }, [services, orgId, isAdmin, joinedSiteIds, hasScope]);
 
   useEffect(() => {
     if (isOnline) listenerRef.current?.restartIfFailed();
@@ -56,7 +51,7 @@ export function WorkforceProvider({ children }: { children: ReactNode }) {
     const data = hasScope ? state.members : [];
     if (data) return { status: 'success', data, error, isLive, refetch };
     return { status: error ? 'error' : 'loading', data, error, isLive, refetch };
-  }, [state, isOnline, hasScope]);
+  }, [state.members, state.isLive, state.error, isOnline, hasScope]);
 
   return <WorkforceContext value={workforce}>{children}</WorkforceContext>;
 }

@@ -12,7 +12,7 @@ function startSilentListener(latestMember) {
     }),
     listDocuments: async () => [latestMember],
   };
-  startWorkforceListener(database, { collection: 'memberships' }, () => {});
+  startWorkforceListener({ database }, { orgId: member.orgId, siteIds: member.siteIds }, () => {});
   return database;
 }
 

@@ -1,6 +1,11 @@
 import { membershipSchema, type Membership } from '@lanyard/domain/entities/membership';
-import type { BulkQuery, Database } from '../services/database/Database';
-import { subscribeToLargeQuery, type QueryChanges } from './subscribeToLargeQuery';
+import type { DatabaseQuery, QueryFilter } from '../services/database/Database';
+import type { Services } from '../services/Services';
+import {
+  subscribeToAllMemberships,
+  subscribeToMemberships,
+  type MembershipChanges,
+} from './membershipSubscriptions';
 
 const POLL_INTERVAL_MS = 30_000;
 
@@ -14,26 +19,40 @@ export interface WorkforceState {
   error: unknown;
 }
 
-/** Keeps the memberships of `query` in memory, and restarts a listener that has failed or stalled. */
+export interface WorkforceScope {
+  orgId: string;
+  /** Null for an admin, who sees every site. */
+  siteIds: string[] | null;
+}
+
+function buildQuery({ orgId, siteIds }: WorkforceScope): DatabaseQuery {
+  const where: QueryFilter[] = [['orgId', '==', orgId]];
+  if (siteIds) where.push(['siteIds', 'array-contains-any', siteIds]);
+  return { collection: 'memberships', where };
+}
+
+/** Keeps the memberships of `scope` in memory, and restarts a listener that has failed or stalled. */
 export function startWorkforceListener(
-  database: Database,
-  { isLarge, ...query }: BulkQuery & { isLarge?: boolean },
+  services: Pick<Services, 'api' | 'database'>,
+  scope: WorkforceScope,
   onChange: (change: Partial<WorkforceState>) => void,
 ) {
+  const query = buildQuery(scope);
+  let members: Membership[] | undefined;
   let membersById = new Map<string, Membership>();
   let unsubscribe = () => {};
   let hasFailed = false;
   let isStopped = false;
   let graceTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function applySnapshot({ changes, isFromCache }: QueryChanges): void {
-    for (const change of changes) {
-      if (change.type === 'removed') membersById.delete(change.id);
-      else membersById.set(change.id, membershipSchema.parse(change.document));
-    }
-    onChange(
-      isFromCache ? { isLive: false } : { members: [...membersById.values()], isLive: true, error: null },
-    );
+  function applyChanges({ written, removedIds, isFromCache }: MembershipChanges): void {
+    for (const id of removedIds) membersById.delete(id);
+    for (const member of written) membersById.set(member.id, member);
+    // A new array has the whole workforce counted again.
+    if (written.length > 0 || removedIds.length > 0) members = undefined;
+    if (isFromCache) return onChange({ isLive: false });
+    members ??= [...membersById.values()];
+    onChange({ members, isLive: true, error: null });
   }
 
   function handleError(error: unknown): void {
@@ -44,17 +63,20 @@ export function startWorkforceListener(
   function restart(): void {
     unsubscribe();
     membersById = new Map();
+    members = undefined;
     hasFailed = false;
-    unsubscribe = isLarge
-      ? subscribeToLargeQuery(database, query, applySnapshot, handleError)
-      : database.subscribeToQuery(query, applySnapshot, handleError);
+    const observer = { onChanges: applyChanges, onError: handleError };
+    // A worker can leave a supervisor's sites, which only a listener on the whole query reports.
+    unsubscribe = scope.siteIds
+      ? subscribeToMemberships(services.database, query, observer)
+      : subscribeToAllMemberships(services, scope.orgId, observer);
   }
 
   /** Reads only the most recently changed membership. */
   async function poll(): Promise<void> {
     if (hasFailed) return restart();
     try {
-      const [document] = await database.listDocuments({
+      const [document] = await services.database.listDocuments({
         ...query,
         orderBy: [['updatedAt', 'desc']],
         limit: 1,

@@ -57,8 +57,6 @@ export class FakeDatabase implements Database {
     return this.runQuery(query);
   };
 
-  listDocumentsInBulk = this.listDocuments;
-
   saveDraft = async (moduleId: string, fields: Record<string, unknown>) => {
     this.requireAccess('moduleDrafts');
     const draft = this.getCollection('moduleDrafts').get(moduleId);

@@ -1,4 +1,5 @@
 import type { Services } from '@lanyard/app/src/services/Services';
+import { listMemberships } from '@lanyard/domain/api/workforce';
 
 import { FakeMediaStore } from '../../services/FakeMediaStore';
 import { createMemoryFiles } from './createMemoryFiles';
@@ -12,6 +13,7 @@ import { FakeScanner } from './FakeScanner';
 import { FakeShareSheet } from './FakeShareSheet';
 import { FakeSpeech } from './FakeSpeech';
 import { FakeStorage } from './FakeStorage';
+import { listFakeMemberships } from './listFakeMemberships';
 
 export type TestServices = ReturnType<typeof createTestServices>;
 
@@ -20,13 +22,16 @@ export function createTestServices() {
   const auth = new FakeAuth();
   const network = new FakeNetwork();
   const files = createMemoryFiles(network);
+  const api = new FakeApiClient({ auth, network });
+  const database = new FakeDatabase(network);
+  api.respond(listMemberships, ({ orgId }) => listFakeMemberships(database, orgId));
   return {
     settings: { publicOrigin: 'https://lanyard.example', appScheme: 'lanyard' },
     auth,
     network,
     files,
-    api: new FakeApiClient({ auth, network }),
-    database: new FakeDatabase(network),
+    api,
+    database,
     storage: new FakeStorage(),
     mediaStore: new FakeMediaStore(files),
     shareSheet: new FakeShareSheet(files),

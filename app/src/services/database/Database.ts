@@ -16,8 +16,6 @@ export interface DatabaseQuery {
   limit?: number;
 }
 
-export type BulkQuery = Pick<DatabaseQuery, 'collection' | 'where'>;
-
 export interface DocumentChange {
   type: 'added' | 'modified' | 'removed';
   id: string;
@@ -41,8 +39,6 @@ export interface Database {
   /** Resolves with null when the document does not exist. */
   getDocument(collection: string, id: string): Promise<unknown>;
   listDocuments(query: DatabaseQuery): Promise<unknown[]>;
-  /** Like `listDocuments`, for thousands of documents. */
-  listDocumentsInBulk(query: BulkQuery): Promise<unknown[]>;
   /** Returns the function that unsubscribes. No snapshot follows an error. */
   subscribeToQuery(
     query: DatabaseQuery,

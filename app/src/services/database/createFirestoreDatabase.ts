@@ -15,7 +15,6 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
-import * as lite from 'firebase/firestore/lite';
 
 import { ApiError } from '@lanyard/domain/api/callable';
 
@@ -27,12 +26,8 @@ import { applyDocumentChanges } from './applyDocumentChanges';
 import type { Database, DatabaseQuery } from './Database';
 
 const REQUEST_TIMEOUT_MS = 20_000;
-const BULK_TIMEOUT_MS = 120_000;
 
-export function createFirestoreDatabase(
-  { firestore, firestoreLite }: FirebaseClients,
-  network: Network,
-): Database {
+export function createFirestoreDatabase({ firestore }: FirebaseClients, network: Network): Database {
   // On a phone the SDK gets no connectivity events, and would otherwise fail reads for up to a
   // minute of backoff after a reconnection.
   const updateConnection = () =>
@@ -40,16 +35,12 @@ export function createFirestoreDatabase(
   network.subscribe(updateConnection);
   if (!network.getState().isConnected) updateConnection();
 
-  async function sendRequest<Result>(
-    operationName: string,
-    request: () => Promise<Result>,
-    timeoutMs = REQUEST_TIMEOUT_MS,
-  ) {
+  async function sendRequest<Result>(operationName: string, request: () => Promise<Result>) {
     if (!network.getState().isConnected) {
       throw new ApiError('network', `${operationName} needs a connection`);
     }
     try {
-      return await runWithTimeout(operationName, timeoutMs, request);
+      return await runWithTimeout(operationName, REQUEST_TIMEOUT_MS, request);
     } catch (error) {
       throw mapFirebaseError(error);
     }
@@ -67,15 +58,6 @@ export function createFirestoreDatabase(
         const snapshot = await getDocsFromServer(buildQuery(firestore, databaseQuery));
         return snapshot.docs.map((document) => document.data());
       }),
-
-    // The full SDK files each document in several sorted trees. Lite is one REST request without a cache.
-    listDocumentsInBulk({ collection: collectionName, where: filters = [] }) {
-      const constraints = filters.map((filter) => lite.where(...filter));
-      const bulkQuery = lite.query(lite.collection(firestoreLite, collectionName), ...constraints);
-      const readDocuments = async () =>
-        (await lite.getDocs(bulkQuery)).docs.map((document) => document.data());
-      return sendRequest(`listDocumentsInBulk "${collectionName}"`, readDocuments, BULK_TIMEOUT_MS);
-    },
 
     subscribeToQuery(databaseQuery, onQuerySnapshot, onError) {
       let documents: unknown[] = [];

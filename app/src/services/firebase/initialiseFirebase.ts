@@ -1,7 +1,6 @@
 import { type FirebaseOptions, initializeApp } from 'firebase/app';
 import { initializeAuth, type Persistence } from 'firebase/auth';
 import { initializeFirestore } from 'firebase/firestore';
-import { getFirestore as getFirestoreLite } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 
 import { FUNCTIONS_REGION } from '@lanyard/domain/api/callable';
@@ -13,7 +12,6 @@ export function initialiseFirebase(options: FirebaseOptions, persistence: Persis
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: initializeFirestore(app, { ignoreUndefinedProperties: true }),
-    firestoreLite: getFirestoreLite(app),
     functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }

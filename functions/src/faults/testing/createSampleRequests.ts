@@ -162,6 +162,7 @@ export async function createSampleRequests(
     getRecordDetail: { orgId, completionId },
     startIntegrityCheck: { orgId },
     continueIntegrityCheck: { orgId, cursor: { phase: 'log', afterId: null } },
+    listMemberships: { orgId, cursor: null },
     remindWorkers: { orgId, userIds: [workerId] },
     previewReport: { orgId, filters },
     listFormerNames: { orgId },
