@@ -8,7 +8,7 @@ function copyAsJson(value: unknown) {
   return JSON.parse(JSON.stringify(value, (_key, item) => item ?? null));
 }
 
-/** Returns a function that calls a handler as any user, without HTTP. It checks the response's schema. */
+/** Returns a function that calls a handler on behalf of a given user, without HTTP. It checks the response's schema. */
 export function createInProcessCaller(getHandlers: () => Handlers): CallAs {
   return async (userId, callable, request) => {
     const response = await findByName(getHandlers().callables, callable.name).call(

@@ -12,7 +12,7 @@ import { getTestPorts } from '../stack/ports';
 import { createUniqueId } from '../testing/backend/fixtures';
 
 /** An actor's name is also its user id. The documents under test belong to org1, site1 and `worker`. */
-export const ACTORS = [
+const ACTORS = [
   'signedOut',
   'stranger',
   'worker',

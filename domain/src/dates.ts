@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 
@@ -13,7 +12,7 @@ const dateFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
 /** Returns the calendar date, `YYYY-MM-DD`, of an instant in a time zone. */
 export function getLocalDate(instant: Date | string, timeZone: string): string {
-  // `TZDate` needs the `longOffset` zone name, which Hermes lacks. Building a format is slow, so each is kept.
+  // @date-fns/tz needs the `longOffset` zone name, which Hermes lacks. Building a format is slow, so each is kept.
   let format = dateFormatsByTimeZone.get(timeZone);
   if (!format) {
     format = new Intl.DateTimeFormat('en-US', {
@@ -30,11 +29,6 @@ export function getLocalDate(instant: Date | string, timeZone: string): string {
 
 function splitDate(date: string): [year: number, monthIndex: number, day: number] {
   return [Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8, 10))];
-}
-
-/** Returns the first instant of a calendar date in a time zone. For the server: Hermes cannot run `TZDate`. */
-export function getStartOfDate(date: string, timeZone: string): Date {
-  return new Date(new TZDate(...splitDate(date), timeZone).getTime());
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {

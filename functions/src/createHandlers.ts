@@ -45,7 +45,7 @@ export interface BoundCallable {
   call(data: unknown, userId: string | null): Promise<unknown>;
 }
 
-export interface BoundSchedule extends Omit<ScheduleHandler, 'run'> {
+interface BoundSchedule extends Omit<ScheduleHandler, 'run'> {
   run(): Promise<void>;
 }
 

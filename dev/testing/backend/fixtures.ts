@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { Assignment } from '@lanyard/domain/entities/assignment';
 import type { Crew } from '@lanyard/domain/entities/crew';
 import type { JobRole } from '@lanyard/domain/entities/jobRole';
@@ -7,18 +7,13 @@ import type { ModuleVersion } from '@lanyard/domain/entities/moduleVersion';
 import type { Organisation } from '@lanyard/domain/entities/organisation';
 import type { Site, SiteCode } from '@lanyard/domain/entities/site';
 import type { User } from '@lanyard/domain/entities/user';
-import { CODE_ALPHABET, SITE_CODE_LENGTH } from '@lanyard/domain/siteCode';
+import { SITE_CODE_LENGTH } from '@lanyard/domain/siteCode';
 import * as builders from '@lanyard/domain/testing/builders';
+import { createCode } from '@lanyard/functions/src/core/random';
 import type { Firestore } from 'firebase-admin/firestore';
 
 export function createUniqueId(prefix: string): string {
   return `${prefix}-${randomUUID().slice(0, 8)}`;
-}
-
-function createSiteCode(): string {
-  return Array.from({ length: SITE_CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join(
-    '',
-  );
 }
 
 /** Returns functions that write test data straight to Firestore, with unique ids and no audit events. */
@@ -54,7 +49,7 @@ export function createFixtures(getFirestore: () => Firestore) {
       builders.buildSite({ id: createUniqueId('site'), orgId, ...fields }),
     );
     const { id: siteCode } = await saveDocument<SiteCode>('siteCodes', {
-      id: createSiteCode(),
+      id: createCode(SITE_CODE_LENGTH),
       schemaVersion: 1,
       orgId,
       siteId: site.id,

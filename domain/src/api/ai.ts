@@ -27,7 +27,6 @@ export const generateDraft = defineCallable({
 });
 
 const keyedTextSchema = z.object({ key: z.string().min(1).max(300), text: z.string() });
-export type KeyedText = z.infer<typeof keyedTextSchema>;
 
 /** Returns one text for each of `texts`, in the same order. Writes nothing. */
 export const translateDraft = defineCallable({

@@ -4,7 +4,7 @@ import { dateSchema, idSchema } from '../fields';
 import { defineCallable } from './callable';
 
 /** Null means any. The dates are inclusive, in each record's own time zone. */
-export const reportFiltersSchema = z.object({
+const reportFiltersSchema = z.object({
   /** Selects everyone who has worked at the site, wherever they signed. */
   siteId: idSchema.nullable(),
   fromDate: dateSchema.nullable(),

@@ -31,7 +31,7 @@ export const ssoFieldsSchema = z.object({
   clientSecret: z.string().trim().max(1000, 'sso.validation.clientSecret'),
 });
 
-export const ssoSettingsSchema = z.object({
+const ssoSettingsSchema = z.object({
   domain: z.string(),
   issuer: z.string(),
   clientId: z.string(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { ApiError, hasErrorCode } from '../api/callable';
 
 /** Why a file cannot be a source document. A refusal for a limit carries the measured value. */
-export const documentRefusalSchema = z.discriminatedUnion('reason', [
+const documentRefusalSchema = z.discriminatedUnion('reason', [
   z.object({ reason: z.literal('too-large'), sizeBytes: z.number() }),
   z.object({ reason: z.literal('too-many-pages'), pageCount: z.number() }),
   z.object({ reason: z.literal('too-many-pixels'), megapixels: z.number() }),

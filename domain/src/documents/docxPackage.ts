@@ -8,7 +8,7 @@ const PROPERTIES_PART_NAME = 'docProps/app.xml';
 /** More than an A4 page of 9 pt text holds, so that an estimate from it never exceeds the real count. */
 const MAX_CHARACTERS_PER_PAGE = 8000;
 
-export interface DocxPackage {
+interface DocxPackage {
   bodyXml: string;
   propertiesXml: string;
 }

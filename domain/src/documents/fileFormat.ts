@@ -1,6 +1,6 @@
 import { strFromU8 } from 'fflate';
 
-export type FileFormat =
+type FileFormat =
   'pdf' | 'zip' | 'compound-file' | 'jpeg' | 'png' | 'webp' | 'wav' | 'heic' | 'iso-media' | 'other';
 
 /** The PDF specification allows other data before the header, within the first 1024 bytes. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { documentSchema, idSchema, sha256Schema, timestampSchema } from '../fields';
 
 /** `hash` commits to the other three fields, which pseudonymisation sets to null. */
-export const personReferenceSchema = z.object({
+const personReferenceSchema = z.object({
   userId: idSchema.nullable(),
   displayName: z.string().nullable(),
   salt: z.string().nullable(),

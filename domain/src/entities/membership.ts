@@ -3,7 +3,7 @@ import { documentSchema, idSchema, languageCodeSchema, timestampSchema } from '.
 
 export const roleSchema = z.enum(['admin', 'supervisor', 'worker']);
 
-export const completionSummaryEntrySchema = z.object({
+const completionSummaryEntrySchema = z.object({
   completionId: idSchema,
   moduleId: idSchema,
   version: z.int(),

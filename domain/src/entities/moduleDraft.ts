@@ -18,14 +18,14 @@ const draftTextSchema = z.string().max(MAX_DRAFT_TEXT_LENGTH);
 const pictureIdSchema = z.string().max(64).nullable();
 const narrationKeysSchema = z.record(languageCodeSchema, mediaKeySchema);
 
-export const stepSourceSchema = z.object({
+const stepSourceSchema = z.object({
   passage: draftTextSchema,
   pageNumber: z.int(),
   /** False when the server did not find `passage` in the document. */
   isInDocument: z.boolean(),
 });
 
-export const draftStepSchema = z.object({
+const draftStepSchema = z.object({
   id: idSchema,
   title: draftTextSchema,
   body: draftTextSchema,
@@ -35,7 +35,7 @@ export const draftStepSchema = z.object({
   source: stepSourceSchema.nullable(),
 });
 
-export const draftOptionSchema = z.object({
+const draftOptionSchema = z.object({
   id: idSchema,
   text: draftTextSchema,
   imageKey: mediaKeySchema.nullable(),
@@ -46,7 +46,7 @@ function hasUniqueIds(items: { id: string }[]): boolean {
   return new Set(items.map((item) => item.id)).size === items.length;
 }
 
-export const draftQuestionSchema = z.object({
+const draftQuestionSchema = z.object({
   id: idSchema,
   prompt: draftTextSchema,
   options: z.array(draftOptionSchema).max(LIMITS.module.maxOptionCount).refine(hasUniqueIds),
@@ -86,7 +86,6 @@ export const moduleDraftSchema = documentSchema.extend({
   updatedAt: timestampSchema,
 });
 
-export type StepSource = z.infer<typeof stepSourceSchema>;
 export type DraftStep = z.infer<typeof draftStepSchema>;
 export type DraftOption = z.infer<typeof draftOptionSchema>;
 export type DraftQuestion = z.infer<typeof draftQuestionSchema>;

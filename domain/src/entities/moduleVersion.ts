@@ -15,7 +15,7 @@ const localisedTextSchema = z.record(z.string(), z.string());
 /** The media key of the recorded narration by language code. */
 const narrationKeysSchema = z.record(z.string(), mediaKeySchema);
 
-export const stepSchema = z.object({
+const stepSchema = z.object({
   id: idSchema,
   order: z.int(),
   title: localisedTextSchema,
@@ -29,14 +29,14 @@ export const stepSchema = z.object({
   source: z.object({ passage: z.string(), pageNumber: z.int() }).nullable(),
 });
 
-export const optionSchema = z.object({
+const optionSchema = z.object({
   id: idSchema,
   text: localisedTextSchema,
   imageKey: mediaKeySchema.nullable(),
   pictureId: z.string().nullable(),
 });
 
-export const questionSchema = z.object({
+const questionSchema = z.object({
   id: idSchema,
   prompt: localisedTextSchema,
   options: z.array(optionSchema),

@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 
 const MAX_COORDINATE = 10_000;
 const MIN_EXTENT = 24;
-const MIN_INK_LENGTH = 48;
+const MIN_STROKE_LENGTH = 48;
 
 const coordinateSchema = z.int().min(0).max(MAX_COORDINATE);
 
@@ -33,7 +33,7 @@ export const signatureSchema = documentSchema.extend({
   content: signatureContentSchema,
 });
 
-export type Stroke = z.infer<typeof strokeSchema>;
+type Stroke = z.infer<typeof strokeSchema>;
 export type SignatureContent = z.infer<typeof signatureContentSchema>;
 export type DrawnSignature = Extract<SignatureContent, { type: 'drawn' }>;
 export type Signature = z.infer<typeof signatureSchema>;
@@ -43,14 +43,14 @@ export interface Point {
   y: number;
 }
 
-export function getStrokePoints({ points }: Stroke): Point[] {
+function getStrokePoints({ points }: Stroke): Point[] {
   return Array.from({ length: points.length / 2 }, (_, index) => ({
     x: points[2 * index]!,
     y: points[2 * index + 1]!,
   }));
 }
 
-function getInkLength(points: Point[]): number {
+function getStrokeLength(points: Point[]): number {
   return points
     .slice(1)
     .reduce((length, { x, y }, index) => length + Math.hypot(x - points[index]!.x, y - points[index]!.y), 0);
@@ -65,8 +65,8 @@ function getExtent(points: Point[]): number {
 export function isSignatureValid(content: SignatureContent): boolean {
   if (content.type === 'typed') return /\p{L}/u.test(content.name);
   const strokes = content.strokes.map(getStrokePoints);
-  const inkLength = strokes.reduce((length, points) => length + getInkLength(points), 0);
-  return inkLength >= MIN_INK_LENGTH && getExtent(strokes.flat()) >= MIN_EXTENT;
+  const strokeLength = strokes.reduce((length, points) => length + getStrokeLength(points), 0);
+  return strokeLength >= MIN_STROKE_LENGTH && getExtent(strokes.flat()) >= MIN_EXTENT;
 }
 
 /** A drawing's JSON is ASCII, so its length is its size in bytes. A typed name is always within the limit. */

@@ -6,7 +6,7 @@ export const documentKindSchema = z.enum(['swms', 'sop', 'policy', 'other']);
 /** `text` has the format of `documents/pageText`. It is empty where nothing could be read. */
 export const documentPageSchema = z.object({ pageNumber: z.int(), text: z.string(), usedOcr: z.boolean() });
 
-export const ocrProgressSchema = z.object({ completedPageCount: z.int(), pageCount: z.int() });
+const ocrProgressSchema = z.object({ completedPageCount: z.int(), pageCount: z.int() });
 
 /** The extracted pages are in the object store, because they can exceed Firestore's document size. */
 export const sourceDocumentSchema = documentSchema.extend({

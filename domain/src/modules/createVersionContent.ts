@@ -81,7 +81,7 @@ export function createVersionContent(content: DraftContent): VersionContent {
   };
 }
 
-export interface MediaUse {
+interface MediaUse {
   key: string;
   type: 'image' | 'video' | 'audio';
   stage: 'steps' | 'quiz';

@@ -19,7 +19,7 @@ export const TEXT_LIMITS = {
 } as const;
 
 export type GeneratedContent = Pick<DraftContent, 'title' | 'steps' | 'questions'>;
-export type ModuleSummary = Pick<Module, 'title' | 'pictureId' | 'languageCount'>;
+type ModuleSummary = Pick<Module, 'title' | 'pictureId' | 'languageCount'>;
 
 export const EMPTY_TRANSLATION: Translation = { isReviewed: false, texts: {} };
 

@@ -13,8 +13,11 @@ describe('getTranslationProgress', () => {
     expect(getTranslationProgress(addLanguage(buildDraftContent(), 'vi'), 'vi').status).toBe('incomplete');
   });
 
-  it('reports a complete translation as unreviewed until it is approved', () => {
+  it('reports a complete translation as unreviewed', () => {
     expect(getTranslationProgress(translated, 'vi').status).toBe('unreviewed');
+  });
+
+  it('reports an approved translation as reviewed', () => {
     expect(getTranslationProgress(approved, 'vi').status).toBe('reviewed');
   });
 

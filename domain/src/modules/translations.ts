@@ -3,7 +3,7 @@ import { EMPTY_TRANSLATION, listLanguages } from './draftContent';
 import { findChangedNumbers } from './numbers';
 import { hashSourceText, isBlank, listSourceTexts, type SourceText } from './sourceTexts';
 
-export type TextStatus = 'missing' | 'outdated' | 'current';
+type TextStatus = 'missing' | 'outdated' | 'current';
 export type TranslationStatus = 'incomplete' | 'outdated' | 'unreviewed' | 'reviewed';
 
 export interface TranslationProgress {

@@ -56,7 +56,7 @@ function isSameName(first: string, second: string): boolean {
   return first.toLowerCase() === second.toLowerCase();
 }
 
-export interface IntactRecord {
+interface IntactRecord {
   completion: Completion;
   terms: RecordTerms;
 }

@@ -1,6 +1,6 @@
 import { emailSchema } from '../fields';
 
-export interface EmailList {
+interface EmailList {
   /** Normalised, without repeats, in the order given. */
   emails: string[];
   /** Words that contain `@` and are not addresses. */

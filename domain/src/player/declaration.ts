@@ -36,7 +36,7 @@ const TRANSLATED_DECLARATIONS: Record<string, string> = {
   'zh-Hant': '我已理解本次入場培訓',
 };
 
-export interface DeclarationLine {
+interface DeclarationLine {
   text: string;
   language: string;
 }

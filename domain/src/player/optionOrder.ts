@@ -1,7 +1,7 @@
 import type { Option, Question } from '../entities/moduleVersion';
 
 /** Option ids in display order, by question id. */
-export type OptionOrder = Record<string, string[]>;
+type OptionOrder = Record<string, string[]>;
 
 export function createOptionOrder(questions: Question[], getRandom = Math.random): OptionOrder {
   const shuffleOptionIds = ({ options }: Question) =>

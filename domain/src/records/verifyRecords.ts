@@ -25,7 +25,7 @@ export interface VerificationOptions {
   now: Date;
 }
 
-export interface CompletionEvidence {
+interface CompletionEvidence {
   signature: Signature | undefined;
   signedEvent: AuditEvent | undefined;
   revokedEvent: AuditEvent | undefined;

@@ -32,7 +32,7 @@ export function getRecordsPath(name: string): string {
   return `records/${name}.json`;
 }
 
-export interface ArchivedFile {
+interface ArchivedFile {
   path: string;
   objectKey: string;
   sha256: string;

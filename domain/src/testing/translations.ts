@@ -13,7 +13,7 @@ export const TRANSLATED_LANGUAGES = [
   'ne',
 ];
 
-export type StringsByKey = Record<string, string>;
+type StringsByKey = Record<string, string>;
 
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
 

@@ -8,7 +8,7 @@ const RETRY_DELAYS_MS = [500, 1500];
 /** Several times the largest valid draft. */
 const MAX_OUTPUT_LENGTH = 500_000;
 
-export interface ChatSettings {
+interface ChatSettings {
   baseUrl: string;
   model: string;
   apiKey: string;

@@ -5,7 +5,7 @@ import type { Context } from './context';
 const RESPONSE_TIMEOUT_MS = 10_000;
 const TRANSFER_TIMEOUT_MS = 120_000;
 
-export interface SignedUrlOptions {
+interface SignedUrlOptions {
   method: 'GET' | 'PUT';
   expiresInSeconds: number;
   /** Signed query parameters, such as `response-content-disposition`. */

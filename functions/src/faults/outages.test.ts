@@ -14,8 +14,10 @@ import { exportReport, NO_REPORT_FILTERS } from '@lanyard/domain/api/reports';
 import { createSourceDocumentKey } from '@lanyard/domain/media/mediaKey';
 import { buildCompletionSubmission } from '@lanyard/domain/testing/recordBuilders';
 import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { getObjectStore } from '../core/objectStore';
 import { createRecordScenario } from '../records/testing/recordScenario';
 import { downloadReport } from '../reports/testing/downloadReport';
+import { uploadStream } from '../reports/uploadStream';
 
 const backend = await useTestBackend();
 const { callAs, fixtures, setFault } = backend;
@@ -57,8 +59,7 @@ describe('after the functions are killed in mid-request', async () => {
   const upload = await stageUpload(scenario);
   const invitation = { orgId, emails: ['cy@example.com'], role: 'worker', siteIds: [] };
 
-  // The stalled servers hold each request between its steps. A transaction is not interrupted: it is atomic,
-  // and the emulator keeps the locks of a dead client for longer than a test may take.
+  // The stalled servers hold each request between its steps.
   beforeAll(async () => {
     const functions = await startFunctionProcess(backend);
     try {
@@ -92,6 +93,38 @@ describe('after the functions are killed in mid-request', async () => {
 
   it('sends the interrupted invitation', async () => {
     expect(await callAs(adminId, invitePeople, invitation)).toMatchObject({ sentEmails: ['cy@example.com'] });
+  });
+
+  it('has a log that passes the integrity check', async () => {
+    expect((await scenario.checkIntegrity()).findings).toEqual([]);
+  });
+});
+
+describe('after the functions are killed inside an open transaction', async () => {
+  const scenario = await createRecordScenario(backend);
+  const { orgId, workerId } = scenario;
+  const submission = buildCompletionSubmission(scenario.version);
+  const countRecords = () =>
+    Promise.all(['attempts', 'completions', 'signatures'].map((name) => countDocuments(name, orgId)));
+
+  beforeAll(async () => {
+    const functions = await startFunctionProcess(backend, { isKilledBeforeCommit: true });
+    try {
+      await expect(functions.callAs(workerId, submitCompletion, submission)).rejects.toThrow('fetch failed');
+    } finally {
+      await functions.kill();
+    }
+    await functions.expireTransaction();
+  });
+
+  it('has stored no part of the completion', async () => {
+    expect(await countRecords()).toEqual([0, 0, 0]);
+  });
+
+  it('stores all of it when the phone sends it again', async () => {
+    await callAs(workerId, submitCompletion, submission);
+
+    expect(await countRecords()).toEqual([1, 1, 1]);
   });
 
   it('has a log that passes the integrity check', async () => {
@@ -141,6 +174,18 @@ describe('when the object store stops', () => {
     await setFault('objectStore', 'none');
 
     expect(String(await downloadReport(backend, scenario, 'csv'))).toContain(id);
+  });
+
+  it('fails as unavailable between the parts of an upload', async () => {
+    async function* createChunks() {
+      yield new Uint8Array(8 * 1024 * 1024);
+      await setFault('objectStore', 'down');
+      yield new Uint8Array(1);
+    }
+
+    await expect(
+      uploadStream(getObjectStore(backend.context), 'exports/parts', createChunks(), 'application/zip'),
+    ).rejects.toMatchObject(UNAVAILABLE);
   });
 
   it('fails as unavailable when a download is cut off', async () => {
@@ -195,4 +240,13 @@ describe('when the mail server stops', () => {
 
     expect(await callAs(organisation.adminId, remindWorkers, request)).toMatchObject({ sentCount: 40 });
   });
+});
+
+it("keeps the message of a schedule's unexpected error from the SDK's log", async () => {
+  const collectionSpy = vi.spyOn(backend.firestore, 'collection').mockImplementationOnce(() => {
+    throw new Error('document of ana@example.com is invalid');
+  });
+  onTestFinished(() => collectionSpy.mockRestore());
+
+  await expect(backend.runSchedule('pseudonymiseRecords')).rejects.toThrow(/^pseudonymiseRecords failed$/);
 });

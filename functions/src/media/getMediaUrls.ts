@@ -1,17 +1,15 @@
 import { getMediaUrls, SIGNED_URL_LIFETIME_SECONDS } from '@lanyard/domain/api/media';
-import { getMembershipId } from '@lanyard/domain/entities/membership';
 import { findDocument } from '../core/documents';
 import { createRefusal, defineHandler } from '../core/feature';
 import { getObjectStore } from '../core/objectStore';
+import { getMembershipReference } from '../people/memberships';
 import { findMediaFiles } from './mediaFiles';
 
 export const getMediaUrlsHandler = defineHandler(
   getMediaUrls,
   async ({ orgId, keys }, context) => {
     // A removed member counts, so that training that they began or completed still shows its media.
-    const membership = await findDocument(
-      context.collections.memberships.doc(getMembershipId(orgId, context.userId)),
-    );
+    const membership = await findDocument(getMembershipReference(context, orgId, context.userId));
     if (!membership)
       throw createRefusal(getMediaUrls, 'permission-denied', `caller was never a member of orgId "${orgId}"`);
 

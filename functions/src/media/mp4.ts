@@ -1,4 +1,4 @@
-export interface Mp4Track {
+interface Mp4Track {
   /** `vide`, `soun`, or a type that carries no picture or sound. */
   handlerType: string;
   /** The sample entry type, such as `avc1`, `hvc1` or `mp4a`. */

@@ -10,7 +10,7 @@ import { eraseMp4Metadata, readMp4Tracks } from './mp4';
 const PLAYABLE_H264_PROFILES: (number | null)[] = [66, 77, 100];
 const QUICKTIME_BRAND = 'qt  ';
 
-export interface ProcessedUpload {
+interface ProcessedUpload {
   kind: MediaKind;
   mime: string;
   bytes: Buffer;

@@ -10,7 +10,7 @@ import { requireAdmin } from '../core/access';
 import type { Context } from '../core/context';
 import { findDocument, getDocument } from '../core/documents';
 import { defineHandler } from '../core/feature';
-import { checkDocumentSize, getDraft, getDraftReference } from './drafts';
+import { checkModuleSize, getDraft, getDraftReference } from './drafts';
 
 /** Does nothing if the actor's organisation has `moduleId` already, so that a request can be repeated. */
 async function insertModule(
@@ -20,7 +20,7 @@ async function insertModule(
   moduleId: string,
   content: DraftContent,
 ) {
-  checkDocumentSize(moduleId, content);
+  checkModuleSize(moduleId, content);
   const { orgId } = actor;
   const reference = context.collections.modules.doc(moduleId);
   const existingModule = await findDocument(reference, transaction);

@@ -50,7 +50,7 @@ export async function getDraft(
   );
 }
 
-export function checkDocumentSize(moduleId: string, document: object): void {
+export function checkModuleSize(moduleId: string, document: object): void {
   if (!exceedsDocumentSize(document)) return;
   throw new ApiError('module-too-large', `moduleId "${moduleId}" exceeds ${LIMITS.module.sizeBytes} bytes`);
 }

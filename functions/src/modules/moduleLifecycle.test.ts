@@ -110,7 +110,16 @@ describe('archiveModule and restoreModule', () => {
     await backend.callAs(adminId, restoreModule, request);
 
     expect(await getDocument(collections.assignments.doc(assignment.id))).toMatchObject({ status: 'ended' });
-    expect(await findModule(request.moduleId)).toMatchObject({ status: 'published' });
+  });
+
+  it('restores a published module as published', async () => {
+    const { adminId, request, moduleId, publish } = await createDraft();
+    await publish();
+    await backend.callAs(adminId, archiveModule, request);
+
+    await backend.callAs(adminId, restoreModule, request);
+
+    expect(await findModule(moduleId)).toMatchObject({ status: 'published' });
   });
 
   it('restores a never-published module as a draft', async () => {

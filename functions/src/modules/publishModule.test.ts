@@ -104,7 +104,7 @@ describe('publishModule', () => {
     expect(await getDocument(collections.assignments.doc(id))).toMatchObject(expected);
   });
 
-  it('lists the hash of each media file and protects the file from deletion', async () => {
+  it('lists the hash of each media file', async () => {
     const { publish, saveContent, organisation } = await createDraft();
     const key = await uploadPhoto(organisation);
     await saveContent(buildContentWithMedia({ type: 'image', key }));
@@ -114,6 +114,15 @@ describe('publishModule', () => {
     expect(media).toMatchObject([
       { key, mime: 'image/jpeg', sha256: expect.stringMatching(/^[0-9a-f]{64}$/) },
     ]);
+  });
+
+  it('protects each media file from deletion', async () => {
+    const { publish, saveContent, organisation } = await createDraft();
+    const key = await uploadPhoto(organisation);
+    await saveContent(buildContentWithMedia({ type: 'image', key }));
+
+    await publish();
+
     await expect(backend.callAs(organisation.adminId, deleteMedia, { key })).rejects.toMatchObject({
       code: 'media-published',
     });

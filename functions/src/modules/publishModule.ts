@@ -18,7 +18,7 @@ import type { Context, UserContext } from '../core/context';
 import { createRefusal, defineHandler } from '../core/feature';
 import { findMediaFiles, markMediaPublished, toMediaReference } from '../media/mediaFiles';
 import { listActiveAssignments } from './activeAssignments';
-import { checkDocumentSize, getDraft, getDraftReference, getManagedModule } from './drafts';
+import { checkModuleSize, getDraft, getDraftReference, getManagedModule } from './drafts';
 import { getUsedMediaFiles, getUsedSourceDocuments } from './versionFiles';
 
 function checkPublishable(context: UserContext, module: Module, draft: ModuleDraft, draftHash: string): void {
@@ -78,7 +78,7 @@ async function createNextVersion(
     })),
     publishedAt: context.getNow().toISOString(),
   };
-  checkDocumentSize(module.id, fields);
+  checkModuleSize(module.id, fields);
   return {
     version: { ...fields, contentHash: calculateContentHash(fields) },
     files: [...mediaFiles, ...sourceFiles],

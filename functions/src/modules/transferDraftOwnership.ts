@@ -1,11 +1,11 @@
 import { transferDraftOwnership } from '@lanyard/domain/api/modules';
-import { getMembershipId } from '@lanyard/domain/entities/membership';
 import type { Module } from '@lanyard/domain/entities/module';
 import type { Transaction } from 'firebase-admin/firestore';
 import { writeAuditEvent, type Person } from '../audit/writeAuditEvent';
 import type { Context } from '../core/context';
 import { findDocument, getDocument } from '../core/documents';
 import { createRefusal, defineHandler } from '../core/feature';
+import { getMembershipReference } from '../people/memberships';
 import { getDraftReference, getManagedModule } from './drafts';
 
 export function writeDraftOwner(
@@ -31,10 +31,7 @@ export const transferDraftOwnershipHandler = defineHandler(transferDraftOwnershi
   context.firestore.runTransaction(async (transaction) => {
     const { orgId, moduleId, ownerId } = request;
     const { actor, module } = await getManagedModule(context, transaction, request);
-    const owner = await findDocument(
-      context.collections.memberships.doc(getMembershipId(orgId, ownerId)),
-      transaction,
-    );
+    const owner = await findDocument(getMembershipReference(context, orgId, ownerId), transaction);
     if (owner?.status !== 'active' || owner.role !== 'admin') {
       throw createRefusal(
         transferDraftOwnership,

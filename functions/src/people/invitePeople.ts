@@ -19,7 +19,7 @@ import { getActiveSites } from '../organisation/groups';
 import { getInvitations } from './invitations';
 import { getMembershipReference } from './memberships';
 
-export const INVITATION_LIMIT: RateLimit = {
+const INVITATION_LIMIT: RateLimit = {
   name: 'invitations',
   maxCount: PEOPLE_LIMITS.invitationsPerDay,
   windowMs: DAY_MS,

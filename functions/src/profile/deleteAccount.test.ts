@@ -7,7 +7,7 @@ import { verifyPassport } from '@lanyard/domain/api/passport';
 import { invitePeople, removeMember } from '@lanyard/domain/api/people';
 import { deleteAccount, previewDeletion, updateProfile } from '@lanyard/domain/api/profile';
 import { buildDraftContent } from '@lanyard/domain/testing/draftBuilders';
-import { describe, expect, it, vi } from 'vitest';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { createUser } from '../auth/accounts';
 import { listDocuments } from '../core/documents';
 import { getObjectStore } from '../core/objectStore';
@@ -133,19 +133,30 @@ describe('after a deletion', async () => {
   });
 });
 
-it('finishes on a second run after a failure, and logs the request once', async () => {
-  const { user, employer } = await createTrainedWorker();
-  const deleteUserSpy = vi
-    .spyOn(context.auth, 'deleteUser')
-    .mockRejectedValueOnce(new Error('connection reset'));
-  await expect(callAs(user.id, deleteAccount, {})).rejects.toMatchObject({ code: 'internal' });
-  deleteUserSpy.mockRestore();
+describe('a second run after a failure', () => {
+  let worker: Awaited<ReturnType<typeof createTrainedWorker>>;
 
-  await callAs(user.id, deleteAccount, {});
+  beforeAll(async () => {
+    worker = await createTrainedWorker();
+    const deleteUserSpy = vi
+      .spyOn(context.auth, 'deleteUser')
+      .mockRejectedValueOnce(new Error('connection reset'));
+    await expect(callAs(worker.user.id, deleteAccount, {})).rejects.toMatchObject({ code: 'internal' });
+    deleteUserSpy.mockRestore();
+    await callAs(worker.user.id, deleteAccount, {});
+  });
 
-  const events = await listDocuments(context.collections.auditEvents.where('orgId', '==', employer.orgId));
-  expect(await findLocations(user.email!)).toEqual([]);
-  expect(events.filter(({ type }) => type === 'member.deletionRequested')).toHaveLength(1);
+  it('finishes the deletion', async () => {
+    expect(await findLocations(worker.user.email!)).toEqual([]);
+  });
+
+  it('does not log the request again', async () => {
+    const events = await listDocuments(
+      context.collections.auditEvents.where('orgId', '==', worker.employer.orgId),
+    );
+
+    expect(events.filter(({ type }) => type === 'member.deletionRequested')).toHaveLength(1);
+  });
 });
 
 describe('a sole admin', () => {

@@ -9,7 +9,7 @@ import { defineHandler } from '../core/feature';
 import { getRecordCollections } from '../records/collections';
 import { listSuccessions, type Succession } from './succession';
 
-function nameOrganisations(context: Context, successions: Succession[], type: Succession['type']) {
+function listOrganisationLabels(context: Context, successions: Succession[], type: Succession['type']) {
   return Promise.all(
     successions
       .filter((succession) => succession.type === type)
@@ -38,8 +38,8 @@ export const previewDeletionHandler = defineHandler(previewDeletion, async (_req
   const successions = await listSuccessions(context, memberships);
   const today = context.getNow().toISOString().slice(0, 10);
   return {
-    organisationsToHandOver: await nameOrganisations(context, successions, 'needsHandover'),
-    organisationsToClose: await nameOrganisations(context, successions, 'closes'),
+    organisationsToHandOver: await listOrganisationLabels(context, successions, 'needsHandover'),
+    organisationsToClose: await listOrganisationLabels(context, successions, 'closes'),
     retainedRecords: summariseRetention(completions),
     // Retention runs to the end of a UTC date, which is the next morning in Australia.
     logRetainUntil: memberships.length > 0 ? addDaysToDate(getRetainUntil(today), 1) : null,

@@ -6,7 +6,7 @@ import { getCollection } from '../core/collections';
 import type { Context } from '../core/context';
 
 /** Outlives the profile, and is deleted when the person's last record is pseudonymised. The id is the user id. */
-export interface DeletionRequest {
+interface DeletionRequest {
   id: string;
   schemaVersion: number;
   requestedAt: string;

@@ -1,12 +1,12 @@
 import { revokeCompletion } from '@lanyard/domain/api/records';
 import type { Completion } from '@lanyard/domain/entities/completion';
-import { getMembershipId } from '@lanyard/domain/entities/membership';
 import { addToSummary, removeFromSummary } from '@lanyard/domain/records/completionSummary';
 import { hashRevocation } from '@lanyard/domain/records/recordHashes';
 import { writeAuditEvent } from '../audit/writeAuditEvent';
 import { requireAdmin } from '../core/access';
 import { getDocument, getOrganisationDocument, listDocuments } from '../core/documents';
 import { createRefusal, defineHandler } from '../core/feature';
+import { getMembershipReference } from '../people/memberships';
 import { getRecordCollections } from './collections';
 
 export const revokeCompletionHandler = defineHandler(
@@ -22,7 +22,7 @@ export const revokeCompletionHandler = defineHandler(
         throw createRefusal(revokeCompletion, 'record-pseudonymised', message);
       }
 
-      const membershipReference = context.collections.memberships.doc(getMembershipId(orgId, stored.userId));
+      const membershipReference = getMembershipReference(context, orgId, stored.userId);
       const [membership, completionsOfVersion] = await Promise.all([
         getDocument(membershipReference, transaction),
         listDocuments(

@@ -1,10 +1,11 @@
 import { ApiError } from '@lanyard/domain/api/callable';
 import { getLocalDate } from '@lanyard/domain/dates';
-import { getMembershipId, type Membership } from '@lanyard/domain/entities/membership';
+import type { Membership } from '@lanyard/domain/entities/membership';
 import type { Site } from '@lanyard/domain/entities/site';
 import { getRequirements, type Requirement } from '@lanyard/domain/training/requirements';
 import { writeAuditEvent } from '../audit/writeAuditEvent';
 import type { Context } from '../core/context';
+import { getMembershipReference } from '../people/memberships';
 import { readTraining } from './readTraining';
 
 export interface Reminder {
@@ -30,7 +31,7 @@ function getSiteIds(reminders: Reminder[]): string[] {
 export function claimReminders(context: Context, manager: Membership, userIds: string[]) {
   const { orgId } = manager;
   const { memberships } = context.collections;
-  const references = [...new Set(userIds)].map((userId) => memberships.doc(getMembershipId(orgId, userId)));
+  const references = [...new Set(userIds)].map((userId) => getMembershipReference(context, orgId, userId));
 
   return context.firestore.runTransaction(async (transaction) => {
     const now = context.getNow();

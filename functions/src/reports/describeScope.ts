@@ -1,10 +1,10 @@
 import type { ReportFilters } from '@lanyard/domain/api/reports';
-import { getMembershipId } from '@lanyard/domain/entities/membership';
 import { formatDate } from '@lanyard/domain/format';
 import { DEFAULT_TIME_ZONE } from '@lanyard/domain/dates';
 import type { Context } from '../core/context';
 import { getOrganisationDocument } from '../core/documents';
-import { findNameAtSigning } from './previewHandlers';
+import { getMembershipReference } from '../people/memberships';
+import { findNameAtSigning } from './formerNames';
 import { ERASED_NAME } from './rowText';
 
 export interface ReportScope {
@@ -25,10 +25,7 @@ function describeDates({ fromDate, toDate }: ReportFilters): string {
 }
 
 async function getWorkerName(context: Context, orgId: string, userId: string): Promise<string> {
-  const member = await getOrganisationDocument(
-    context.collections.memberships.doc(getMembershipId(orgId, userId)),
-    orgId,
-  );
+  const member = await getOrganisationDocument(getMembershipReference(context, orgId, userId), orgId);
   return member.displayName || ((await findNameAtSigning(context, orgId, userId)) ?? ERASED_NAME);
 }
 

@@ -26,7 +26,7 @@ const MAX_PAGE_CHECKPOINT_COUNT = 50;
 const TARGET_PAGE_EVENT_COUNT = 1600;
 
 /** Returns the first checkpoints that together cover about one page of events. */
-function takePage(checkpoints: Checkpoint[]): Checkpoint[] {
+function selectPageCheckpoints(checkpoints: Checkpoint[]): Checkpoint[] {
   let eventCount = 0;
   const lastIndex = checkpoints.findIndex((checkpoint) => {
     eventCount += isWellFormedCheckpoint(checkpoint) ? checkpoint.entries.length : 0;
@@ -100,7 +100,7 @@ export const checkLogPage: PageChecker = async (context, request) => {
     readDocuments(context.firestore, [request.afterId === null ? null : collection.doc(request.afterId)]),
     listRecordPage(collection, request, MAX_PAGE_CHECKPOINT_COUNT),
   ]);
-  const checkpoints = takePage(candidates);
+  const checkpoints = selectPageCheckpoints(candidates);
   const last = checkpoints.at(-1);
   if (!last) return checkChainEnd(context, request, previous);
 

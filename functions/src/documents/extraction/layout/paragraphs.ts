@@ -5,7 +5,7 @@ import { groupIntoLines, joinRuns, LIST_MARKER, needsSpaceBetween } from './line
 const WORD_ENDING = /^(?:[b-z]|ce|ed|er|es|ly|ng|ns|nt|ss|ts|ent|ing|ion|ons)(?![\p{L}.)])/u;
 
 /** Estimates whether the first word of `line` would have fitted at the end of `previous`. */
-function hasRoomForFirstWord(previous: TextRun, line: TextRun, rightEdge: number): boolean {
+function fitsFirstWord(previous: TextRun, line: TextRun, rightEdge: number): boolean {
   const firstWordLength = needsSpaceBetween(previous.text, line.text) ? line.text.search(/ |$/) : 1;
   const characterWidth = (line.right - line.left) / line.text.length;
   return previous.right + (firstWordLength + 1.5) * characterWidth < rightEdge;
@@ -16,7 +16,7 @@ function startsParagraph(previous: TextRun, line: TextRun, rightEdge: number, li
   if (line.top - previous.bottom > Math.min(lineGap + line.fontSize * 0.3, line.fontSize * 1.2)) return true;
   if (/^\p{Ll}/u.test(line.text)) return previous.text.endsWith(':');
   if (Math.abs(line.fontSize - previous.fontSize) > line.fontSize * 0.15) return true;
-  return /[.:!?。]$/.test(previous.text) || hasRoomForFirstWord(previous, line, rightEdge);
+  return /[.:!?。]$/.test(previous.text) || fitsFirstWord(previous, line, rightEdge);
 }
 
 /** A cell narrower than a word wraps it without a hyphen, as in "specificatio" and "ns". */

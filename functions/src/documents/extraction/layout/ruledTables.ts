@@ -7,7 +7,7 @@ const TOLERANCE = 3;
 const MIN_RULE_LENGTH = 7;
 const CELL_PADDING = 4;
 
-export interface RuledRow extends Box {
+interface RuledRow extends Box {
   cells: string[][];
 }
 
@@ -31,7 +31,7 @@ function mergeRules(rules: Rule[]): Rule[] {
   });
 }
 
-function covers(rule: Rule, coordinate: number): boolean {
+function spansCoordinate(rule: Rule, coordinate: number): boolean {
   return rule.start - TOLERANCE <= coordinate && coordinate <= rule.end + TOLERANCE;
 }
 
@@ -40,10 +40,12 @@ function findCell({ horizontal, vertical }: PageRules, x: number, y: number): Bo
   const left = vertical.findLast((rule) => rule.position < x && rule.start <= y && y <= rule.end);
   const right = vertical.find((rule) => rule.position > x && rule.start <= y && y <= rule.end);
   if (!left || !right) return undefined;
-  const borders = horizontal.filter((rule) => covers(rule, left.position) && covers(rule, right.position));
+  const borders = horizontal.filter(
+    (rule) => spansCoordinate(rule, left.position) && spansCoordinate(rule, right.position),
+  );
   // A row that continues on another page has no border at the page edge.
-  const top = borders.findLast((rule) => rule.position < y && covers(left, rule.position))?.position;
-  const bottom = borders.find((rule) => rule.position > y && covers(left, rule.position))?.position;
+  const top = borders.findLast((rule) => rule.position < y && spansCoordinate(left, rule.position))?.position;
+  const bottom = borders.find((rule) => rule.position > y && spansCoordinate(left, rule.position))?.position;
   if (top === undefined && bottom === undefined) return undefined;
   return { left: left.position, right: right.position, top: top ?? left.start, bottom: bottom ?? left.end };
 }

@@ -3,19 +3,22 @@ import type { PageRules, Rule } from '../layout/geometry';
 
 /** In points; longer than any stroke of a letter in body text or a heading. */
 const MIN_RULE_LENGTH = 28;
-/** In pixels: how far to each side of a border the paper is sampled, and the break that a crossing makes. */
-const PAPER_DISTANCE = 5;
+/** In pixels: how far to each side of a border the background is sampled, and the break that a crossing makes. */
+const BACKGROUND_DISTANCE = 5;
 const MAX_BREAK = 5;
-/** A hairline border is light grey, so it is found by its contrast with the paper and not by a threshold. */
+/** A hairline border is light grey, so it is found by its contrast with the background and not by a threshold. */
 const MIN_CONTRAST = 25;
 
 type PixelReader = (line: number, offset: number) => number;
 
 function isOnRule(getPixel: PixelReader, line: number, offset: number): boolean {
   // The next line counts too, because a scanned border drifts by a pixel.
-  const ink = Math.min(getPixel(line, offset), getPixel(line + 1, offset));
-  const paper = Math.min(getPixel(line - PAPER_DISTANCE, offset), getPixel(line + PAPER_DISTANCE, offset));
-  return paper - ink >= MIN_CONTRAST;
+  const foreground = Math.min(getPixel(line, offset), getPixel(line + 1, offset));
+  const background = Math.min(
+    getPixel(line - BACKGROUND_DISTANCE, offset),
+    getPixel(line + BACKGROUND_DISTANCE, offset),
+  );
+  return background - foreground >= MIN_CONTRAST;
 }
 
 function findRules(
@@ -25,7 +28,7 @@ function findRules(
   getPixel: PixelReader,
 ): Rule[] {
   const rules: Rule[] = [];
-  for (let line = PAPER_DISTANCE; line < lineCount - PAPER_DISTANCE; line++) {
+  for (let line = BACKGROUND_DISTANCE; line < lineCount - BACKGROUND_DISTANCE; line++) {
     let start = 0;
     let end = 0;
     for (let offset = 0; offset <= lineLength; offset++) {

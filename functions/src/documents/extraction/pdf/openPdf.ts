@@ -6,7 +6,7 @@ import { getPackageFilePath } from '../../../assets';
 /** unpdf leaves out the character maps of CJK fonts and the JBIG2 and JPEG 2000 decoders of scans. */
 const DATA_DIRECTORY = path.dirname(getPackageFilePath('pdfjs-dist/package.json'));
 
-export type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
+type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
 export type PdfPage = Awaited<ReturnType<PdfDocument['getPage']>>;
 
 // PDF.js calls this method, which Node 20 lacks, and drops the page's operators when the call throws.

@@ -1,23 +1,10 @@
-import { listFormerNames, previewReport } from '@lanyard/domain/api/reports';
+import { listFormerNames } from '@lanyard/domain/api/reports';
 import { requireAdmin } from '../core/access';
 import type { Context } from '../core/context';
 import { listDocuments } from '../core/documents';
 import { defineHandler } from '../core/feature';
-import { getRecordCollections } from '../records/collections';
 import { readAll } from '../records/batchedReads';
-import { countRows, createReportQueries, listRows } from './reportQueries';
-
-const PREVIEW_ROW_COUNT = 20;
-
-export const previewReportHandler = defineHandler(previewReport, async ({ orgId, filters }, context) => {
-  await requireAdmin(context, orgId);
-  const queries = await createReportQueries(context, orgId, filters);
-  const [rowCount, rows] = await Promise.all([
-    countRows(queries),
-    listRows(queries.map((query) => query.limit(PREVIEW_ROW_COUNT))),
-  ]);
-  return { rowCount, latestRows: rows.slice(0, PREVIEW_ROW_COUNT) };
-});
+import { getRecordCollections } from '../records/collections';
 
 /** Returns the name on the latest completion of a person whose membership has none. */
 export async function findNameAtSigning(
