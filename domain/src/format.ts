@@ -1,4 +1,6 @@
-// English is Australian, and Arabic keeps the digits that workers see on signs and forms in Australia.
+import { hasCalendarNames, translateCalendarNames } from './calendarNames';
+
+// English is Australian, and Arabic and Nepali keep the digits that workers see on signs and forms in Australia.
 const LOCALES_BY_LANGUAGE: Record<string, string> = { en: 'en-AU', ar: 'ar-u-nu-latn', ne: 'ne-u-nu-latn' };
 
 const DATE_STYLES = {
@@ -35,13 +37,13 @@ export function formatInstant(
   const key = `${language} ${style} ${timeZone}`;
   let format = formatsByKey.get(key);
   if (!format) {
-    format = new Intl.DateTimeFormat(getLocale(language), {
+    format = new Intl.DateTimeFormat(getLocale(hasCalendarNames(language) ? 'en' : language), {
       ...DATE_STYLES[style],
       ...(timeZone && { timeZone }),
     });
     formatsByKey.set(key, format);
   }
-  return format.format(new Date(instant));
+  return translateCalendarNames(format.format(new Date(instant)), language);
 }
 
 /** Formats a calendar date, `YYYY-MM-DD`. */

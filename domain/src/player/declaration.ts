@@ -10,7 +10,7 @@ const TRANSLATED_DECLARATIONS: Record<string, string> = {
   el: 'Κατανόησα αυτή την εισαγωγική εκπαίδευση',
   es: 'Entendí esta capacitación inicial',
   fa: 'من این آموزش مقدماتی را فهمیدم',
-  fil: 'Naunawaan ko ang pagsasanay na ito',
+  fil: 'Naunawaan ko ang induction na ito',
   fr: 'J’ai compris cette formation d’accueil',
   gu: 'મને આ પ્રારંભિક તાલીમ સમજાઈ છે',
   hi: 'मैंने यह प्रारंभिक प्रशिक्षण समझ लिया है',
