@@ -6,6 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { format, resolveConfig } from 'prettier';
 import sharp from 'sharp';
 import { iconBodies, logoBody } from './artwork/brandArtwork';
+import { centreArtwork } from './artwork/centreArtwork';
 import { emojiNames } from './artwork/emojiNames';
 import { expandArcFlags } from './artwork/expandArcFlags';
 import { signBodies } from './artwork/signArtwork';
@@ -28,7 +29,7 @@ function createSvg(body: string, viewBoxSize: number, pixelSize = 512): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" ${size}>${expandArcFlags(body)}</svg>\n`;
 }
 
-function createPictureSvg(pictureId: PictureId): string {
+async function createPictureSvg(pictureId: PictureId): Promise<string> {
   const signBody = signBodies[pictureId];
   if (signBody) return createSvg(signBody, DRAWING_VIEW_BOX_SIZE);
 
@@ -36,7 +37,7 @@ function createPictureSvg(pictureId: PictureId): string {
   const emoji = emojiSet.icons[emojiName];
   if (!emoji)
     throw new Error(`emojiName "${emojiName}" of pictureId "${pictureId}" not found in the emoji set`);
-  return createSvg(emoji.body, EMOJI_VIEW_BOX_SIZE);
+  return createSvg(await centreArtwork(emoji.body, EMOJI_VIEW_BOX_SIZE), EMOJI_VIEW_BOX_SIZE);
 }
 
 async function writePictureSources(): Promise<void> {
@@ -51,7 +52,7 @@ export const pictureSources: Record<PictureId, number> = {\n${entries.join('\n')
 
 await mkdir(getAppPath('assets/pictures'), { recursive: true });
 for (const pictureId of PICTURE_IDS) {
-  await writeFile(getAppPath(`assets/pictures/${pictureId}.svg`), createPictureSvg(pictureId));
+  await writeFile(getAppPath(`assets/pictures/${pictureId}.svg`), await createPictureSvg(pictureId));
 }
 await writePictureSources();
 await writeFile(getAppPath('assets/logo.svg'), createSvg(logoBody, DRAWING_VIEW_BOX_SIZE));
