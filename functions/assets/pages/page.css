@@ -111,7 +111,7 @@ a {
 .stack ul {
   display: grid;
   gap: 6px;
-  padding-inline-start: 20px;
+  padding-inline-start: 1.25em;
 }
 .muted {
   color: var(--text-secondary);
@@ -141,7 +141,7 @@ a {
 }
 .button {
   display: flex;
-  flex: 1 1 8rem;
+  flex: 1 1 7rem;
   align-items: center;
   justify-content: center;
   min-height: 56px;
@@ -190,6 +190,9 @@ footer a {
     min-height: 0;
     margin: 0;
     background: none;
+  }
+  main {
+    padding: 12px 0;
   }
   main > * {
     margin-bottom: 12px;

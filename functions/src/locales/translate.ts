@@ -12,7 +12,7 @@ import vi from './vi.json';
 import zhHans from './zh-Hans.json';
 import zhHant from './zh-Hant.json';
 
-/** Mail and poster strings by language code. */
+/** Mail, poster and landing page strings by language code. */
 export const LOCALES: Record<string, object> = {
   en,
   'zh-Hans': zhHans,
@@ -39,7 +39,7 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** Returns the translator for mail and poster text. A language without a file gets English. */
+/** Returns the translator for `LOCALES`. A language without a file gets English. */
 export function getTranslator(language: string): (key: string, values?: Record<string, string>) => string {
   return (key, values) => i18n.t(key, { lng: language, replace: values });
 }

@@ -27,6 +27,10 @@ function renderText({ paragraphs, listItems = [], action, code, footer }: MailCo
 function renderHtml({ language, subject, paragraphs, listItems, action, code, footer }: MailContent): string {
   return html`<!doctype html>
     <html lang="${language}" dir="${getTextDirection(language)}">
+      <head>
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${subject}</title>
+      </head>
       <body
         style="margin:0;padding:24px 12px;background:#F9FAFB;font:17px/1.5 Arial,sans-serif;color:#111827"
       >

@@ -7,8 +7,8 @@ vi.mock('firebase-functions/logger', () => ({ error: vi.fn() }));
 
 const backend = await useTestBackend();
 
-async function fetchPath(path: string) {
-  const response = await fetch(backend.origin + path);
+async function fetchPath(path: string, headers: Record<string, string> = {}) {
+  const response = await fetch(backend.origin + path, { headers });
   return { status: response.status, headers: response.headers, text: await response.text() };
 }
 
@@ -42,6 +42,15 @@ it('hands a site code to the app in its clean form', async () => {
   expect((await fetchPath('/join/k7m%204xp')).text).toContain('href="lanyard://join/K7M4XP"');
 });
 
+it.each([
+  ['vi-VN,vi;q=0.9,en;q=0.8', 'Tham gia công trường của bạn'],
+  ['en;q=0.5,zh-TW', '工地代碼'],
+  ['sm', 'Join your site'],
+  ['', 'Join your site'],
+])('writes the join page for Accept-Language "%s"', async (acceptLanguage, expected) => {
+  expect((await fetchPath('/join/K7M4XP', { 'Accept-Language': acceptLanguage })).text).toContain(expected);
+});
+
 it.each(['/missing', '/join/K7M4X0', '/join/%3Cb%3E', '/verify/%E0%A4%A'])(
   'answers %s with the not-found page',
   async (path) => {
@@ -52,15 +61,25 @@ it.each(['/missing', '/join/K7M4X0', '/join/%3Cb%3E', '/verify/%E0%A4%A'])(
   },
 );
 
-it('answers a database failure with the error page, and keeps the token out of the log', async () => {
+async function fetchWithDatabaseFailure(token: string) {
   const collectionSpy = vi.spyOn(backend.firestore, 'collection').mockImplementationOnce(() => {
-    throw new Error('query for SECRETTOKEN failed');
+    throw new Error(`query for ${token} failed`);
   });
+  return fetchPath(`/verify/${token}`).finally(() => collectionSpy.mockRestore());
+}
 
-  const page = await fetchPath('/verify/SECRETTOKEN');
-  collectionSpy.mockRestore();
+it('answers a database failure with the error page', async () => {
+  expect(await fetchWithDatabaseFailure('TOKEN')).toMatchObject({
+    status: 500,
+    text: expect.stringContaining('Try again'),
+  });
+});
 
-  expect(page).toMatchObject({ status: 500, text: expect.stringContaining('Try again') });
+it('logs a database failure without the token', async () => {
+  vi.mocked(writeErrorLog).mockClear();
+
+  await fetchWithDatabaseFailure('SECRETTOKEN');
+
   expect(writeErrorLog).toHaveBeenCalledOnce();
   expect(JSON.stringify(vi.mocked(writeErrorLog).mock.calls)).not.toContain('SECRETTOKEN');
 });

@@ -1,9 +1,11 @@
 import { LINK_PATHS } from '@lanyard/domain/links';
+import { matchLanguage } from '@lanyard/domain/matchLanguage';
 import { isSiteCode, normaliseCode } from '@lanyard/domain/siteCode';
-import { Router, type ErrorRequestHandler } from 'express';
+import { Router, type ErrorRequestHandler, type Request } from 'express';
 import { getPackageFilePath } from '../assets';
 import type { Context } from '../core/context';
 import { logError } from '../core/errors';
+import { resolveLanguage } from '../locales/translate';
 import { createAndroidAssetLinks, createAppleAssociation } from './appLinkFiles';
 import { ERROR_PAGE, NOT_FOUND_PAGE } from './errorPages';
 import { createHomePage, createJoinPage, createSignInPage } from './landingPages';
@@ -16,13 +18,24 @@ const FONT_FILES_BY_PATH = {
   '/fonts/lexend-600.ttf': '@expo-google-fonts/lexend/600SemiBold/Lexend_600SemiBold.ttf',
 };
 
+/** Returns the browser's first language, or English when there is no translation for it. */
+function getLanguage(request: Request): string {
+  const [languageTag = 'en'] = request.acceptsLanguages();
+  return resolveLanguage(matchLanguage(languageTag));
+}
+
 export function createPagesRouter({ settings }: Context): Router {
   const router = Router()
-    .get('/', (_request, response) => sendPage(response, createHomePage(settings)))
-    .get(LINK_PATHS.signIn, (_request, response) => sendPage(response, createSignInPage(settings)))
+    .get('/', (request, response) => sendPage(response, createHomePage(settings, getLanguage(request))))
+    .get(LINK_PATHS.signIn, (request, response) =>
+      sendPage(response, createSignInPage(settings, getLanguage(request))),
+    )
     .get(`${LINK_PATHS.join}/:code`, (request, response) => {
       const code = normaliseCode(request.params.code);
-      sendPage(response, isSiteCode(code) ? createJoinPage(settings, code) : NOT_FOUND_PAGE);
+      sendPage(
+        response,
+        isSiteCode(code) ? createJoinPage(settings, getLanguage(request), code) : NOT_FOUND_PAGE,
+      );
     })
     .get(LINK_PATHS.privacy, (_request, response) => sendPage(response, createPrivacyPage(settings)))
     .get('/.well-known/apple-app-site-association', (_request, response) => {

@@ -1,7 +1,9 @@
+import { getTextDirection } from '@lanyard/domain/languages';
 import { LINK_PATHS } from '@lanyard/domain/links';
 import type { Response } from 'express';
 import { createHash } from 'node:crypto';
 import { html, SafeHtml } from '../core/html';
+import { getTranslator } from '../locales/translate';
 import { renderIcon, type IconName } from './icons';
 import { readAssetText } from './pageAssets';
 
@@ -9,6 +11,8 @@ export interface Page {
   /** Also the heading, unless `heading` is set. It must hold nothing personal: browsers keep it in history. */
   title: string;
   heading?: string;
+  /** Defaults to English. */
+  language?: string;
   /** Paragraphs under the heading. */
   introduction?: SafeHtml;
   /** The header's colour. Defaults to the brand's orange. */
@@ -58,6 +62,7 @@ function createPolicy(page: Page, style: string, script: string | undefined): st
 }
 
 function renderDocument(page: Page, style: string, script: string | undefined): SafeHtml {
+  const { language = 'en' } = page;
   const logoSvg = readAssetText('pages/logo.svg');
   const logo = new SafeHtml(logoSvg.replace('<svg', '<svg aria-hidden="true"'));
   // A formatter would add white space inside these two elements, and so change their hashes.
@@ -65,7 +70,7 @@ function renderDocument(page: Page, style: string, script: string | undefined): 
   const scriptElement = script && new SafeHtml(`<script>${script}</script>`);
 
   return html`<!doctype html>
-    <html lang="en-AU">
+    <html lang="${language}" dir="${getTextDirection(language)}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -84,7 +89,7 @@ function renderDocument(page: Page, style: string, script: string | undefined): 
         <main>${page.body}</main>
         <footer>
           <a href="/">${logo}Lanyard</a>
-          <a href="${LINK_PATHS.privacy}">Privacy</a>
+          <a href="${LINK_PATHS.privacy}">${getTranslator(language)('pages.privacy')}</a>
         </footer>
         ${scriptElement}
       </body>

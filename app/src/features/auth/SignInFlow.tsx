@@ -1,6 +1,6 @@
+import { matchLanguage } from '@lanyard/domain/matchLanguage';
 import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
-import { matchLanguage } from '../../i18n/matchLanguage';
 import { useDevice } from '../../session/SignedOutScope';
 import { LanguageScreen } from '../onboarding/LanguageScreen';
 import { CodeScreen } from './CodeScreen';

@@ -1,8 +1,8 @@
-import { LANGUAGES } from '@lanyard/domain/languages';
+import { LANGUAGES } from './languages';
 
 const CODES_BY_ALIAS: Record<string, string> = { tl: 'fil', in: 'id', iw: 'he' };
 
-/** Returns the language code for a phone's BCP 47 tag, or `en` when the app has no such language. */
+/** Returns the language code for a phone's or a browser's BCP 47 tag, or `en` when the app has no such language. */
 export function matchLanguage(languageTag: string): string {
   const [subtag = ''] = languageTag.split('-');
   if (subtag === 'zh' || subtag === 'yue') {
