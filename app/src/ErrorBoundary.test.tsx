@@ -3,22 +3,34 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { create } from 'zustand';
 
-const useIsBroken = create(() => false);
+const useShouldThrow = create(() => false);
 
-function FragileScreen() {
-  if (useIsBroken()) throw new Error('render failed');
+function ThrowingScreen() {
+  if (useShouldThrow()) throw new Error('render failed');
   return <Text>Working</Text>;
 }
 
-it('restarts the app after a render error, with storage untouched', async () => {
+async function crashAndRestart() {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const { services } = await renderScreen(FragileScreen);
-  await services.storage.setItem('users/user1/unsent', 'signature');
-  await act(async () => useIsBroken.setState(true, true));
-  useIsBroken.setState(false, true);
-
+  await act(async () => useShouldThrow.setState(true, true));
+  useShouldThrow.setState(false, true);
   await userEvent.press(screen.getByRole('button', { name: 'Restart Lanyard' }));
+}
+
+it('restarts the app after a render error', async () => {
+  await renderScreen(ThrowingScreen);
+
+  await crashAndRestart();
 
   expect(await screen.findByText('Working')).toBeOnTheScreen();
+});
+
+it('keeps storage across a restart', async () => {
+  const { services } = await renderScreen(ThrowingScreen);
+  await services.storage.setItem('users/user1/unsent', 'signature');
+
+  await crashAndRestart();
+
+  await screen.findByText('Working');
   expect(await services.storage.getItem('users/user1/unsent')).toBe('signature');
 });

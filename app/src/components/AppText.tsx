@@ -2,7 +2,7 @@ import { getTextDirection } from '@lanyard/domain/languages';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, type ColorName } from '../theme/colors';
-import { getTextStyle, MAX_FONT_SCALE, type TextVariant } from '../theme/typography';
+import { getMaxFontScale, getTextStyle, type TextVariant } from '../theme/typography';
 import { useDirection } from './DirectionProvider';
 
 interface AppTextProps extends TextProps {
@@ -28,7 +28,7 @@ export function AppText({
   return (
     <Text
       accessibilityLanguage={language}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[
         styles.text,

@@ -42,7 +42,7 @@ export function Banner({ tone, message, title, icon = defaultIcons[tone], action
       style={[styles.banner, { backgroundColor: colors[surface] }]}
     >
       <Row fill gap="sm" align="flex-start" style={styles.content}>
-        <Icon name={icon} size={20} color={text} />
+        <Icon inline name={icon} size={20} color={text} />
         <Stack fill gap="none">
           {title ? (
             <AppText variant="bodyStrong" color={text}>

@@ -19,6 +19,9 @@ const variants = {
   },
 } satisfies Record<string, Record<string, ColorName>>;
 
+/** Keeps most labels on one line, so that a footer leaves the screen to the content. */
+const MAX_LABEL_FONT_SCALE = 1.6;
+
 interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -69,7 +72,12 @@ export function Button({
         style,
       ]}
     >
-      <AppText variant={isCompact ? 'bodyStrong' : 'cardTitle'} color={contentColor} align="center">
+      <AppText
+        variant={isCompact ? 'bodyStrong' : 'cardTitle'}
+        color={contentColor}
+        align="center"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
         {label}
       </AppText>
       {loading && <ActivityIndicator aria-hidden color={colors[contentColor]} />}

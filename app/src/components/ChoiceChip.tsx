@@ -44,7 +44,7 @@ export function ChoiceChip({
       style={[styles.target, disabled && styles.disabled]}
     >
       <View style={[styles.chip, selected && styles.selected]}>
-        {shownIcon && <Icon name={shownIcon} size={18} color={color} />}
+        {shownIcon && <Icon inline name={shownIcon} size={18} color={color} />}
         <AppText variant="captionStrong" color={color}>
           {label}
         </AppText>
@@ -54,7 +54,12 @@ export function ChoiceChip({
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     minHeight: 38,
     flexDirection: 'row',

@@ -17,7 +17,7 @@ interface DetailRowProps {
 export function DetailRow({ label, value, valueColor, icon, selectable }: DetailRowProps) {
   return (
     <Row align="flex-start" accessible={!selectable}>
-      {icon && <Icon name={icon} size={22} color="textMuted" />}
+      {icon && <Icon inline name={icon} size={22} color="textMuted" />}
       <Row fill wrap gap="none" justify="space-between">
         <AppText color="textMuted" style={value !== undefined && styles.label}>
           {label}

@@ -10,6 +10,7 @@ import { Button } from './Button';
 import type { IconName } from './Icon';
 import { Picture } from './Picture';
 import { Stack } from './Stack';
+import { useIsShortScreen } from './useIsShortScreen';
 
 interface EmptyStateProps {
   pictureId: PictureId;
@@ -22,10 +23,17 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+const SHORT_SCREEN_PICTURE_SCALE = 0.55;
+
 export function EmptyState({ pictureId, title, message, action, compact, children }: EmptyStateProps) {
-  const diameter = compact ? 104 : 176;
+  const isShortScreen = useIsShortScreen();
+  const diameter = (compact ? 104 : 176) * (isShortScreen ? SHORT_SCREEN_PICTURE_SCALE : 1);
   return (
-    <Stack gap={compact ? 'md' : 'xl'} justify="center" style={[styles.container, !compact && styles.grown]}>
+    <Stack
+      gap={compact || isShortScreen ? 'md' : 'xl'}
+      justify="center"
+      style={[styles.container, !compact && styles.grown]}
+    >
       <View style={[styles.circle, { width: diameter, height: diameter }]}>
         <Picture pictureId={pictureId} size={diameter * 0.58} />
       </View>

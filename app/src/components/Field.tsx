@@ -27,7 +27,7 @@ export function Field({ label, hideLabel, hint, error, children }: FieldProps & 
       {children}
       {error ? (
         <Row role="alert" aria-live="polite" gap="xs" align="flex-start">
-          <Icon name="alert-circle" size={18} color="dangerText" />
+          <Icon inline name="alert-circle" size={18} color="dangerText" />
           <AppText variant="caption" color="dangerText">
             {error}
           </AppText>

@@ -20,8 +20,8 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
   if (isKeyboardVisible) return null;
 
   // Five labels fit only when each tab takes the width of its own label.
-  const isCrowded = state.routes.length > 4;
-  const isNarrow = isCrowded && width < NARROW_SCREEN_WIDTH;
+  const hasManyTabs = state.routes.length > 4;
+  const isNarrow = hasManyTabs && width < NARROW_SCREEN_WIDTH;
 
   return (
     <View
@@ -55,7 +55,7 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={title}
               onPress={selectTab}
-              style={[styles.tab, !isCrowded && styles.equalTab]}
+              style={[styles.tab, !hasManyTabs && styles.equalTab]}
             >
               <View aria-hidden style={[styles.iconPill, isFocused && styles.focusedIconPill]}>
                 {tabBarIcon?.({ focused: isFocused, color: colors[color], size: 24 })}
@@ -64,7 +64,7 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
                 variant="label"
                 color={color}
                 numberOfLines={1}
-                maxFontSizeMultiplier={isCrowded ? 1 : 1.2}
+                maxFontSizeMultiplier={hasManyTabs ? 1 : 1.2}
                 style={[styles.label, isNarrow && styles.narrowLabel]}
               >
                 {title}

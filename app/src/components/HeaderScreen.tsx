@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../theme/colors';
-import { radii } from '../theme/radii';
 import { spacing } from '../theme/spacing';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
+import { SheetEdge } from './SheetEdge';
 import { Stack } from './Stack';
 
 interface HeaderScreenProps extends ScreenBodyProps {
@@ -51,7 +51,7 @@ export function HeaderScreen({
                 </AppText>
               ) : null}
               {title ? (
-                <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+                <AppText role="heading" variant="title">
                   {title}
                 </AppText>
               ) : null}
@@ -61,9 +61,7 @@ export function HeaderScreen({
         )}
         {headerContent}
       </Stack>
-      <View style={styles.sheetEdgeClip}>
-        <View style={styles.sheetEdge} />
-      </View>
+      <SheetEdge />
     </View>
   );
 
@@ -75,14 +73,10 @@ export function HeaderScreen({
   );
 }
 
-const SHEET_EDGE_HEIGHT = 20;
-
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { backgroundColor: colors.header },
   // Shows behind the status bar, and behind the refresh control while iOS bounces past the top.
   backdrop: { position: 'absolute', top: 0, width: '100%', height: 320, backgroundColor: colors.header },
   headerContent: { paddingHorizontal: spacing.screen, paddingVertical: spacing.lg },
-  sheetEdgeClip: { height: SHEET_EDGE_HEIGHT, overflow: 'hidden' },
-  sheetEdge: { height: radii.sheet * 2, borderRadius: radii.sheet, backgroundColor: colors.background },
 });

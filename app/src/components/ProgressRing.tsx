@@ -26,7 +26,7 @@ export function ProgressRing({
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
   const circle = { cx: center, cy: center, r: radius, strokeWidth };
-  const fontSize = Math.round(size * (label.length > 4 ? 0.19 : 0.24));
+  const fontSize = Math.round(size * (label.length > 3 ? 0.2 : 0.24));
 
   return (
     <View

@@ -2,7 +2,9 @@ import type { ReactNode, Ref } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { colors } from '../theme/colors';
 import { spacing } from '../theme/spacing';
+import { ToastAnchor } from './ToastAnchor';
 import { useBottomInset } from './useBottomInset';
+import { useHasOverflow } from './useHasOverflow';
 
 export interface ScreenBodyProps {
   children?: ReactNode;
@@ -29,14 +31,16 @@ export function ScreenBody({
   header,
 }: ScreenBodyProps & { header?: ReactNode }) {
   const bottomInset = useBottomInset();
+  const { hasOverflow, scrollViewProps } = useHasOverflow();
   const contentInset = footer ? 0 : bottomInset;
-  const contentStyle = [styles.content, padded && styles.padded];
+  const contentStyle = [styles.content, padded && styles.padded, padded && !header && styles.topPadding];
 
   return (
     <>
       {scrollable ? (
         <ScrollView
           ref={scrollRef}
+          {...scrollViewProps}
           // Lets a hardware keyboard scroll a screen that has no controls.
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
@@ -62,8 +66,18 @@ export function ScreenBody({
         </>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
-      ) : null}
+        <ToastAnchor
+          style={[
+            styles.footer,
+            hasOverflow && styles.dividedFooter,
+            { paddingBottom: bottomInset + spacing.md },
+          ]}
+        >
+          {footer}
+        </ToastAnchor>
+      ) : (
+        <ToastAnchor style={[styles.bottomEdge, { height: bottomInset + spacing.xs }]} />
+      )}
     </>
   );
 }
@@ -72,11 +86,17 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.md, backgroundColor: colors.background },
   fixed: { flex: 1 },
-  padded: { paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
+  padded: { paddingHorizontal: spacing.screen },
+  topPadding: { paddingTop: spacing.xs },
+  bottomEdge: { position: 'absolute', bottom: 0, width: '100%', pointerEvents: 'none' },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.background,
     backgroundColor: colors.background,
   },
+  // Shows that the content continues behind the footer.
+  dividedFooter: { borderTopColor: colors.borderStrong },
 });

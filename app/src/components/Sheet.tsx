@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
+import { ToastAnchor } from './ToastAnchor';
 import { useKeyboardVisible } from './useKeyboardVisible';
 
 interface SheetProps {
@@ -44,7 +45,7 @@ function OpenSheet({
       position="bottom"
       onClose={onClose}
       fullHeight={fullHeight}
-      style={[styles.sheet, { paddingBottom }]}
+      style={styles.sheet}
     >
       <Row gap="sm" justify="space-between" style={styles.header}>
         <AppText role="heading" variant="heading" numberOfLines={3} maxFontSizeMultiplier={1.5}>
@@ -59,7 +60,7 @@ function OpenSheet({
       ) : (
         <View style={[styles.content, styles.fixedContent]}>{children}</View>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <ToastAnchor style={[Boolean(footer) && styles.footer, { paddingBottom }]}>{footer}</ToastAnchor>
     </Overlay>
   );
 }

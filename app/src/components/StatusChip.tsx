@@ -11,7 +11,7 @@ export function StatusChip({ tone, icon, label }: { tone: Tone; icon: IconName; 
   return (
     <View style={styles.container}>
       <View style={[styles.chip, { backgroundColor: colors[surface] }]}>
-        <Icon name={icon} size={16} color={text} />
+        <Icon inline name={icon} size={16} color={text} />
         <AppText variant="captionStrong" color={text}>
           {label}
         </AppText>

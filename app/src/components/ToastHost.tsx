@@ -1,20 +1,16 @@
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { colors, tones } from '../theme/colors';
 import { radii } from '../theme/radii';
-import { shadows } from '../theme/shadows';
 import { sizes, spacing } from '../theme/spacing';
 import { useReducedMotion } from '../theme/useReducedMotion';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { ToastContent } from './showToast';
+import { useToastOffset } from './ToastAnchor';
 import { Touchable } from './Touchable';
 
 const toneIcons = { success: 'check-circle', danger: 'alert-circle', info: 'information' } as const;
-
-/** Clears the floating tab bar with a primary button above it, or a footer of two buttons. */
-const BOTTOM_OFFSET = 156;
 
 function renderNotice({
   props: { message, tone, action },
@@ -25,9 +21,11 @@ function renderNotice({
   return (
     <View style={styles.toast}>
       <Icon name={toneIcons[tone]} size={22} color={tones[tone].solid} />
-      <AppText variant="label" color="textInverse" style={styles.message}>
-        {message}
-      </AppText>
+      <Pressable tabIndex={-1} onPress={() => hide()} style={styles.message}>
+        <AppText variant="label" color="textInverse" maxFontSizeMultiplier={1.5}>
+          {message}
+        </AppText>
+      </Pressable>
       {action && (
         <Touchable
           style={styles.action}
@@ -36,7 +34,7 @@ function renderNotice({
             action.onPress();
           }}
         >
-          <AppText variant="bodyStrong" color="onSecondaryAccent">
+          <AppText variant="bodyStrong" color="onSecondaryAccent" maxFontSizeMultiplier={1.5}>
             {action.label}
           </AppText>
         </Touchable>
@@ -46,38 +44,37 @@ function renderNotice({
 }
 
 export function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
+  const offset = useToastOffset();
   const duration = useReducedMotion() ? 0 : 200;
+  // The library avoids the keyboard only on iOS, and fixes `bottomOffset` when a toast is shown.
   return (
-    <View style={styles.host}>
-      <Toast
-        config={{ notice: renderNotice }}
-        position="bottom"
-        bottomOffset={bottom + BOTTOM_OFFSET}
-        animationConfig={{ type: 'timing', duration }}
-      />
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={styles.host}>
+      <View style={[styles.area, { marginBottom: offset }]}>
+        <Toast
+          config={{ notice: renderNotice }}
+          position="bottom"
+          bottomOffset={spacing.sm}
+          avoidKeyboard={false}
+          animationConfig={{ type: 'timing', duration }}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  // Clips the hidden toast, which rests below the screen's edge.
-  host: {
-    position: 'absolute',
-    width: '100%',
-    height: '100%',
-    overflow: 'hidden',
-    pointerEvents: 'box-none',
-  },
+  host: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'box-none' },
+  // Clips the toast while it slides in from behind the anchor.
+  area: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
   toast: {
-    width: '90%',
+    alignSelf: 'stretch',
+    marginHorizontal: spacing.screen,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.button,
     backgroundColor: colors.text,
-    ...shadows.floating,
   },
   message: { flex: 1, paddingVertical: 14 },
   action: { minWidth: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { pressButton } from '@lanyard/dev/testing/app/pressButton';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,10 +13,6 @@ import { SelectField } from './SelectField';
 
 function renderField(field: ReactElement) {
   render(<DesignProvider direction="ltr">{field}</DesignProvider>);
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('DateField', () => {

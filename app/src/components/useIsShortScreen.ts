@@ -2,7 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_HEIGHT = 700;
 
-/** On a short screen, pictures shrink so that the worker sees what matters without scrolling. */
+/** True on a small phone or with large text. Pictures then shrink, so that the action stays in view. */
 export function useIsShortScreen(): boolean {
-  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  return height / Math.max(fontScale, 1) < MIN_REGULAR_HEIGHT;
 }

@@ -35,6 +35,8 @@ export const colors = {
   successText: '#047857',
   successSurface: '#D1FAE5',
   warning: '#F59E0B',
+  /** Yellow, because `warning` over a whole header looks like `header`. */
+  warningHeader: '#FBBF24',
   warningText: '#92400E',
   warningSurface: '#FEF3C7',
   danger: '#EF4444',

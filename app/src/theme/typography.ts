@@ -5,7 +5,6 @@ export const fontFamilies = {
 } as const;
 
 export const typography = {
-  display: { fontSize: 38, lineHeight: 46, weight: '600' },
   title: { fontSize: 26, lineHeight: 33, weight: '600' },
   heading: { fontSize: 20, lineHeight: 26, weight: '600' },
   lesson: { fontSize: 20, lineHeight: 30, weight: '400' },
@@ -21,6 +20,12 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
+const MAX_TITLE_FONT_SCALE = 1.5;
+
+/** Titles start large, so they grow less than other text, as the system's own do. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE;
+}
 
 /** Greek to the South-East Asian scripts, CJK and Hangul, and the Arabic presentation forms. */
 const NON_LATIN_PATTERN = /[\u0370-\u1CFF\u2E80-\uD7FF\uF900-\uFDFF\uFE70-\uFEFC]/;

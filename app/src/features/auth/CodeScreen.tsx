@@ -28,7 +28,15 @@ export function CodeScreen({ signIn, request }: { signIn: SignIn; request: NonNu
   useHardwareBack(cancelRequest);
 
   function resendEmail(): void {
-    runStep({ type: 'sendEmail', email: request.email }, { onSuccess: () => showToast(t('auth.resent')) });
+    runStep(
+      { type: 'sendEmail', email: request.email },
+      {
+        onSuccess() {
+          form.reset();
+          showToast(t('auth.resent'));
+        },
+      },
+    );
   }
 
   return (
@@ -58,6 +66,7 @@ export function CodeScreen({ signIn, request }: { signIn: SignIn; request: NonNu
         autoCapitalize="characters"
         autoComplete="one-time-code"
         autoCorrect={false}
+        keyboardType="ascii-capable"
         enterKeyHint="go"
         onSubmitEditing={() => void submit()}
         style={codeInputStyle}
@@ -67,13 +76,12 @@ export function CodeScreen({ signIn, request }: { signIn: SignIn; request: NonNu
         {!request.isLinkingSso && (
           <Button
             variant="text"
-            compact
             label={t('auth.resend')}
             loading={pendingStep === 'sendEmail'}
             onPress={resendEmail}
           />
         )}
-        <Button variant="text" compact label={t('auth.useAnotherAccount')} onPress={cancelRequest} />
+        <Button variant="text" label={t('auth.useAnotherAccount')} onPress={cancelRequest} />
       </Row>
     </HeaderScreen>
   );

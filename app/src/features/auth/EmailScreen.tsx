@@ -1,8 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { emailSchema } from '@lanyard/domain/fields';
 import { getLanguage } from '@lanyard/domain/languages';
-import { LINK_PATHS } from '@lanyard/domain/links';
-import { openBrowserAsync } from 'expo-web-browser';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +13,8 @@ import { FormTextField } from '../../components/FormTextField';
 import { HeaderScreen } from '../../components/HeaderScreen';
 import { LanguageSheet } from '../../i18n/LanguageSheet';
 import { usePendingLinks } from '../../navigation/PendingLinkProvider';
-import { useServices } from '../../services/ServicesContext';
 import { BrandHeader } from '../onboarding/BrandHeader';
+import { useOpenPrivacyNotice } from '../profile/useOpenPrivacyNotice';
 import { SignInBanner } from './SignInBanner';
 import type { SignIn } from './useSignIn';
 
@@ -30,10 +28,10 @@ interface EmailScreenProps {
 
 export function EmailScreen({ signIn, language, onChangeLanguage }: EmailScreenProps) {
   const { t } = useTranslation();
-  const { settings } = useServices();
+  const openPrivacyNotice = useOpenPrivacyNotice();
   const { joinCode } = usePendingLinks();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { email: '' } });
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { email: signIn.previousEmail } });
   const submit = form.handleSubmit(({ email }) => signIn.runStep({ type: 'sendEmail', email }));
   const submitSso = form.handleSubmit(({ email }) => signIn.runStep({ type: 'sso', email }));
   const { nativeName } = getLanguage(language);
@@ -80,17 +78,14 @@ export function EmailScreen({ signIn, language, onChangeLanguage }: EmailScreenP
       />
       <SignInBanner error={signIn.error} />
       <Button
-        variant="text"
+        compact
+        variant="secondary"
         icon="domain"
         label={t('auth.useSso')}
         loading={signIn.pendingStep === 'sso'}
         onPress={() => void submitSso()}
       />
-      <Button
-        variant="text"
-        label={t('auth.privacy')}
-        onPress={() => void openBrowserAsync(settings.publicOrigin + LINK_PATHS.privacy)}
-      />
+      <Button variant="text" label={t('auth.privacy')} onPress={openPrivacyNotice} />
       {isSheetOpen && (
         <LanguageSheet
           language={language}

@@ -10,7 +10,7 @@ async function openEmailScreen() {
   return services;
 }
 
-async function requestLink(email) {
+async function requestLink(email: string) {
   await userEvent.paste(screen.getByLabelText('Email address'), email);
   await userEvent.press(screen.getByRole('button', { name: 'Email me a link' }));
 }
@@ -39,6 +39,15 @@ it('says that sign-in failed after a timeout', async () => {
   await requestLink('name@example.com');
 
   expect(await screen.findByText("Couldn't sign in, try again")).toBeOnTheScreen();
+});
+
+it('returns to the typed address, so that a mistake can be corrected', async () => {
+  await openEmailScreen();
+  await requestLink('nmae@example.com');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Use another account' }));
+
+  expect(await screen.findByLabelText('Email address')).toHaveDisplayValue('nmae@example.com');
 });
 
 it('explains a wrong code', async () => {

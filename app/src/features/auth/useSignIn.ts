@@ -6,7 +6,7 @@ import {
 } from '@lanyard/domain/api/auth';
 import { MINUTE_MS } from '@lanyard/domain/dates';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { usePendingLinks } from '../../navigation/PendingLinkProvider';
 import { useServices } from '../../services/ServicesContext';
@@ -35,6 +35,7 @@ export function useSignIn() {
     setValue: setRequest,
   } = useStoredValue(storage, 'signInRequest', requestSchema);
   const [openedAt] = useState(Date.now);
+  const [previousEmail, setPreviousEmail] = useState('');
 
   function openRequest(email: string, requestToken: string, isLinkingSso: boolean): void {
     setRequest({
@@ -79,14 +80,17 @@ export function useSignIn() {
     runStep({ type: 'redeemLink', token: link.token });
   }, [link, clearLink, runStep]);
 
-  const cancelRequest = useCallback(() => {
+  function cancelRequest(): void {
+    setPreviousEmail(storedRequest?.email ?? '');
     setRequest(null);
     reset();
-  }, [setRequest, reset]);
+  }
 
   return {
     isLoaded,
     request: storedRequest && storedRequest.expiresAt > openedAt ? storedRequest : null,
+    /** The address of the cancelled request, so that a mistyped one can be corrected. */
+    previousEmail,
     pendingStep: isPending ? variables.type : null,
     error,
     runStep,

@@ -1,23 +1,13 @@
 import type { PictureId } from '@lanyard/domain/pictures/pictureLibrary';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Logo } from '../../components/Logo';
-import { Picture } from '../../components/Picture';
+import { PictureTile } from '../../components/PictureTile';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useKeyboardVisible } from '../../components/useKeyboardVisible';
-import { colors } from '../../theme/colors';
-import { radii } from '../../theme/radii';
 import { spacing } from '../../theme/spacing';
-
-function Tile({ pictureId, size }: { pictureId: PictureId; size: number }) {
-  return (
-    <View style={[styles.tile, { width: size, height: size }]}>
-      <Picture pictureId={pictureId} size={size * 0.7} />
-    </View>
-  );
-}
 
 /** The pictures are hidden with the keyboard open and on a short screen, so that the form stays in view. */
 export function BrandHeader({
@@ -37,21 +27,13 @@ export function BrandHeader({
       </Row>
       {!isKeyboardVisible && !isShortScreen && (
         <Row aria-hidden align="flex-end" justify="center" style={styles.tiles}>
-          <Tile pictureId="safety-vest" size={72} />
-          <Tile pictureId={pictureId} size={116} />
-          <Tile pictureId="goggles" size={72} />
+          <PictureTile plain pictureId="safety-vest" size={72} />
+          <PictureTile plain pictureId={pictureId} size={116} />
+          <PictureTile plain pictureId="goggles" size={72} />
         </Row>
       )}
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({
-  tiles: { gap: 6, paddingBottom: spacing.md },
-  tile: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.card,
-    backgroundColor: colors.surface,
-  },
-});
+const styles = StyleSheet.create({ tiles: { gap: 6, paddingBottom: spacing.md } });

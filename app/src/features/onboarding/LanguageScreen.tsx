@@ -1,11 +1,12 @@
 import { getLanguage, LANGUAGES, type Language } from '@lanyard/domain/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { HeaderScreen } from '../../components/HeaderScreen';
 import { Touchable } from '../../components/Touchable';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { LanguageSheet } from '../../i18n/LanguageSheet';
 import { colors } from '../../theme/colors';
 import { radii } from '../../theme/radii';
@@ -13,6 +14,8 @@ import { spacing } from '../../theme/spacing';
 import { BrandHeader } from './BrandHeader';
 
 const COMMON_LANGUAGES = LANGUAGES.slice(0, 6);
+/** Times the font scale. Large text therefore gets one column. */
+const MIN_TILE_WIDTH = 120;
 
 interface LanguageScreenProps {
   language: string;
@@ -20,22 +23,21 @@ interface LanguageScreenProps {
   onContinue: () => void;
 }
 
-function LanguageTile({
-  language,
-  isSelected,
-  onPress,
-}: {
+interface LanguageTileProps {
   language: Language;
   isSelected: boolean;
   onPress: () => void;
-}) {
+}
+
+function LanguageTile({ language, isSelected, onPress }: LanguageTileProps) {
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       aria-label={`${language.nativeName}, ${language.englishName}`}
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selectedTile]}
+      style={[styles.tile, { minWidth }, isSelected && styles.selectedTile]}
     >
       <AppText variant="cardTitle" language={language.code}>
         {language.nativeName}
@@ -50,6 +52,7 @@ function LanguageTile({
 export function LanguageScreen({ language, onChange, onContinue }: LanguageScreenProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isShortScreen = useIsShortScreen();
   const isCommon = COMMON_LANGUAGES.some(({ code }) => code === language);
   const languages = isCommon ? COMMON_LANGUAGES : [getLanguage(language), ...COMMON_LANGUAGES.slice(0, -1)];
 
@@ -58,7 +61,7 @@ export function LanguageScreen({ language, onChange, onContinue }: LanguageScree
       headerContent={<BrandHeader />}
       footer={<Button label={t('common.continue')} icon="arrow-right" onPress={onContinue} />}
     >
-      <AppText role="heading" variant="title">
+      <AppText role="heading" variant={isShortScreen ? 'heading' : 'title'}>
         {t('onboarding.languageTitle')}
       </AppText>
       <View role="radiogroup" aria-label={t('common.language')} style={styles.grid}>

@@ -6,7 +6,7 @@ import { EntryStatusChip } from './EntryStatusChip';
 import { useEntryText } from './useEntryText';
 import { VerifiedTick } from './VerifiedTick';
 
-/** A current entry is listed under its organisation. Any other names it, and has its status for a tick. */
+/** A current entry is listed under its organisation. Any other entry names it, and shows its status instead of a tick. */
 export function EntryRow({ entry }: { entry: PassportEntry }) {
   const navigation = useNavigation();
   const { formatDate } = useFormatters();

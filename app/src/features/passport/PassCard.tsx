@@ -12,6 +12,8 @@ import { colors } from '../../theme/colors';
 import { radii } from '../../theme/radii';
 import { spacing } from '../../theme/spacing';
 
+/** Keeps the three figures on one line. */
+const MAX_CARD_FONT_SCALE = 1.35;
 const STRIPE_HEIGHT = 12;
 const STRIPE_PITCH = 30;
 /** Enough for a tablet. The card clips the rest. */
@@ -41,10 +43,10 @@ function Gradient() {
 function Figure({ value, label }: { value: string; label: string }) {
   return (
     <Stack accessible gap="none" align="flex-start">
-      <AppText variant="heading" color="textInverse">
+      <AppText variant="heading" color="textInverse" maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}>
         {value}
       </AppText>
-      <AppText variant="caption" color="onSecondaryMuted">
+      <AppText variant="caption" color="onSecondaryMuted" maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}>
         {label}
       </AppText>
     </Stack>
@@ -65,10 +67,10 @@ export function PassCard({ name, passport }: { name: string; passport: Passport 
         <Row>
           <Avatar name={name} size={64} variant="orange" />
           <Stack fill gap="none" align="flex-start">
-            <AppText variant="caption" color="onSecondaryAccent">
+            <AppText variant="caption" color="onSecondaryAccent" maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}>
               {t('passport.card.label')}
             </AppText>
-            <AppText variant="title" color="textInverse" maxFontSizeMultiplier={1.3}>
+            <AppText variant="title" color="textInverse" maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}>
               {name}
             </AppText>
           </Stack>

@@ -1,4 +1,5 @@
 import { createTestServices } from '@lanyard/dev/testing/app/createTestServices';
+import { pressButton } from '@lanyard/dev/testing/app/pressButton';
 import { renderScreen } from '@lanyard/dev/testing/app/renderScreen';
 import {
   checkPassport,
@@ -45,10 +46,6 @@ function createOptions(completions: Completion[], { terms = OPEN_TERMS, shares =
     Object.fromEntries(completions.map(({ id }) => [id, { isIntact: true, terms }])),
   );
   return { services, documents: { completions, passportShares: shares, signatures: [buildSignature()] } };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('Passport', () => {

@@ -1,7 +1,7 @@
 import type { Passport } from '@lanyard/domain/passport/passport';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -88,12 +88,14 @@ export function PassportScreen() {
   const refresh = useRefresh(result.refetch);
 
   const linksButton = (
-    <IconButton
-      icon="link-variant"
-      color="secondary"
-      accessibilityLabel={t('passport.links.title')}
-      onPress={() => navigation.navigate('PassportLinks')}
-    />
+    <View style={styles.linksButton}>
+      <IconButton
+        icon="link-variant"
+        color="secondary"
+        accessibilityLabel={t('passport.links.title')}
+        onPress={() => navigation.navigate('PassportLinks')}
+      />
+    </View>
   );
   const skeleton = (
     <>
@@ -111,4 +113,8 @@ export function PassportScreen() {
   );
 }
 
-const styles = StyleSheet.create({ organisation: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({
+  organisation: { paddingTop: spacing.sm },
+  // Aligns the icon, rather than its touch target, with the card's edge.
+  linksButton: { marginEnd: -spacing.md },
+});

@@ -24,8 +24,6 @@ export function useShares() {
   return useDocuments(
     { collection: 'passportShares', where: [['userId', '==', userId]] },
     passportShareSchema,
-    {
-      isLive: true,
-    },
+    { isLive: true },
   );
 }

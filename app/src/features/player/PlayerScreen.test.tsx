@@ -22,13 +22,22 @@ it('does not finish the quiz without an answer', async () => {
   expect(screen.getByRole('button', { name: 'Finish quiz' })).toBeDisabled();
 });
 
-it('opens the step of a wrong answer, and returns to the result', async () => {
+it('opens the step of a wrong answer', async () => {
   await renderPlayer();
   await startQuiz();
   await finishQuiz('Wrong answer');
 
   await pressButton('See step 1');
+
   expect(screen.getByRole('heading', { name: 'Step title 1' })).toBeOnTheScreen();
+});
+
+it('returns to the result from a revisited step', async () => {
+  await renderPlayer();
+  await startQuiz();
+  await finishQuiz('Wrong answer');
+  await pressButton('See step 1');
+
   await pressButton('Back to result');
 
   expect(screen.getByRole('heading', { name: 'Not passed yet' })).toBeOnTheScreen();

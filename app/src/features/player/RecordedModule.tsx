@@ -14,7 +14,7 @@ interface RecordedModuleProps {
   onClose: () => void;
 }
 
-/** A worker's way through a module: steps, quiz, result, signature and completion. */
+/** The recorded sequence of a module: steps, quiz, result, signature and completion. */
 export function RecordedModule({ version, siteId, onClose }: RecordedModuleProps) {
   const { progress, updateProgress, submitQuiz } = useRecordedProgress(version);
   const resolveMediaUri = useMediaUriResolver(version);

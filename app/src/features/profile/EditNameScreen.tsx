@@ -1,60 +1,34 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { updateProfile } from '@lanyard/domain/api/profile';
-import { nameSchema } from '@lanyard/domain/fields';
 import { useEffect } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/showToast';
-import { useCallable } from '../../data/useCallable';
-import { useErrorMessage } from '../../data/useErrorMessage';
 import { DiscardChangesDialog } from '../../navigation/DiscardChangesDialog';
 import type { RootScreenProps } from '../../navigation/types';
-import { useSession } from '../../session/SessionContext';
-
-const formSchema = z.object({ displayName: nameSchema });
+import { useNameForm } from './useNameForm';
 
 export function EditNameScreen({ navigation }: RootScreenProps<'EditName'>) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const { displayName } = useSession().profile;
-  const { mutate, error, isPending, isSuccess } = useCallable(updateProfile);
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { displayName } });
-  const submit = form.handleSubmit((values) =>
-    mutate(values, { onSuccess: () => showToast(t('profile.name.saved')) }),
-  );
+  const { fieldProps, submit, isSaving, isSaved, hasChanges, errorMessage } = useNameForm();
 
-  // In an effect, so that the discard question is off before the screen closes.
+  // In an effect, so that `hasChanges` is false before the screen closes.
   useEffect(() => {
-    if (isSuccess) navigation.goBack();
-  }, [isSuccess, navigation]);
+    if (!isSaved) return;
+    showToast(t('profile.name.saved'));
+    navigation.goBack();
+  }, [isSaved, navigation, t]);
 
   return (
     <Screen
       title={t('profile.name.title')}
       onBack={() => navigation.goBack()}
-      footer={
-        <Button label={t('common.save')} icon="check" loading={isPending} onPress={() => void submit()} />
-      }
+      footer={<Button label={t('common.save')} icon="check" loading={isSaving} onPress={submit} />}
     >
-      <FormTextField
-        control={form.control}
-        name="displayName"
-        label={t('common.name')}
-        autoCapitalize="words"
-        autoComplete="name"
-        autoCorrect={false}
-        enterKeyHint="done"
-        onSubmitEditing={() => void submit()}
-      />
-      <AppText color="textMuted">{t('profile.name.hint')}</AppText>
-      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
-      <DiscardChangesDialog hasChanges={form.formState.isDirty && !isSuccess} />
+      <FormTextField {...fieldProps} label={t('onboarding.name')} hint={t('profile.name.hint')} />
+      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      <DiscardChangesDialog hasChanges={hasChanges} />
     </Screen>
   );
 }

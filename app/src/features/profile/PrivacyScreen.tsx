@@ -1,7 +1,5 @@
-import { LINK_PATHS } from '@lanyard/domain/links';
 import type { PictureId } from '@lanyard/domain/pictures/pictureLibrary';
 import { RETENTION_YEARS } from '@lanyard/domain/records/retention';
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -9,9 +7,8 @@ import { Card } from '../../components/Card';
 import { PictureTile } from '../../components/PictureTile';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { showToast } from '../../components/showToast';
 import type { RootScreenProps } from '../../navigation/types';
-import { useServices } from '../../services/ServicesContext';
+import { useOpenPrivacyNotice } from './useOpenPrivacyNotice';
 
 const TOPICS = [
   { key: 'collected', pictureId: 'clipboard' },
@@ -23,13 +20,7 @@ const TOPICS = [
 /** A summary in the worker's language that opens offline. The full notice is a public page. */
 export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>) {
   const { t } = useTranslation();
-  const { publicOrigin } = useServices().settings;
-
-  function openNotice(): void {
-    openURL(publicOrigin + LINK_PATHS.privacy).catch(() =>
-      showToast(t('errors.internal'), { tone: 'danger' }),
-    );
-  }
+  const openNotice = useOpenPrivacyNotice();
 
   return (
     <Screen

@@ -1,4 +1,5 @@
 import { createTestServices } from '@lanyard/dev/testing/app/createTestServices';
+import { pressButton } from '@lanyard/dev/testing/app/pressButton';
 import { renderScreen } from '@lanyard/dev/testing/app/renderScreen';
 import {
   deleteAccount,
@@ -17,10 +18,6 @@ import { getMediaDirectory } from '../../sync/downloads/mediaPaths';
 import { DeleteAccountScreen } from './deletion/DeleteAccountScreen';
 import { EditNameScreen } from './EditNameScreen';
 import { ProfileScreen } from './ProfileScreen';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Returns services whose outbox holds one completion that cannot be sent. */
 async function createServicesWithUnsentItem() {
@@ -78,16 +75,21 @@ describe('Profile', () => {
     );
   });
 
-  it('warns before an offline sign-out that signing in needs signal, and counts the unsent items', async () => {
-    const { services } = await renderScreen(ProfileScreen, {
-      services: await createServicesWithUnsentItem(),
-    });
+  it('warns before an offline sign-out that signing in needs signal', async () => {
+    const { services } = await renderScreen(ProfileScreen);
     act(() => services.network.disconnect());
 
     await pressButton('Sign out');
 
     expect(await screen.findByText(/You need signal to sign in again/)).toBeOnTheScreen();
-    expect(screen.getByText(/^1 item is not sent yet/)).toBeOnTheScreen();
+  });
+
+  it('counts the unsent items before a sign-out', async () => {
+    await renderScreen(ProfileScreen, { services: await createServicesWithUnsentItem() });
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/^1 item is not sent yet/)).toBeOnTheScreen();
   });
 });
 
@@ -147,9 +149,17 @@ describe('deletion', () => {
     expect(wasSentFirst).toBe(true);
   });
 
-  it("clears the phone of this user, and keeps another user's unsent work", async () => {
+  it("erases this user's downloads", async () => {
     const services = await renderDeletion();
     await services.files.write(`${getMediaDirectory('user1')}/video.mp4`, 'video');
+
+    await confirmDeletion();
+
+    await waitFor(async () => expect(await services.files.listFiles(getMediaDirectory('user1'))).toEqual([]));
+  });
+
+  it("leaves only another user's entries in storage", async () => {
+    const services = await renderDeletion();
     await services.storage.setItem(`${getUserPrefix('user2')}outbox/1`, '{}');
 
     await confirmDeletion();
@@ -157,6 +167,5 @@ describe('deletion', () => {
     await waitFor(async () =>
       expect(await services.storage.listKeys('users/')).toEqual(['users/user2/outbox/1']),
     );
-    expect(await services.files.listFiles(getMediaDirectory('user1'))).toEqual([]);
   });
 });

@@ -37,7 +37,7 @@ export function ProfileSections() {
             {displayName}
           </AppText>
           {email !== null && (
-            <AppText color="textMuted" maxFontSizeMultiplier={1.5}>
+            <AppText color="textMuted" numberOfLines={1} ellipsizeMode="middle" maxFontSizeMultiplier={1.5}>
               {email}
             </AppText>
           )}

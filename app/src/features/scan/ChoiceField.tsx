@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ChoiceChip } from '../../components/ChoiceChip';
 import { Field } from '../../components/Field';
 import { toOptions } from '../../components/OptionSheet';
 import { Row } from '../../components/Row';
 import { SelectField } from '../../components/SelectField';
+import { spacing } from '../../theme/spacing';
 
 /** Not a valid id, so it cannot clash with one. */
 export const NOT_SURE = '?';
@@ -29,7 +31,7 @@ export function ChoiceField({ label, choices, value, error, onChange }: ChoiceFi
   }
   return (
     <Field label={label} error={error}>
-      <Row wrap gap="xs" role="radiogroup" aria-label={label}>
+      <Row wrap gap="none" role="radiogroup" aria-label={label} style={styles.chips}>
         {options.map((option) => (
           <ChoiceChip
             key={option.value}
@@ -42,3 +44,5 @@ export function ChoiceField({ label, choices, value, error, onChange }: ChoiceFi
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });

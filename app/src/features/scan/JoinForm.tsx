@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -89,7 +89,6 @@ export function JoinForm({ code, lookup, onBack, onOpenTraining }: JoinFormProps
           name="companyName"
           label={t('scan.join.company')}
           hint={t('scan.join.companyHint')}
-
           autoCapitalize="words"
           autoComplete="organization"
           returnKeyType="done"
@@ -97,7 +96,7 @@ export function JoinForm({ code, lookup, onBack, onOpenTraining }: JoinFormProps
       )}
       <RequiredModules modules={modules}>
         {!lookup.isJoined && sizeBytes > 0 && (
-          <Stack gap="sm" style={{ paddingVertical: spacing.sm }}>
+          <Stack gap="sm" style={styles.download}>
             <Divider />
             <Controller
               control={control}
@@ -118,3 +117,5 @@ export function JoinForm({ code, lookup, onBack, onOpenTraining }: JoinFormProps
     </HeaderScreen>
   );
 }
+
+const styles = StyleSheet.create({ download: { paddingVertical: spacing.sm } });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
@@ -11,31 +12,31 @@ import { useCameraPermission } from './useCameraPermission';
 import { useCodeEntry } from './useCodeEntry';
 import { Viewfinder } from './Viewfinder';
 
-export function ScanScreen() {
+function CameraDeniedNotice() {
   const { t } = useTranslation();
   const { scanner } = useServices();
-  const permission = useCameraPermission();
-  const isKeyboardVisible = useKeyboardVisible();
-  const { text, error, isChecking, changeText, submitText, submitScan } = useCodeEntry();
-
-  const cameraContent =
-    permission === 'denied' ? (
+  return (
+    <Card padding="list">
       <EmptyState
         compact
         pictureId="camera"
         title={t('scan.camera.deniedTitle')}
         message={t('scan.camera.deniedMessage')}
-      >
-        <Button
-          variant="text"
-          icon="cog-outline"
-          label={t('common.openSettings')}
-          onPress={() => void scanner.openSettings()}
-        />
-      </EmptyState>
-    ) : (
-      <Viewfinder hasPermission={permission === 'granted'} isChecking={isChecking} onScan={submitScan} />
-    );
+        action={{
+          label: t('common.openSettings'),
+          icon: 'cog-outline',
+          onPress: () => void scanner.openSettings(),
+        }}
+      />
+    </Card>
+  );
+}
+
+export function ScanScreen() {
+  const { t } = useTranslation();
+  const permission = useCameraPermission();
+  const isKeyboardVisible = useKeyboardVisible();
+  const { text, error, isChecking, changeText, submitText, submitScan } = useCodeEntry();
 
   return (
     <Screen
@@ -44,7 +45,9 @@ export function ScanScreen() {
         <Button label={t('common.continue')} icon="arrow-right" loading={isChecking} onPress={submitText} />
       }
     >
-      {!isKeyboardVisible && cameraContent}
+      {permission !== 'denied' && !isKeyboardVisible && (
+        <Viewfinder hasPermission={permission === 'granted'} isChecking={isChecking} onScan={submitScan} />
+      )}
       <TextField
         label={t('scan.code.label')}
         hint={t('scan.code.hint')}
@@ -60,6 +63,7 @@ export function ScanScreen() {
         onSubmitEditing={submitText}
         style={codeInputStyle}
       />
+      {permission === 'denied' && <CameraDeniedNotice />}
     </Screen>
   );
 }

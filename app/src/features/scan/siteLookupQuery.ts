@@ -5,8 +5,8 @@ import { lookUpSiteCode } from '@lanyard/domain/api/organisation';
 
 import type { ApiClient } from '../../services/api/ApiClient';
 
-/** Long enough to hand Scan's result to the Join screen, and no longer: a code can be voided at any time. */
-const HANDOVER_TIME_MS = 3000;
+/** Long enough for the Join screen to read Scan's result, and no longer: a code can be voided at any time. */
+const CACHE_TIME_MS = 3000;
 
 export type SiteLookup = ResponseOf<typeof lookUpSiteCode>;
 
@@ -18,6 +18,6 @@ export function getSiteLookupQuery(api: ApiClient, code: string) {
     // Wrong codes are rate limited, so a refusal is not repeated.
     retry: false,
     staleTime: 'static',
-    gcTime: HANDOVER_TIME_MS,
+    gcTime: CACHE_TIME_MS,
   });
 }

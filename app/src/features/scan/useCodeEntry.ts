@@ -13,7 +13,7 @@ import { playHaptic } from '../../theme/haptics';
 import { getSiteLookupQuery } from './siteLookupQuery';
 
 /** The camera reports a code on every frame. It counts again after this long out of view. */
-const RESCAN_GAP_MS = 2000;
+const RESCAN_INTERVAL_MS = 2000;
 
 /** Takes a typed or scanned code to the Join screen, or says why it cannot. */
 export function useCodeEntry() {
@@ -51,16 +51,18 @@ export function useCodeEntry() {
 
   function submitText() {
     const link = parseLink(text);
+    if (link?.type === 'verify') return navigation.navigate('VerifyPassport', { token: link.token });
     const code = normaliseCode(link?.type === 'join' ? link.code : text);
     if (code.length !== SITE_CODE_LENGTH) showError(t('scan.code.wrongLength'));
     else if (!lookup.isPending) lookup.mutate(code);
   }
 
   function submitScan(scannedText: string) {
-    if (lookup.isPending && scannedText !== lastScanRef.current.text) return;
     const lastScan = lastScanRef.current;
+    // Not recorded, so that this other code counts as new once the lookup ends.
+    if (lookup.isPending && scannedText !== lastScan.text) return;
     lastScanRef.current = { text: scannedText, time: Date.now() };
-    const isRepeat = scannedText === lastScan.text && Date.now() - lastScan.time < RESCAN_GAP_MS;
+    const isRepeat = scannedText === lastScan.text && Date.now() - lastScan.time < RESCAN_INTERVAL_MS;
     if (isRepeat || lookup.isPending) return;
 
     const link = parseLink(scannedText);

@@ -11,7 +11,6 @@ interface RevokeLinkDialogProps {
 
 export function RevokeLinkDialog({ shareId, onRevoked, onClose }: RevokeLinkDialogProps) {
   const { t } = useTranslation();
-
   const revocation = useCallable(revokePassportShare);
 
   return (

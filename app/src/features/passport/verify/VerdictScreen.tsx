@@ -8,15 +8,15 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { ScreenBody } from '../../../components/ScreenBody';
+import { SheetEdge } from '../../../components/SheetEdge';
 import { Stack } from '../../../components/Stack';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { colors } from '../../../theme/colors';
-import { radii } from '../../../theme/radii';
 import { spacing } from '../../../theme/spacing';
 
 const VERDICT_STYLES = {
   success: { fill: 'successText', content: 'textInverse', icon: 'check-decagram', statusBar: 'light' },
-  warning: { fill: 'warning', content: 'text', icon: 'alert', statusBar: 'dark' },
+  warning: { fill: 'warningHeader', content: 'text', icon: 'alert', statusBar: 'dark' },
   danger: { fill: 'dangerText', content: 'textInverse', icon: 'close-circle', statusBar: 'light' },
 } as const;
 
@@ -44,7 +44,7 @@ export function VerdictScreen({ verification, onClose, children }: VerdictScreen
     <View style={{ backgroundColor: colors[fill] }}>
       <Stack gap="xs" align="center" style={styles.verdict}>
         <Icon name={icon} size={76} color={content} />
-        <AppText role="heading" variant="title" color={content} align="center" maxFontSizeMultiplier={1.5}>
+        <AppText role="heading" variant="title" color={content} align="center">
           {verification.workerName ?? t('passport.verify.notVerified')}
         </AppText>
         <AppText variant="bodyStrong" color={content} align="center">
@@ -57,9 +57,7 @@ export function VerdictScreen({ verification, onClose, children }: VerdictScreen
       <View style={styles.close}>
         <IconButton icon="close" color={content} accessibilityLabel={t('common.close')} onPress={onClose} />
       </View>
-      <View style={styles.sheetEdgeClip}>
-        <View style={styles.sheetEdge} />
-      </View>
+      <SheetEdge />
     </View>
   );
 
@@ -76,6 +74,4 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   verdict: { paddingHorizontal: spacing.screen, paddingTop: spacing.xxl, paddingBottom: spacing.xl },
   close: { position: 'absolute', top: spacing.sm, start: spacing.sm },
-  sheetEdgeClip: { height: spacing.screen, overflow: 'hidden' },
-  sheetEdge: { height: radii.sheet * 2, borderRadius: radii.sheet, backgroundColor: colors.background },
 });

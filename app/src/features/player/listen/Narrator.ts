@@ -53,7 +53,7 @@ export class Narrator {
     if (!this.controller) return;
     this.controller.abort();
     this.controller = undefined;
-    // An engine that cannot stop has nothing to say to the worker.
+    // The worker cannot act on a failure to stop, so it is not reported.
     this.speech.stop().catch(() => undefined);
     this.store.setState({ isReading: false, activeSegment: null });
   }

@@ -12,7 +12,6 @@ export const HEADING_TEXT_ID = 'heading';
 
 /** Above this scale the button moves over the heading, because words would break beside it. */
 const MAX_ROW_FONT_SCALE = 1.3;
-const MAX_HEADING_FONT_SCALE = 1.6;
 
 interface SpokenHeadingProps {
   text: string;
@@ -36,7 +35,6 @@ export function SpokenHeading({ text, language, script, children }: SpokenHeadin
               textId={HEADING_TEXT_ID}
               text={text}
               language={language}
-              maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
             />
             {children}
           </Stack>

@@ -3,10 +3,10 @@ import { splitSentences } from '@lanyard/domain/player/sentences';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useStore } from 'zustand';
 import { colors, type ColorName } from '../../../theme/colors';
-import { getTextStyle, MAX_FONT_SCALE, type TextVariant } from '../../../theme/typography';
+import { getMaxFontScale, getTextStyle, type TextVariant } from '../../../theme/typography';
 import { useNarrator } from './NarratorProvider';
 
-interface SpokenTextProps extends Pick<TextProps, 'role' | 'style' | 'maxFontSizeMultiplier'> {
+interface SpokenTextProps extends Pick<TextProps, 'role' | 'style'> {
   /** The `textId` of this text's segments. */
   textId: string;
   text: string;
@@ -49,7 +49,7 @@ export function SpokenText({
   return (
     <Text
       accessibilityLanguage={language}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[
         styles.text,

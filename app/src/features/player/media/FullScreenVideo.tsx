@@ -37,7 +37,7 @@ export function FullScreenVideo({ options, caption, onClose }: FullScreenVideoPr
         />
       }
     >
-      <View style={styles.stage} onLayout={(event) => setSize(event.nativeEvent.layout)}>
+      <View style={styles.viewport} onLayout={(event) => setSize(event.nativeEvent.layout)}>
         <View
           style={isRotated ? [styles.rotated, { width: height, height: width }] : StyleSheet.absoluteFill}
         >
@@ -60,7 +60,7 @@ export function FullScreenVideo({ options, caption, onClose }: FullScreenVideoPr
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   rotated: { position: 'absolute', transform: [{ rotate: '90deg' }] },
   caption: { flexGrow: 0, maxHeight: '40%' },
   captionContent: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },

@@ -1,6 +1,7 @@
 import type { Step } from '@lanyard/domain/entities/moduleVersion';
 import { useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsShortScreen } from '../../../components/useIsShortScreen';
 import { colors } from '../../../theme/colors';
 import { radii } from '../../../theme/radii';
 import { spacing } from '../../../theme/spacing';
@@ -10,7 +11,7 @@ import { StepPhoto } from './StepPhoto';
 import { StepVideo } from './StepVideo';
 
 const FRAME_ASPECT_RATIO = 1.06;
-const MAX_SCREEN_HEIGHT_FRACTION = 0.39;
+const MAX_SCREEN_HEIGHT_FRACTIONS = { regular: 0.39, short: 0.31 };
 
 /** Mounts the next step's media unseen, under the key that it will keep, so that it is loaded when shown. */
 export function StepMedia({ step, nextStep }: { step: Step; nextStep?: Step }) {
@@ -19,9 +20,10 @@ export function StepMedia({ step, nextStep }: { step: Step; nextStep?: Step }) {
   const preloadedStep = useDeferredValue(nextStep);
   const mountedSteps = preloadedStep && preloadedStep !== step ? [preloadedStep, step] : [step];
   const { width, height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const frameHeight = Math.min(
     (width - 2 * spacing.screen) / FRAME_ASPECT_RATIO,
-    height * MAX_SCREEN_HEIGHT_FRACTION,
+    height * MAX_SCREEN_HEIGHT_FRACTIONS[isShortScreen ? 'short' : 'regular'],
   );
 
   function renderMedia({ mediaKey, mediaType, pictureId, title, body }: Step, isActive: boolean) {

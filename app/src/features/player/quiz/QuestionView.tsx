@@ -27,7 +27,7 @@ interface QuestionViewProps {
 const WIDTH_PER_CHARACTER = { tile: 36, narrowTile: 25 };
 const MAX_WORD_LENGTH = 12;
 
-/** Returns the roomiest layout in which no word of `texts` breaks. Scripts without spaces wrap anywhere. */
+/** Returns the first of `tile`, `narrowTile` and `row` in which no word of `texts` breaks. Scripts without spaces wrap anywhere. */
 function selectGridLayout(texts: string[], availableWidth: number): OptionLayout {
   const wordLengths = texts.flatMap((text) => text.split(/\s/).map((word) => word.length));
   const widthPerCharacter = availableWidth / Math.min(Math.max(...wordLengths), MAX_WORD_LENGTH);

@@ -20,18 +20,18 @@ export function Celebration() {
     progress.interpolate({ inputRange: [0, 1], outputRange: [from, to] });
 
   useEffect(() => {
-    const burst = Animated.timing(progress, {
+    const animation = Animated.timing(progress, {
       toValue: 1,
       duration: DURATION_MS,
       easing: Easing.out(Easing.back(2)),
       useNativeDriver: true,
     });
-    burst.start();
-    return () => burst.stop();
+    animation.start();
+    return () => animation.stop();
   }, [progress]);
 
   return (
-    <View aria-hidden style={[styles.stage, { height: diameter * 1.6 }]}>
+    <View aria-hidden style={[styles.container, { height: diameter * 1.6 }]}>
       {Array.from({ length: CONFETTI_COUNT }, (_, index) => (
         <Animated.View
           key={index}
@@ -62,7 +62,7 @@ export function Celebration() {
 }
 
 const styles = StyleSheet.create({
-  stage: { alignItems: 'center', justifyContent: 'center' },
+  container: { alignItems: 'center', justifyContent: 'center' },
   confetti: { position: 'absolute', width: 6, height: 13, borderRadius: 2 },
   round: { width: 9, height: 9, borderRadius: radii.full },
   circle: {

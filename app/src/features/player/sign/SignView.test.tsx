@@ -69,6 +69,23 @@ it('refuses a cleared canvas', async () => {
   expect(screen.getByText(/^Draw your signature in the box/)).toBeOnTheScreen();
 });
 
+it('asks before Back discards a signature', async () => {
+  await openSign();
+  await drawStroke(SIGNATURE_POINTS);
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('returns to the result at once from an empty canvas', async () => {
+  await openSign();
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('heading', { name: 'You passed' })).toBeOnTheScreen();
+});
+
 it('makes one completion from a double tap', async () => {
   const { services } = await openSign();
   await drawStroke(SIGNATURE_POINTS);

@@ -1,9 +1,11 @@
 import { LIMITS } from '@lanyard/domain/limits';
 import { gradeAnswers } from '@lanyard/domain/training/scoring';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { DiscardDialog } from '../../../components/DiscardDialog';
 import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { StatusChip } from '../../../components/StatusChip';
@@ -33,6 +35,7 @@ export function SignView({ onBack, ...options }: SigningOptions & { onBack: () =
   const isShortScreen = useIsShortScreen();
   const interfaceLanguage = useLanguage().language;
   const siteName = useMyTraining().data?.sites.find(({ site }) => site.id === siteId)?.site.name;
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [declaration, englishDeclaration] = signing.declarationLines;
   const script = [
     { segments: createSegments(HEADING_TEXT_ID, declaration.text, declaration.language) },
@@ -40,7 +43,9 @@ export function SignView({ onBack, ...options }: SigningOptions & { onBack: () =
   ];
 
   function goBack(): void {
-    if (!signing.isSaving) onBack();
+    if (signing.isSaving) return;
+    if (signing.hasSignature()) setIsConfirmingDiscard(true);
+    else onBack();
   }
   useHardwareBack(goBack);
 
@@ -78,7 +83,13 @@ export function SignView({ onBack, ...options }: SigningOptions & { onBack: () =
       <Stack style={styles.declaration}>
         <SpokenHeading {...declaration} script={script}>
           {englishDeclaration && (
-            <SpokenText {...englishDeclaration} textId="english" variant="bodyLarge" color="textMuted" />
+            <SpokenText
+              {...englishDeclaration}
+              textId="english"
+              variant="bodyLarge"
+              color="textMuted"
+              style={styles.english}
+            />
           )}
         </SpokenHeading>
       </Stack>
@@ -111,8 +122,17 @@ export function SignView({ onBack, ...options }: SigningOptions & { onBack: () =
         />
       )}
       <SigningDetails location={signing.location} />
+      <DiscardDialog
+        visible={isConfirmingDiscard}
+        onDiscard={onBack}
+        onKeepEditing={() => setIsConfirmingDiscard(false)}
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ declaration: { paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({
+  declaration: { paddingVertical: spacing.xs },
+  // Starts under the start of a right-to-left declaration.
+  english: { alignSelf: 'flex-start' },
+});

@@ -14,7 +14,7 @@ import { spacing } from '../../../theme/spacing';
 import type { DrawingStore } from './drawingStore';
 import { createStrokePath } from './strokePath';
 
-const INK = {
+const STROKE_PROPS = {
   fill: 'none',
   stroke: colors.secondary,
   strokeWidth: 3,
@@ -66,8 +66,8 @@ export function SignatureCanvas({ drawing, signerName, hasError, onStrokeEnd }: 
               </AppText>
             </Stack>
           )}
-          <Svg width="100%" height="100%" style={styles.ink}>
-            <Path {...INK} d={strokes.map(createStrokePath).join('')} />
+          <Svg width="100%" height="100%" style={styles.strokes}>
+            <Path {...STROKE_PROPS} d={strokes.map(createStrokePath).join('')} />
             <ActiveStroke drawing={drawing} />
           </Svg>
         </View>
@@ -83,7 +83,7 @@ export function SignatureCanvas({ drawing, signerName, hasError, onStrokeEnd }: 
 }
 
 function ActiveStroke({ drawing }: { drawing: DrawingStore }) {
-  return <Path {...INK} d={createStrokePath(useStore(drawing, (state) => state.activeStroke))} />;
+  return <Path {...STROKE_PROPS} d={createStrokePath(useStore(drawing, (state) => state.activeStroke))} />;
 }
 
 const styles = StyleSheet.create({
@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
   invalid: { borderColor: colors.danger },
   canvas: { height: 196, justifyContent: 'center' },
   hint: { padding: spacing.lg, pointerEvents: 'none' },
-  ink: { position: 'absolute', pointerEvents: 'none' },
+  strokes: { position: 'absolute', pointerEvents: 'none' },
   footer: { marginHorizontal: spacing.lg, borderTopWidth: 1, borderTopColor: colors.controlBorder },
 });

@@ -74,6 +74,7 @@ export function useSigning({ version, attempt, siteId, onSigned }: SigningOption
     typedName,
     error,
     isSaving: isRunning,
+    hasSignature: () => (isTyping ? typedName !== '' : drawing.getState().strokes.length > 0),
     clearError: () => setError(null),
     setTypedName(name: string): void {
       setTypedName(name);
