@@ -23,6 +23,44 @@ function restrictImports(workspace, forbiddenWorkspaces) {
   ];
 }
 
+const HERMES_MESSAGE = 'Hermes or React Native lacks this, although Chromium and Node have it.';
+
+/** TypeScript's `lib` already excludes everything newer than ES2023. */
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...[
+      'Buffer',
+      'crypto',
+      'document',
+      'FinalizationRegistry',
+      'indexedDB',
+      'localStorage',
+      'location',
+      'navigator',
+      'sessionStorage',
+      'window',
+    ].map((name) => ({ name, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'PluralRules'] },
+      { object: 'URL', property: 'createObjectURL' },
+      { property: 'formatRange' },
+      { property: 'throwIfAborted' },
+      { property: 'toSorted' },
+    ].map((option) => ({ ...option, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector: 'ImportDeclaration[importKind="value"][source.value=/^(jose|@date-fns.tz|node:.+)$/]',
+      message: HERMES_MESSAGE,
+    },
+  ],
+};
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -64,6 +102,12 @@ export default defineConfig(
       'expo/no-dynamic-env-var': 'off',
       'expo/no-env-var-destructuring': 'off',
     },
+  },
+  {
+    files: ['{app,domain}/src/**/*.{ts,tsx}'],
+    // The two named files run only on the server and in the archive checker.
+    ignores: ['**/*.test.*', '**/testing/**', 'domain/src/{records/seals,reports/verifyArchive}.ts'],
+    rules: hermesRules,
   },
   restrictImports('domain', ['app', 'functions']),
   restrictImports('app', ['functions']),

@@ -1,21 +1,21 @@
 import { LINK_PATHS } from '@lanyard/domain/links';
 import type { ExpoConfig } from 'expo/config';
 
+import permissionTexts from './permissionTexts.json';
 import { withAsyncStorageSize } from './withAsyncStorageSize';
 import { withoutIosBackup } from './withoutIosBackup';
 import { withoutMlKitTelemetry } from './withoutMlKitTelemetry';
 
 const BRAND_COLOR = '#FF8A37';
 
-const PERMISSION_TEXTS = {
-  cameraPermission:
-    'Lanyard uses the camera to scan QR codes, and to take photos of documents and for training.',
-  microphonePermission: 'Lanyard uses the microphone when you record narration for training.',
-  photosPermission: 'Lanyard opens your photos when you choose a picture or video for training.',
-  location: 'Lanyard adds your location to your record when you sign. You can sign without it.',
+const {
+  NSCameraUsageDescription: cameraPermission,
+  NSLocationWhenInUseUsageDescription: locationWhenInUsePermission,
+  NSMicrophoneUsageDescription: microphonePermission,
   // App Store Connect rejects a build without this text, because expo-location links Core Motion.
-  motion: 'Lanyard does not use your motion or fitness activity.',
-};
+  NSMotionUsageDescription: motionUsagePermission,
+  NSPhotoLibraryUsageDescription: photosPermission,
+} = permissionTexts.en;
 
 interface AppConfigOptions {
   applicationId: string;
@@ -28,7 +28,6 @@ interface AppConfigOptions {
 
 export function createAppConfig(options: AppConfigOptions): ExpoConfig {
   const { applicationId, assetDirectory, linkHost, scheme = 'lanyard' } = options;
-  const { cameraPermission, microphonePermission, photosPermission, location, motion } = PERMISSION_TEXTS;
 
   const config: ExpoConfig = {
     name: 'Lanyard',
@@ -39,9 +38,14 @@ export function createAppConfig(options: AppConfigOptions): ExpoConfig {
     orientation: 'portrait',
     userInterfaceStyle: 'light',
     icon: `${assetDirectory}/icon.png`,
+    // Android words its own permission prompts.
+    locales: Object.fromEntries(
+      Object.entries(permissionTexts).map(([language, texts]) => [language, { ios: texts }]),
+    ),
     ios: {
       bundleIdentifier: applicationId,
       associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+      infoPlist: { CFBundleAllowMixedLocalizations: true },
       // The app uses only the operating system's encryption.
       config: { usesNonExemptEncryption: false },
     },
@@ -67,14 +71,15 @@ export function createAppConfig(options: AppConfigOptions): ExpoConfig {
       [
         'expo-location',
         {
-          locationWhenInUsePermission: location,
+          locationWhenInUsePermission,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: motion,
+          motionUsagePermission,
         },
       ],
       ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-      'expo-localization',
+      // The language chosen in the app sets the direction. On an Arabic phone the system would swap left and right again.
+      ['expo-localization', { supportsRTL: false }],
       require.resolve('../plugins/withPdfViewer'),
     ],
   };

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { TRANSLATED_LANGUAGES } from '@lanyard/domain/testing/translations';
 import { execa } from 'execa';
 import { describe, expect, it } from 'vitest';
 
@@ -37,6 +38,15 @@ describe('the app config', () => {
     ]);
   });
 
+  it("keeps the phone's language from setting the layout direction", () => {
+    const strings: (ManifestNode & { _: string })[] = android.strings.resources.string;
+
+    expect([
+      ios.infoPlist.ExpoLocalization_supportsRTL,
+      strings.find(({ $ }) => $.name === 'ExpoLocalization_supportsRTL')?._,
+    ]).toEqual([false, 'false']);
+  });
+
   it('fails a build that lacks a setting, and names it', async () => {
     const settings = { ...exampleSettings, EXPO_PUBLIC_FIREBASE_API_KEY: '' };
 
@@ -45,16 +55,25 @@ describe('the app config', () => {
 });
 
 describe('the iOS project', () => {
-  it('explains the permissions that the app uses, and motion, which expo-location links', () => {
-    const descriptions = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
+  const permissionTexts = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
 
-    expect(Object.fromEntries(descriptions)).toEqual({
+  it('explains the permissions that the app uses, and motion, which expo-location links', () => {
+    expect(Object.fromEntries(permissionTexts)).toEqual({
       NSCameraUsageDescription: expect.stringMatching(/^Lanyard /),
       NSLocationWhenInUseUsageDescription: expect.stringMatching(/^Lanyard /),
       NSMicrophoneUsageDescription: expect.stringMatching(/^Lanyard /),
       NSMotionUsageDescription: expect.stringMatching(/^Lanyard does not /),
       NSPhotoLibraryUsageDescription: expect.stringMatching(/^Lanyard /),
     });
+  });
+
+  it.each(TRANSLATED_LANGUAGES)('explains each permission in %s', (language) => {
+    // Expo writes the text into InfoPlist.strings without escaping it.
+    const expectedText = expect.stringMatching(/^[^"\\]*Lanyard[^"\\]*$/);
+
+    expect(config.locales[language].ios).toEqual(
+      Object.fromEntries(permissionTexts.map(([key]) => [key, expectedText])),
+    );
   });
 
   it('has no background mode', () => {
