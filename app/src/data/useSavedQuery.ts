@@ -1,4 +1,4 @@
-import { onlineManager, useQuery, type QueryKey } from '@tanstack/react-query';
+import { onlineManager, replaceEqualDeep, useQuery, type QueryKey } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { useUserStorage } from '../session/UserScope';
 import { getCacheKey } from './createQueryClient';
@@ -35,6 +35,8 @@ export function useSavedQuery<T>(options: SavedQueryOptions<T>): QueryResult<T> 
     queryKey,
     queryFn: async () => schema.parse(await queryFn()),
     enabled: isEnabled,
+    // A result equal to the saved copy keeps its identity, so nothing derived from it is computed again.
+    structuralSharing: (previous, next) => replaceEqualDeep(previous ?? saved.data?.data, next),
     meta: { isSaved },
     ...(isImmutable && { staleTime: 'static' }),
   });

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { packedMembershipsSchema } from '../dashboard/packedMemberships';
 import { MINUTE_MS } from '../dates';
 import { idSchema, timestampSchema } from '../fields';
 import { defineCallable } from './callable';
@@ -9,7 +8,8 @@ export const listMemberships = defineCallable({
   name: 'listMemberships',
   request: z.object({ orgId: idSchema, cursor: idSchema.nullable() }),
   response: z.object({
-    memberships: packedMembershipsSchema,
+    /** The result of `packMemberships`. */
+    memberships: z.string(),
     /** The next page's `cursor`. Null on the last page. */
     nextCursor: idSchema.nullable(),
     /** A write that this page misses has an `updatedAt` of this time or later. */

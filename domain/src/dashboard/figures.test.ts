@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { buildAssignment, buildCrew, buildMembership, buildSite } from '../testing/builders';
 import { calculateFigures, getCompletionPct, getCounts } from './figures';
-import { listWorkers } from './workerList';
+import { selectWorkers, sortWorkers } from './workerList';
 import { createStatusCalculator, getSiteDates } from './workerStatus';
 
 const plan = {
@@ -40,7 +40,7 @@ it("lists today's joiners first, by the site's calendar", () => {
     { displayName: 'Zoe', siteJoinedAt: { site1: '2027-01-10T13:01:00.000Z' } },
   );
 
-  const list = listWorkers(workers, plan, { type: 'site', id: 'site1' }, 'all');
+  const list = sortWorkers(selectWorkers(workers, plan, { type: 'site', id: 'site1' }));
 
   expect(list.map(({ member }) => member.displayName)).toEqual(['Zoe', 'Ali']);
 });

@@ -1,57 +1,41 @@
-import { z } from 'zod';
-import { membershipSchema, type Membership } from '../entities/membership';
+import type { Membership } from '../entities/membership';
 
 // Completion summaries are most of a workforce's bytes, and repeat the same few versions and field names.
 
-const versionSchema = z.object({ id: z.string(), moduleId: z.string(), version: z.number() });
+type PackedVersion = [moduleVersionId: string, moduleId: string, version: number];
+type PackedEntry = [versionIndex: number, completionId: string, completedAt: string];
 
-const packedMembershipSchema = membershipSchema.omit({ completionSummary: true }).extend({
-  /** These three arrays have one element for each entry of the summary. */
-  versionIndexes: z.array(z.number()),
-  completionIds: z.array(z.string()),
-  completionTimes: z.array(z.string()),
-});
-
-export const packedMembershipsSchema = z.object({
-  versions: z.array(versionSchema),
-  members: z.array(packedMembershipSchema),
-});
-
-export type PackedMemberships = z.infer<typeof packedMembershipsSchema>;
-
-export function packMemberships(memberships: Membership[]): PackedMemberships {
-  const versions: PackedMemberships['versions'] = [];
-  const indexesByVersionId = new Map<string, number>();
-
-  const members = memberships.map(({ completionSummary, ...fields }) => {
-    const entries = Object.entries(completionSummary);
-    for (const [id, { moduleId, version }] of entries) {
-      if (indexesByVersionId.has(id)) continue;
-      indexesByVersionId.set(id, versions.length);
-      versions.push({ id, moduleId, version });
-    }
-    return {
-      ...fields,
-      versionIndexes: entries.map(([id]) => indexesByVersionId.get(id)!),
-      completionIds: entries.map(([, entry]) => entry.completionId),
-      completionTimes: entries.map(([, entry]) => entry.completedAt),
-    };
-  });
-  return { versions, members };
+interface PackedMemberships {
+  versions: PackedVersion[];
+  members: (Omit<Membership, 'completionSummary'> & { completionSummary: PackedEntry[] })[];
 }
 
-export function unpackMemberships({ versions, members }: PackedMemberships): Membership[] {
-  return members.map(({ versionIndexes, completionIds, completionTimes, ...fields }) => {
+/** Returns JSON text, because the callable protocol and a schema would each copy every value in script. */
+export function packMemberships(memberships: Membership[]): string {
+  const versions: PackedVersion[] = [];
+  const indexesByVersionId = new Map<string, number>();
+
+  const members = memberships.map((member) => ({
+    ...member,
+    completionSummary: Object.entries(member.completionSummary).map(([versionId, entry]): PackedEntry => {
+      if (!indexesByVersionId.has(versionId)) {
+        indexesByVersionId.set(versionId, versions.length);
+        versions.push([versionId, entry.moduleId, entry.version]);
+      }
+      return [indexesByVersionId.get(versionId)!, entry.completionId, entry.completedAt];
+    }),
+  }));
+  return JSON.stringify({ versions, members } satisfies PackedMemberships);
+}
+
+export function unpackMemberships(text: string): Membership[] {
+  const { versions, members } = JSON.parse(text) as PackedMemberships;
+  return members.map((member) => {
     const completionSummary: Membership['completionSummary'] = {};
-    versionIndexes.forEach((versionIndex, index) => {
-      const { id, moduleId, version } = versions[versionIndex]!;
-      completionSummary[id] = {
-        completionId: completionIds[index]!,
-        moduleId,
-        version,
-        completedAt: completionTimes[index]!,
-      };
-    });
-    return { ...fields, completionSummary };
+    for (const [versionIndex, completionId, completedAt] of member.completionSummary) {
+      const [versionId, moduleId, version] = versions[versionIndex]!;
+      completionSummary[versionId] = { completionId, moduleId, version, completedAt };
+    }
+    return { ...member, completionSummary };
   });
 }

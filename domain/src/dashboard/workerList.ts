@@ -32,22 +32,23 @@ function hasJoinedToday(member: Membership, sites: TrainingPlan['sites']): boole
   });
 }
 
-/** Lists the workers whom a figure counts: today's joiners first, then the most urgent, then by name. */
-export function listWorkers(
-  workers: WorkerStatus[],
-  plan: TrainingPlan,
-  scope: Scope,
-  filter: WorkerFilter,
-): ListedWorker[] {
+/** Returns the workers whom the figures of `scope` count, in no particular order. */
+export function selectWorkers(workers: WorkerStatus[], plan: TrainingPlan, scope: Scope): ListedWorker[] {
   const scopeKey = getScopeKey(scope);
   const sites = scope.type === 'site' ? plan.sites.filter(({ site }) => site.id === scope.id) : plan.sites;
 
-  const listedWorkers = workers.flatMap(({ member, statusesByScopeKey }) => {
-    const status = statusesByScopeKey.get(scopeKey);
-    if (!status || !matchesFilter(status.clearance, filter)) return [];
-    return { ...status, member, hasJoinedToday: hasJoinedToday(member, sites) };
-  });
-  return sortByText(listedWorkers, ({ member }) => member.displayName).sort(
+  return workers
+    .filter(({ statusesByScopeKey }) => statusesByScopeKey.has(scopeKey))
+    .map(({ member, statusesByScopeKey }) => ({
+      ...statusesByScopeKey.get(scopeKey)!,
+      member,
+      hasJoinedToday: hasJoinedToday(member, sites),
+    }));
+}
+
+/** Today's joiners come first, then the most urgent, then by name. */
+export function sortWorkers(workers: ListedWorker[]): ListedWorker[] {
+  return sortByText(workers, ({ member }) => member.displayName).sort(
     (first, second) =>
       Number(second.hasJoinedToday) - Number(first.hasJoinedToday) ||
       CLEARANCE_ORDER.indexOf(first.clearance) - CLEARANCE_ORDER.indexOf(second.clearance),

@@ -1,5 +1,5 @@
 import { getLocalDate } from '../dates';
-import type { Assignment } from '../entities/assignment';
+import type { Assignment, TargetType } from '../entities/assignment';
 import type { Crew } from '../entities/crew';
 import type { Membership } from '../entities/membership';
 import type { Site } from '../entities/site';
@@ -13,16 +13,13 @@ import {
 } from '../training/requirements';
 
 /** A group of workers. A null `id` is the workers who have no crew, or no job role. */
-export type Scope =
-  | { type: 'organisation' }
-  | { type: 'site' | 'assignment'; id: string }
-  | { type: 'crew' | 'role'; id: string | null };
+export type Scope = { type: 'organisation' } | { type: TargetType | 'assignment'; id: string | null };
 
 export type Clearance = 'cleared' | 'toDo' | 'overdue';
 
 export interface ScopeStatus {
-  clearance: Clearance;
-  outstandingModuleIds: string[];
+  readonly clearance: Clearance;
+  readonly outstandingModuleIds: readonly string[];
 }
 
 export interface WorkerStatus {
@@ -46,12 +43,18 @@ export function getSiteDates(sites: Site[], now: Date): TrainingPlan['sites'] {
   return sites.map((site) => ({ site, today: getLocalDate(now, site.timeZone) }));
 }
 
-function addRequirement(status: ScopeStatus, requirement: Requirement): void {
-  if (isSatisfied(requirement)) return;
-  if (status.clearance !== 'overdue')
-    status.clearance = requirement.status === 'overdue' ? 'overdue' : 'toDo';
-  if (!status.outstandingModuleIds.includes(requirement.moduleId))
-    status.outstandingModuleIds.push(requirement.moduleId);
+/** Most statuses are this one, so they share it. */
+const CLEARED: ScopeStatus = { clearance: 'cleared', outstandingModuleIds: [] };
+
+function addOutstanding(
+  status: ScopeStatus,
+  { moduleId, status: requirementStatus }: Requirement,
+): ScopeStatus {
+  const { clearance, outstandingModuleIds: moduleIds } = status;
+  return {
+    clearance: clearance === 'overdue' || requirementStatus === 'overdue' ? 'overdue' : 'toDo',
+    outstandingModuleIds: moduleIds.includes(moduleId) ? moduleIds : [...moduleIds, moduleId],
+  };
 }
 
 /** What is the same for all of a site's workers, so that a worker's cost does not grow with the other sites. */
@@ -75,28 +78,29 @@ function getWorkerStatus(member: Membership, sitePlans: ReturnType<typeof create
   const statusesByScopeKey = new Map<string, ScopeStatus>();
   const completions = Object.values(member.completionSummary);
 
-  function enterScope(key: string): ScopeStatus {
-    const status = statusesByScopeKey.get(key) ?? { clearance: 'cleared', outstandingModuleIds: [] };
-    statusesByScopeKey.set(key, status);
-    return status;
+  function enterScope(key: string): void {
+    if (!statusesByScopeKey.has(key)) statusesByScopeKey.set(key, CLEARED);
   }
 
   for (const { site, today, crews, terms } of sitePlans) {
     if (!worksAtSite(member, site)) continue;
     const crew = crews.find(({ id }) => member.crewIds.includes(id));
-    const siteScopes: Scope[] = [
-      { type: 'organisation' },
-      { type: 'site', id: site.id },
-      { type: 'crew', id: crew?.id ?? null },
-      { type: 'role', id: member.jobRoleId },
+    const siteScopeKeys = [
+      getScopeKey({ type: 'organisation' }),
+      getScopeKey({ type: 'site', id: site.id }),
+      getScopeKey({ type: 'crew', id: crew?.id ?? null }),
+      getScopeKey({ type: 'role', id: member.jobRoleId }),
     ];
-    const siteStatuses = siteScopes.map((scope) => enterScope(getScopeKey(scope)));
+    siteScopeKeys.forEach(enterScope);
     for (const { assignment, scopeKey, isClearlyValid } of terms) {
       if (!isAssignedAtSite(assignment, member, site.id)) continue;
-      const assignmentStatus = enterScope(scopeKey);
+      enterScope(scopeKey);
       if (completions.some(isClearlyValid)) continue;
       const requirement = evaluateAssignment(assignment, member, site, today);
-      for (const status of [assignmentStatus, ...siteStatuses]) addRequirement(status, requirement);
+      if (isSatisfied(requirement)) continue;
+      for (const key of [scopeKey, ...siteScopeKeys]) {
+        statusesByScopeKey.set(key, addOutstanding(statusesByScopeKey.get(key)!, requirement));
+      }
     }
   }
   return { member, statusesByScopeKey };

@@ -1,7 +1,6 @@
 import { getCounts, getWorkerCount, type Figures } from '@lanyard/domain/dashboard/figures';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ExpandableList } from '../../components/ExpandableList';
@@ -9,13 +8,13 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { QueryContent } from '../../data/QueryContent';
 import { combineResults } from '../../data/queryResult';
 import { useRefresh } from '../../data/useRefresh';
-import { useFormatters } from '../../i18n/useFormatters';
 import { AdminHeader } from '../../navigation/AdminHeader';
 import { useManagedOrganisation } from '../../session/SessionContext';
 import { GroupProgress } from './GroupProgress';
 import { LatestEvents } from './LatestEvents';
 import { LiveStatus } from './LiveStatus';
 import { QuizResultLinks } from './QuizResultLinks';
+import { SavedFiguresBanner } from './SavedFiguresBanner';
 import { SetupChecklist } from './SetupChecklist';
 import { SiteClearanceCard } from './SiteClearanceCard';
 import { SummaryCard, SummaryCardSkeleton } from './SummaryCard';
@@ -99,9 +98,8 @@ function SupervisorSections({ figures, groups }: SectionProps) {
 
 export function DashboardScreen() {
   const { t } = useTranslation();
-  const { formatInstant } = useFormatters();
   const { isAdmin } = useManagedOrganisation();
-  const { figures, isLive, updatedAt } = useTrainingFigures();
+  const { figures, isLive } = useTrainingFigures();
   const result = combineResults({ figures, groups: useGroups() });
   const refresh = useRefresh(result.refetch);
   const pendingStatus = figures.error ? 'offline' : 'connecting';
@@ -119,13 +117,7 @@ export function DashboardScreen() {
         </>
       }
     >
-      {status === 'offline' && updatedAt !== undefined && (
-        <Banner
-          tone="warning"
-          icon="wifi-off"
-          message={t('dashboard.savedFigures', { time: formatInstant(updatedAt, 'dateTime') })}
-        />
-      )}
+      {status === 'offline' && <SavedFiguresBanner />}
       <QueryContent result={result}>
         {(data) => (isAdmin ? <AdminSections {...data} /> : <SupervisorSections {...data} />)}
       </QueryContent>

@@ -1,14 +1,7 @@
-import {
-  getCompletionPct,
-  getCounts,
-  getWorkerCount,
-  type Counts,
-  type Figures,
-} from '@lanyard/domain/dashboard/figures';
-import { getScopeKey, type Scope } from '@lanyard/domain/dashboard/workerStatus';
+import { getCompletionPct, getCounts, getWorkerCount, type Figures } from '@lanyard/domain/dashboard/figures';
 import { targetTypeSchema, type TargetType } from '@lanyard/domain/entities/assignment';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -22,10 +15,19 @@ import { sizes, spacing } from '../../theme/spacing';
 import { getCompletionTone } from './getCompletionTone';
 import { getGroupLabel, type Groups } from './useGroups';
 
-function GroupRow({ name, scope, counts }: { name: string; scope: Scope; counts: Counts }) {
+interface GroupRowProps {
+  name: string;
+  type: TargetType;
+  /** Null for the workers who have no group of this type. */
+  id: string | null;
+  percent: number;
+  overdueCount: number;
+}
+
+const GroupRow = memo(function GroupRow({ name, type, id, percent, overdueCount }: GroupRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const percent = getCompletionPct(counts);
+  const scope = { type, id };
   const label = t('dashboard.groupLabel', { name, percent });
   const openAll = () => navigation.navigate('WorkerList', { scope, filter: 'all' });
 
@@ -35,14 +37,14 @@ function GroupRow({ name, scope, counts }: { name: string; scope: Scope; counts:
         <Touchable aria-label={label} onPress={openAll} style={[styles.target, styles.name]}>
           <AppText variant="bodyStrong">{name}</AppText>
         </Touchable>
-        {counts.overdue > 0 && (
+        {overdueCount > 0 && (
           <Touchable
-            aria-label={t('dashboard.overdueLabel', { name, value: counts.overdue })}
+            aria-label={t('dashboard.overdueLabel', { name, value: overdueCount })}
             onPress={() => navigation.navigate('WorkerList', { scope, filter: 'overdue' })}
             style={styles.target}
           >
             <AppText variant="caption" color="dangerText">
-              {t('dashboard.overdueCount', { value: counts.overdue })}
+              {t('dashboard.overdueCount', { value: overdueCount })}
             </AppText>
           </Touchable>
         )}
@@ -55,21 +57,20 @@ function GroupRow({ name, scope, counts }: { name: string; scope: Scope; counts:
       </View>
     </View>
   );
-}
+});
 
 /** Completion by site, crew or role. A group with no workers has no percentage, so it is left out. */
 export function GroupProgress({ groups, figures }: { groups: Groups; figures: Figures }) {
   const { t } = useTranslation();
   const [type, setType] = useState<TargetType>('site');
 
-  const namedScopes: { name: string; scope: Scope }[] = groups[type].map((group) => ({
-    name: getGroupLabel(group),
-    scope: { type, id: group.id },
-  }));
-  if (type !== 'site') namedScopes.push({ name: t(`dashboard.noGroup.${type}`), scope: { type, id: null } });
-  const rows = namedScopes
-    .map((row) => ({ ...row, counts: getCounts(figures, row.scope) }))
-    .filter(({ counts }) => getWorkerCount(counts) > 0);
+  const namedGroups = groups[type].map((group) => ({ name: getGroupLabel(group), id: group.id }));
+  const ungrouped = type === 'site' ? [] : [{ name: t(`dashboard.noGroup.${type}`), id: null }];
+  const rows = [...namedGroups, ...ungrouped].flatMap(({ name, id }) => {
+    const counts = getCounts(figures, { type, id });
+    if (getWorkerCount(counts) === 0) return [];
+    return { name, type, id, percent: getCompletionPct(counts), overdueCount: counts.overdue };
+  });
 
   return (
     <>
@@ -84,7 +85,7 @@ export function GroupProgress({ groups, figures }: { groups: Groups; figures: Fi
           key={type}
           items={rows}
           pageSize={6}
-          renderItem={(row) => <GroupRow key={getScopeKey(row.scope)} {...row} />}
+          renderItem={(row) => <GroupRow key={row.id} {...row} />}
         />
       </Card>
     </>

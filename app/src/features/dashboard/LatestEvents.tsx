@@ -1,6 +1,7 @@
 import { auditEventSchema } from '@lanyard/domain/entities/auditEvent';
 import type { AuditEventType } from '@lanyard/domain/records/auditEventTypes';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -49,7 +50,7 @@ function useLatestEvents() {
   return data.filter((event) => NOTABLE_TYPES.some((type) => type === event.type)).slice(0, EVENT_COUNT);
 }
 
-export function LatestEvents() {
+export const LatestEvents = memo(function LatestEvents() {
   const { t } = useTranslation();
   const { formatAge } = useFormatters();
   const navigation = useNavigation();
@@ -77,4 +78,4 @@ export function LatestEvents() {
       </Card>
     </>
   );
-}
+});

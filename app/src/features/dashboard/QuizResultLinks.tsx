@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ExpandableList } from '../../components/ExpandableList';
@@ -6,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useModules } from '../../data/organisationQueries';
 
-export function QuizResultLinks() {
+export const QuizResultLinks = memo(function QuizResultLinks() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const modules = useModules().data?.filter(({ status }) => status === 'published') ?? [];
@@ -32,4 +33,4 @@ export function QuizResultLinks() {
       </Card>
     </>
   );
-}
+});

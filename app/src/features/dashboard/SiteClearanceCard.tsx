@@ -1,7 +1,7 @@
 import { getCounts, getWorkerCount, type Figures } from '@lanyard/domain/dashboard/figures';
-import { listWorkers } from '@lanyard/domain/dashboard/workerList';
+import { selectWorkers, sortWorkers } from '@lanyard/domain/dashboard/workerList';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -23,15 +23,13 @@ import { WorkerRow } from './WorkerRow';
 
 const PREVIEW_ROW_COUNT = 3;
 
-function ClearanceFigure({
-  site,
-  filter,
-  value,
-}: {
+interface ClearanceFigureProps {
   site: Group;
   filter: 'cleared' | 'notCleared';
   value: number;
-}) {
+}
+
+const ClearanceFigure = memo(function ClearanceFigure({ site, filter, value }: ClearanceFigureProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCleared = filter === 'cleared';
@@ -51,7 +49,7 @@ function ClearanceFigure({
       </AppText>
     </Touchable>
   );
-}
+});
 
 export function SiteClearanceCard({ site, figures }: { site: Group; figures: Figures }) {
   const { t } = useTranslation();
@@ -62,14 +60,13 @@ export function SiteClearanceCard({ site, figures }: { site: Group; figures: Fig
   const counts = getCounts(figures, { type: 'site', id: site.id });
 
   const workers = useMemo(
-    () =>
-      statuses ? listWorkers(statuses.workers, statuses.plan, { type: 'site', id: site.id }, 'all') : [],
+    () => (statuses ? selectWorkers(statuses.workers, statuses.plan, { type: 'site', id: site.id }) : []),
     [statuses, site.id],
   );
   // An admin scans many sites, so their cards name only today's joiners.
-  const previewWorkers = workers
-    .filter((worker) => worker.hasJoinedToday || (!isAdmin && worker.clearance !== 'cleared'))
-    .slice(0, PREVIEW_ROW_COUNT);
+  const previewWorkers = sortWorkers(
+    workers.filter((worker) => worker.hasJoinedToday || (!isAdmin && worker.clearance !== 'cleared')),
+  ).slice(0, PREVIEW_ROW_COUNT);
   const membersToRemind = workers
     .filter(({ clearance }) => clearance !== 'cleared')
     .map(({ member }) => member);

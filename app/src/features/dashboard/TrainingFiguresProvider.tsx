@@ -1,4 +1,4 @@
-import { calculateFigures, figuresSchema, type Figures } from '@lanyard/domain/dashboard/figures';
+import { calculateFigures, type Figures } from '@lanyard/domain/dashboard/figures';
 import {
   createStatusCalculator,
   getSiteDates,
@@ -7,20 +7,14 @@ import {
 } from '@lanyard/domain/dashboard/workerStatus';
 import { MINUTE_MS } from '@lanyard/domain/dates';
 import { createContext, useContext, useEffect, useMemo, type ReactNode } from 'react';
-import { z } from 'zod';
 import { useAssignments, useCrews, useSites } from '../../data/organisationQueries';
 import { combineResults, withData, type QueryResult } from '../../data/queryResult';
 import { useNow } from '../../data/useNow';
 import { useWorkforce } from '../../data/WorkforceProvider';
-import { useManagedOrganisation } from '../../session/SessionContext';
-import { useUserStorage } from '../../session/UserScope';
-import { CACHE_PREFIX } from '../../storage/jsonStorage';
-import { useStoredValue } from '../../storage/useStoredValue';
+import { useSavedFigures } from './useSavedFigures';
 
 /** In every time zone, a day starts on a quarter hour of UTC. */
 const PLAN_INTERVAL_MS = 15 * MINUTE_MS;
-
-const savedFiguresSchema = z.object({ figures: figuresSchema, updatedAt: z.string() });
 
 interface TrainingFigures {
   /** Held in memory only, so it needs a connection after each start. */
@@ -28,8 +22,6 @@ interface TrainingFigures {
   /** Counted from `statuses`, or the last saved count until those are known. */
   figures: QueryResult<Figures>;
   isLive: boolean;
-  /** When the figures were last known to be live. */
-  updatedAt: string | undefined;
 }
 
 const TrainingFiguresContext = createContext<TrainingFigures | null>(null);
@@ -54,15 +46,10 @@ function useTrainingPlan(now: Date): QueryResult<TrainingPlan> {
 
 /** Evaluates the workforce once for every admin screen, so that figures and lists always agree. */
 export function TrainingFiguresProvider({ children }: { children: ReactNode }) {
-  const { orgId } = useManagedOrganisation();
   const now = useNow();
   const workforce = useWorkforce();
   const planResult = useTrainingPlan(now);
-  const { value: saved, setValue: save } = useStoredValue(
-    useUserStorage(),
-    `${CACHE_PREFIX}figures/${orgId}`,
-    savedFiguresSchema,
-  );
+  const { saved, saveFigures } = useSavedFigures();
   const { data: members, isLive } = workforce;
   const plan = planResult.data;
 
@@ -74,15 +61,14 @@ export function TrainingFiguresProvider({ children }: { children: ReactNode }) {
   const figures = useMemo(() => statuses && calculateFigures(statuses.workers), [statuses]);
 
   useEffect(() => {
-    if (figures && isLive) save({ figures, updatedAt: new Date().toISOString() });
-  }, [figures, isLive, now, save]);
+    if (figures && isLive) saveFigures(figures);
+  }, [figures, isLive, now, saveFigures]);
 
   const inputs = combineResults({ workforce, planResult });
   const value = {
     statuses: withData(inputs, statuses),
     figures: withData(inputs, figures ?? saved?.figures),
     isLive: isLive && figures !== undefined,
-    updatedAt: saved?.updatedAt,
   };
   return <TrainingFiguresContext value={value}>{children}</TrainingFiguresContext>;
 }

@@ -8,6 +8,7 @@ import { ChipScroller } from '../../components/ChipScroller';
 import { ChoiceChip } from '../../components/ChoiceChip';
 import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
+import { NoMatchState } from '../../components/NoMatchState';
 import { Row } from '../../components/Row';
 import { SearchField } from '../../components/SearchField';
 import { Stack } from '../../components/Stack';
@@ -76,14 +77,18 @@ export function WorkerList({ list, filters, wording, header }: WorkerListProps) 
       ListHeaderComponent={listHeader}
       ListEmptyComponent={
         <QueryContent result={list.result} compact>
-          {() => (
-            <EmptyState
-              compact
-              pictureId="magnifier"
-              title={t('dashboard.list.emptyTitle')}
-              message={t('dashboard.list.emptyBody')}
-            />
-          )}
+          {() =>
+            list.searchText === '' ? (
+              <EmptyState
+                compact
+                pictureId="magnifier"
+                title={t('dashboard.list.emptyTitle')}
+                message={t('dashboard.list.emptyBody')}
+              />
+            ) : (
+              <NoMatchState onClear={() => list.setSearchText('')} />
+            )
+          }
         </QueryContent>
       }
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,9 @@
-import { listWorkers, matchesFilter, type WorkerFilter } from '@lanyard/domain/dashboard/workerList';
+import {
+  matchesFilter,
+  selectWorkers,
+  sortWorkers,
+  type WorkerFilter,
+} from '@lanyard/domain/dashboard/workerList';
 import type { Scope } from '@lanyard/domain/dashboard/workerStatus';
 import { createSearchMatcher } from '@lanyard/domain/search';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -13,7 +18,10 @@ export function useWorkerList(scope: Scope, initialFilter: WorkerFilter) {
   const deferredSearchText = useDeferredValue(searchText);
   const { data } = statuses;
 
-  const allWorkers = useMemo(() => data && listWorkers(data.workers, data.plan, scope, 'all'), [data, scope]);
+  const allWorkers = useMemo(
+    () => data && sortWorkers(selectWorkers(data.workers, data.plan, scope)),
+    [data, scope],
+  );
   const workers = useMemo(() => {
     const matchesSearch = createSearchMatcher(deferredSearchText);
     return allWorkers?.filter(
