@@ -2,8 +2,8 @@ import { FUNCTIONS_REGION, type ApiError } from '@lanyard/domain/api/callable';
 import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 
+import { addCallableMiddleware } from './core/callableMiddleware';
 import { toHttpsError } from './core/errors';
-import { guardCallable } from './core/guardCallable';
 import { FEATURES, type Handlers } from './createHandlers';
 
 /**
@@ -18,7 +18,7 @@ export function createCloudFunctions(getHandlers: () => Handlers) {
           .call(data, auth?.uid ?? null)
           .catch((error: ApiError) => Promise.reject(toHttpsError(error))),
       );
-      return [name, guardCallable(cloudFunction)] as const;
+      return [name, addCallableMiddleware(cloudFunction)] as const;
     },
   );
 

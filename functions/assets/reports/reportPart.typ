@@ -47,20 +47,27 @@
   text(weight: 600, fill: rgb("#B91C1C"), cell.alert)
 }
 
-#let render-row((first-cell, ..cells)) = ([#metadata(none)<row>] + render-cell(first-cell), ..cells.map(render-cell))
+#let total-width = data.columns.map(column => column.width).sum()
+#let widths = data.columns.map(column => column.width / total-width * 100%)
+
+// Typst reuses the layout of a block with repeated text, but never that of a table cell. So a row is one table
+// cell with a block for each column, which takes half the time.
+#let render-row(cells) = stack(
+  dir: ltr,
+  ..cells.zip(widths).map(((cell, width)) => align(horizon, block(width: width, inset: (x: 1.4mm, y: 2mm), cell))),
+)
 
 #if data.rows.len() == 0 {
   pad(y: 12mm, align(center, text(size: 11pt, data.emptyText)))
 } else {
   set table.cell(breakable: false)
   table(
-    columns: data.columns.map(column => column.width * 1fr),
-    align: left + horizon,
-    inset: (x: 1.4mm, y: 2mm),
+    columns: 100%,
+    inset: 0pt,
     stroke: (x: none, y: 0.5pt + colors.border),
     fill: (_, row) => if row == 0 { colors.secondary },
-    table.header(..data.columns.map(column => text(weight: 600, fill: white, column.label))),
-    ..data.rows.map(render-row).flatten(),
+    table.header(render-row(data.columns.map(column => text(weight: 600, fill: white, column.label)))),
+    ..data.rows.map(row => [#metadata(none)<row>] + render-row(row.map(render-cell))),
   )
 }
 

@@ -1,6 +1,6 @@
 import { renderPdf, renderPdfPart } from '../pdf/renderPdf';
 
-/** Typst holds about 90 KB for each row of a document, so a long report is laid out in parts. */
+/** Typst keeps every laid-out page of a document in memory, so a long report is laid out in parts. */
 const PART_ROW_COUNT = 1000;
 
 interface PartLayout {

@@ -5,7 +5,10 @@ import { afterAll, expect, it } from 'vitest';
 import { createCloudFunctions } from '../createCloudFunctions';
 
 const { callables } = createCloudFunctions(() => ({
-  callables: [{ name: 'updateProfile', call: async () => ({}) }],
+  callables: [
+    { name: 'updateProfile', call: async () => ({}) },
+    { name: 'exportMyData', call: async () => ({ json: 'a'.repeat(20_000) }) },
+  ],
 }));
 const server = await startHttpServer(
   { host: LOOPBACK_HOST, port: 0 },
@@ -15,12 +18,16 @@ const server = await startHttpServer(
 );
 afterAll(server.stop);
 
-async function postData(name: string, dataJson: string) {
-  const response = await fetch(`${server.url}/${name}`, {
+function sendRequest(name: string, dataJson: string) {
+  return fetch(`${server.url}/${name}`, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
     body: `{"data":${dataJson}}`,
   });
+}
+
+async function postData(name: string, dataJson: string) {
+  const response = await sendRequest(name, dataJson);
   return { status: response.status, ...(await response.json()) };
 }
 
@@ -51,4 +58,8 @@ it.each([
 
 it('passes 32 levels to the handler', async () => {
   expect(await postData('updateProfile', nestArrays(32))).toEqual({ status: 200, result: {} });
+});
+
+it('compresses a large response', async () => {
+  expect((await sendRequest('exportMyData', '{}')).headers.get('content-encoding')).toBe('gzip');
 });
