@@ -1,4 +1,3 @@
-import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { AppProviders } from './AppProviders';
 import { SignInFlow } from './features/auth/SignInFlow';
@@ -7,13 +6,23 @@ import { useInvitationAcceptance } from './features/people/useInvitationAcceptan
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/Services';
 import { useSession } from './session/SessionContext';
+import { hideSplashScreen, holdSplashScreen, useSplashScreenDismissal } from './session/splashScreen';
 import { useAuthUserId } from './session/useAuthUserId';
 import { useAppFonts } from './theme/useAppFonts';
 
-void SplashScreen.preventAutoHideAsync();
+/** After this long without a first screen, the session's loading or error state replaces the splash screen. */
+const SPLASH_SCREEN_TIMEOUT_MS = 1000;
+
+holdSplashScreen();
+
+function SignedOutApp() {
+  useSplashScreenDismissal();
+  return <SignInFlow />;
+}
 
 function SignedInApp() {
   const { profile } = useSession();
+  useSplashScreenDismissal();
   useInvitationAcceptance();
   return profile.displayName === '' ? <NameScreen /> : <RootNavigator />;
 }
@@ -25,12 +34,14 @@ export function App({ services }: { services: Services }) {
   const isReady = areFontsLoaded && isSessionRead;
 
   useEffect(() => {
-    if (isReady) SplashScreen.hide();
+    if (!isReady) return;
+    const timer = setTimeout(hideSplashScreen, SPLASH_SCREEN_TIMEOUT_MS);
+    return () => clearTimeout(timer);
   }, [isReady]);
 
   if (!isReady) return null;
   return (
-    <AppProviders services={services} signedOut={<SignInFlow />}>
+    <AppProviders services={services} signedOut={<SignedOutApp />}>
       <SignedInApp />
     </AppProviders>
   );

@@ -14,7 +14,7 @@ import { WorkerTabs } from './WorkerTabs';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-const featureScreens = Object.entries(FEATURE_SCREENS) as [keyof RootStackParamList, ComponentType][];
+const featureScreens = Object.entries(FEATURE_SCREENS) as [keyof RootStackParamList, () => ComponentType][];
 
 /** `WorkspaceScope` mounts it anew for each workspace, so no screen outlives its organisation. */
 export function RootNavigator() {
@@ -50,8 +50,8 @@ export function RootNavigator() {
             initialParams={{ screen: workspace.initialTab ?? 'Dashboard' }}
           />
         )}
-        {featureScreens.map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {featureScreens.map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

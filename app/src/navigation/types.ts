@@ -46,9 +46,9 @@ export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStack
   Name
 >;
 
-/** The component of each route that a feature declares. */
+/** Returns the component of each route. Metro inlines imports, so a screen's code runs when it first opens. */
 export type Screens<Routes> = {
-  [Name in keyof Routes & keyof RootStackParamList]: ComponentType<RootScreenProps<Name>>;
+  [Name in keyof Routes & keyof RootStackParamList]: () => ComponentType<RootScreenProps<Name>>;
 };
 
 declare global {

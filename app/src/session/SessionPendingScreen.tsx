@@ -7,12 +7,16 @@ import { Logo } from '../components/Logo';
 import { QueryContent } from '../data/QueryContent';
 import type { QueryResult } from '../data/queryResult';
 import { useLanguage } from '../i18n/useLanguage';
+import { useIsSplashScreenVisible } from './splashScreen';
 import { useSignOut } from './useSignOut';
 
 export function SessionPendingScreen({ result }: { result: QueryResult<unknown> }) {
   const { t } = useTranslation();
   const { direction } = useLanguage();
   const signOut = useSignOut();
+  const isSplashScreenVisible = useIsSplashScreenVisible();
+  if (isSplashScreenVisible) return null;
+
   const signOutButton = (
     <Button variant="text" label={t('auth.useAnotherAccount')} onPress={() => void signOut()} />
   );

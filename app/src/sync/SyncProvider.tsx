@@ -29,8 +29,7 @@ export function SyncProvider({ children }: { children: ReactNode }) {
     };
   }, [sync, isLoaded]);
 
-  if (loading.status === 'error') return <SessionPendingScreen result={loading} />;
-  if (!isLoaded) return null;
+  if (!isLoaded) return <SessionPendingScreen result={loading} />;
   return (
     <SyncContext value={sync}>
       <MyTrainingProvider>{children}</MyTrainingProvider>

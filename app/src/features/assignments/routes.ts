@@ -8,6 +8,6 @@ export type AssignmentsRoutes = {
 };
 
 export const assignmentsScreens: Screens<AssignmentsRoutes> = {
-  AssignmentForm: AssignmentFormScreen,
-  AssignmentDetail: AssignmentDetailScreen,
+  AssignmentForm: () => AssignmentFormScreen,
+  AssignmentDetail: () => AssignmentDetailScreen,
 };

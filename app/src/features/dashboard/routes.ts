@@ -10,6 +10,6 @@ export type DashboardRoutes = {
 };
 
 export const dashboardScreens: Screens<DashboardRoutes> = {
-  QuizResults: QuizResultsScreen,
-  WorkerList: WorkerListScreen,
+  QuizResults: () => QuizResultsScreen,
+  WorkerList: () => WorkerListScreen,
 };

@@ -6,5 +6,5 @@ export type DocumentsRoutes = {
 };
 
 export const documentsScreens: Screens<DocumentsRoutes> = {
-  NewModuleFromDocument: NewModuleFromDocumentScreen,
+  NewModuleFromDocument: () => NewModuleFromDocumentScreen,
 };

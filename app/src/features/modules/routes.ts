@@ -13,8 +13,8 @@ export type ModulesRoutes = {
 };
 
 export const modulesScreens: Screens<ModulesRoutes> = {
-  ModuleEditor: ModuleEditorScreen,
-  ModuleDetail: ModuleDetailScreen,
-  ModulePreview: ModulePreviewScreen,
-  TranslationReview: TranslationReviewScreen,
+  ModuleEditor: () => ModuleEditorScreen,
+  ModuleDetail: () => ModuleDetailScreen,
+  ModulePreview: () => ModulePreviewScreen,
+  TranslationReview: () => TranslationReviewScreen,
 };

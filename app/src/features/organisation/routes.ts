@@ -12,8 +12,8 @@ export type OrganisationRoutes = {
 };
 
 export const organisationScreens: Screens<OrganisationRoutes> = {
-  CreateOrganisation: CreateOrganisationScreen,
-  EditOrganisation: EditOrganisationScreen,
-  SiteForm: SiteFormScreen,
-  SiteDetail: SiteDetailScreen,
+  CreateOrganisation: () => CreateOrganisationScreen,
+  EditOrganisation: () => EditOrganisationScreen,
+  SiteForm: () => SiteFormScreen,
+  SiteDetail: () => SiteDetailScreen,
 };

@@ -16,9 +16,9 @@ export type PassportRoutes = {
 };
 
 export const passportScreens: Screens<PassportRoutes> = {
-  PassportEntry: PassportEntryScreen,
-  SharePassport: SharePassportScreen,
-  PassportLink: PassportLinkScreen,
-  PassportLinks: PassportLinksScreen,
-  VerifyPassport: VerifyPassportScreen,
+  PassportEntry: () => PassportEntryScreen,
+  SharePassport: () => SharePassportScreen,
+  PassportLink: () => PassportLinkScreen,
+  PassportLinks: () => PassportLinksScreen,
+  VerifyPassport: () => VerifyPassportScreen,
 };

@@ -13,8 +13,8 @@ export type PeopleRoutes = {
 };
 
 export const peopleScreens: Screens<PeopleRoutes> = {
-  People: PeopleScreen,
-  MemberDetail: MemberDetailScreen,
-  InvitePeople: InvitePeopleScreen,
-  Invitations: InvitationsScreen,
+  People: () => PeopleScreen,
+  MemberDetail: () => MemberDetailScreen,
+  InvitePeople: () => InvitePeopleScreen,
+  Invitations: () => InvitationsScreen,
 };

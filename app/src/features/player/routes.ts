@@ -7,5 +7,5 @@ export type PlayerRoutes = {
 };
 
 export const playerScreens: Screens<PlayerRoutes> = {
-  Player: PlayerScreen,
+  Player: () => PlayerScreen,
 };

@@ -12,8 +12,8 @@ export type ProfileRoutes = {
 };
 
 export const profileScreens: Screens<ProfileRoutes> = {
-  Account: AccountScreen,
-  EditName: EditNameScreen,
-  Privacy: PrivacyScreen,
-  DeleteAccount: DeleteAccountScreen,
+  Account: () => AccountScreen,
+  EditName: () => EditNameScreen,
+  Privacy: () => PrivacyScreen,
+  DeleteAccount: () => DeleteAccountScreen,
 };

@@ -10,7 +10,7 @@ export type RecordsRoutes = {
 };
 
 export const recordsScreens: Screens<RecordsRoutes> = {
-  RecordDetail: RecordDetailScreen,
-  AuditLog: AuditLogScreen,
-  IntegrityCheck: IntegrityCheckScreen,
+  RecordDetail: () => RecordDetailScreen,
+  AuditLog: () => AuditLogScreen,
+  IntegrityCheck: () => IntegrityCheckScreen,
 };

@@ -7,5 +7,5 @@ export type ReportsRoutes = {
 };
 
 export const reportsScreens: Screens<ReportsRoutes> = {
-  ReportPreview: ReportPreviewScreen,
+  ReportPreview: () => ReportPreviewScreen,
 };

@@ -6,5 +6,5 @@ export type ScanRoutes = {
 };
 
 export const scanScreens: Screens<ScanRoutes> = {
-  JoinSite: JoinSiteScreen,
+  JoinSite: () => JoinSiteScreen,
 };

@@ -6,5 +6,5 @@ export type SsoRoutes = {
 };
 
 export const ssoScreens: Screens<SsoRoutes> = {
-  SsoSettings: SsoSettingsScreen,
+  SsoSettings: () => SsoSettingsScreen,
 };

@@ -6,5 +6,5 @@ export type TrainingRoutes = {
 };
 
 export const trainingScreens: Screens<TrainingRoutes> = {
-  PendingItems: PendingItemsScreen,
+  PendingItems: () => PendingItemsScreen,
 };

@@ -1,5 +1,5 @@
 import { hashKey } from '@tanstack/react-query';
-import { createContext, type ReactNode, useDeferredValue, useEffect, useEffectEvent, useMemo } from 'react';
+import { createContext, type ReactNode, useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { type QueryResult, withData } from '../../data/queryResult';
@@ -58,7 +58,5 @@ export function MyTrainingProvider({ children }: { children: ReactNode }) {
     updateTargets();
   }, [targetsHash]);
 
-  // Starting or signing a module changes the training; the screens behind the player must not delay its paint.
-  const result = useDeferredValue(withData(plan, training));
-  return <MyTrainingContext value={result}>{children}</MyTrainingContext>;
+  return <MyTrainingContext value={withData(plan, training)}>{children}</MyTrainingContext>;
 }
