@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,8 +16,8 @@ import { Stack } from '../../components/Stack';
 import { Toggle } from '../../components/Toggle';
 import { Touchable } from '../../components/Touchable';
 import type { TrainingItem } from '../../sync/training/myTraining';
+import { useFocusedProgress } from '../../sync/useFocusedProgress';
 import { useModuleDownload } from '../../sync/useModuleDownload';
-import { useModuleProgress } from '../../sync/useModuleProgress';
 import { spacing } from '../../theme/spacing';
 import { DownloadNotice } from './DownloadNotice';
 import { DueDate } from './DueDate';
@@ -40,8 +40,7 @@ function arePropsEqual(previous: TrainingCardProps, next: TrainingCardProps): bo
 export const TrainingCard = memo(function TrainingCard({ item, isNext, siteNames }: TrainingCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // Each step of the player saves progress, and this card behind it must not delay the step's paint.
-  const savedProgress = useDeferredValue(useModuleProgress(item.versionId).progress);
+  const savedProgress = useFocusedProgress(item.versionId);
   const progress = item.isStarted ? savedProgress : null;
   const { summary, download, requestDownload, setEnabled, retryDownload } = useModuleDownload(item);
   const { title, language, details, actionLabel } = useCardText(item, progress, summary, download.sizeBytes);

@@ -30,6 +30,10 @@ export class ProgressLibrary {
     this.setProgress(await this.entries.readAll());
   }
 
+  find(versionId: string): ModuleProgress | null {
+    return this.store.getState().progressByVersionId[versionId] ?? null;
+  }
+
   listAll(): ModuleProgress[] {
     return Object.values(this.store.getState().progressByVersionId);
   }
