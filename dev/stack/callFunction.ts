@@ -36,7 +36,7 @@ export async function fetchIdToken(
   return idToken;
 }
 
-/** Returns a function that calls a callable over HTTP as any user, and rejects with an `ApiError`. */
+/** Returns a function that calls a callable over HTTP on behalf of a given user, and rejects with an `ApiError`. */
 export function createHttpCaller(ports: Pick<Ports, 'auth' | 'functions'>, host = LOOPBACK_HOST): CallAs {
   return createTokenCaller(`http://${host}:${ports.functions}`, (userId) =>
     fetchIdToken(ports.auth, createTestToken(userId), host),

@@ -19,7 +19,7 @@ function renderLoginPage(email: string): string {
     </html>`.markup;
 }
 
-/** Anyone can sign in as any address. One that starts with `unverified` gets `email_verified: false`. */
+/** Every address can sign in. One that starts with `unverified` gets `email_verified: false`. */
 async function createProvider(issuer: string): Promise<Provider> {
   const { default: Provider } = await import('oidc-provider');
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });

@@ -1,6 +1,5 @@
-import { startHttpServer } from '@lanyard/dev/servers/localServer';
-import { LOOPBACK_HOST } from '@lanyard/dev/stack/constants';
 import express from 'express';
+import { once } from 'node:events';
 import { afterAll, expect, it } from 'vitest';
 import { createCloudFunctions } from '../createCloudFunctions';
 
@@ -10,16 +9,16 @@ const { callables } = createCloudFunctions(() => ({
     { name: 'exportMyData', call: async () => ({ json: 'a'.repeat(20_000) }) },
   ],
 }));
-const server = await startHttpServer(
-  { host: LOOPBACK_HOST, port: 0 },
-  express().post('/:name', express.json({ limit: '1mb' }), (request, response) =>
+const server = express()
+  .post('/:name', express.json({ limit: '1mb' }), (request, response) =>
     callables[request.params.name](request, response),
-  ),
-);
-afterAll(server.stop);
+  )
+  .listen(0, '127.0.0.1');
+await once(server, 'listening');
+afterAll(() => void server.close());
 
 function sendRequest(name: string, dataJson: string) {
-  return fetch(`${server.url}/${name}`, {
+  return fetch(`http://127.0.0.1:${server.address().port}/${name}`, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
     body: `{"data":${dataJson}}`,
