@@ -4,6 +4,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, type ColorName } from '../theme/colors';
 import { getMaxFontScale, getTextStyle, type TextVariant } from '../theme/typography';
 import { useDirection } from './DirectionProvider';
+import { isolateLeftToRight } from './isolateLeftToRight';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -39,17 +40,15 @@ export function AppText({
         style,
       ]}
     >
-      {direction === 'rtl' ? isolateLeftToRightText(children) : children}
+      {direction === 'rtl' && isLeftToRightText(children) ? isolateLeftToRight(children) : children}
     </Text>
   );
 }
 
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
-/** Without Unicode isolates, "2 Harbour St." reads ".Harbour St 2" in a right-to-left layout. */
-function isolateLeftToRightText(children: ReactNode): ReactNode {
-  if (typeof children !== 'string' || RIGHT_TO_LEFT_PATTERN.test(children)) return children;
-  return children.replace(/.+/g, '\u2066$&\u2069');
+function isLeftToRightText(children: ReactNode): children is string {
+  return typeof children === 'string' && !RIGHT_TO_LEFT_PATTERN.test(children);
 }
 
 function getPlainText(children: ReactNode): string {

@@ -1,3 +1,4 @@
+import { pressButton } from '@lanyard/dev/testing/app/pressButton';
 import { renderScreen } from '@lanyard/dev/testing/app/renderScreen';
 import { redeemSignInCode, requestMagicLink } from '@lanyard/domain/api/auth';
 import { screen, userEvent } from '@testing-library/react-native';
@@ -6,13 +7,13 @@ import { SignInFlow } from './SignInFlow';
 async function openEmailScreen() {
   const { services } = await renderScreen(SignInFlow, { userId: null });
   services.api.respond(requestMagicLink, () => ({ requestToken: 'request1' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Continue' }));
+  await pressButton('Continue');
   return services;
 }
 
 async function requestLink(email: string) {
   await userEvent.paste(screen.getByLabelText('Email address'), email);
-  await userEvent.press(screen.getByRole('button', { name: 'Email me a link' }));
+  await pressButton('Email me a link');
 }
 
 it('sends the cleaned address', async () => {
@@ -45,7 +46,7 @@ it('returns to the typed address, so that a mistake can be corrected', async () 
   await openEmailScreen();
   await requestLink('nmae@example.com');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Use another account' }));
+  await pressButton('Use another account');
 
   expect(await screen.findByLabelText('Email address')).toHaveDisplayValue('nmae@example.com');
 });
@@ -56,7 +57,7 @@ it('explains a wrong code', async () => {
   await requestLink('name@example.com');
 
   await userEvent.paste(await screen.findByLabelText('Code from the email'), 'abcd efgh');
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await pressButton('Sign in');
 
   expect(await screen.findByText('That code is not right. Check the newest email.')).toBeOnTheScreen();
 });

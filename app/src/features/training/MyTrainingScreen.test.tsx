@@ -1,6 +1,7 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { TestServices } from '@lanyard/dev/testing/app/createTestServices';
+import { pressButton } from '@lanyard/dev/testing/app/pressButton';
 import { renderScreen } from '@lanyard/dev/testing/app/renderScreen';
 import {
   buildAssignment,
@@ -70,7 +71,7 @@ async function queueCompletion(services: TestServices) {
 it('invites a worker without a site to scan', async () => {
   const { requestedRoutes } = await renderMyTraining(createPhone(), { memberships: [] });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Scan QR code' }));
+  await pressButton('Scan QR code');
 
   expect(requestedRoutes).toMatchObject([{ name: 'WorkerTabs', params: { screen: 'Scan' } }]);
 });
@@ -78,7 +79,7 @@ it('invites a worker without a site to scan', async () => {
 it('opens the next required module with one tap', async () => {
   const { requestedRoutes } = await renderMyTraining();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Start' }));
+  await pressButton('Start');
 
   expect(requestedRoutes).toMatchObject([
     { name: 'Player', params: { moduleVersionId: 'module1_v1', siteId: 'site1', isReview: false } },
@@ -103,14 +104,28 @@ it('shows where the worker stopped', async () => {
   expect(await screen.findByText('Step 2 of 2 · 3 min left')).toBeOnTheScreen();
 });
 
-it("offers a completed module to read again, dated in the site's time zone", async () => {
-  const { requestedRoutes } = await renderMyTraining(createPhone(), { memberships: [completedMembership] });
+describe('a completed module', () => {
+  const renderCompleted = () => renderMyTraining(createPhone(), { memberships: [completedMembership] });
 
-  await userEvent.press(await screen.findByRole('button', { name: /Read again/ }));
+  it('clears the site', async () => {
+    await renderCompleted();
 
-  expect(screen.getByText('Cleared')).toBeOnTheScreen();
-  expect(screen.getByText('Signed 2 Mar 2026')).toBeOnTheScreen();
-  expect(requestedRoutes).toMatchObject([{ name: 'Player', params: { isReview: true } }]);
+    expect(await screen.findByText('Cleared')).toBeOnTheScreen();
+  });
+
+  it("is dated in the site's time zone", async () => {
+    await renderCompleted();
+
+    expect(await screen.findByText('Signed 2 Mar 2026')).toBeOnTheScreen();
+  });
+
+  it('opens as a review', async () => {
+    const { requestedRoutes } = await renderCompleted();
+
+    await pressButton(/Read again/);
+
+    expect(requestedRoutes).toMatchObject([{ name: 'Player', params: { isReview: true } }]);
+  });
 });
 
 it('keeps the saved lists when it starts with no signal', async () => {
@@ -153,7 +168,7 @@ describe('a refused item', () => {
     rejectRecords(services, 'completion', 'site-not-joined');
     await renderMyTraining(services);
     await screen.findByText('1 item was not accepted.');
-    await userEvent.press(screen.getByRole('button', { name: 'View' }));
+    await pressButton('View');
     return services;
   }
 
@@ -166,7 +181,7 @@ describe('a refused item', () => {
   it('says what is lost before it is removed', async () => {
     await openRefusedItem();
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Remove' }));
+    await pressButton('Remove');
 
     expect(
       await screen.findByText(/Your signature for Working at heights will be deleted/),
@@ -176,8 +191,8 @@ describe('a refused item', () => {
   it('leaves the phone once its removal is confirmed', async () => {
     const services = await openRefusedItem();
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Remove' }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Remove for good' }));
+    await pressButton('Remove');
+    await pressButton('Remove for good');
 
     expect(await screen.findByText('Item removed')).toBeOnTheScreen();
     expect(await services.storage.listKeys('users/user1/outbox/')).toEqual([]);
@@ -187,7 +202,7 @@ describe('a refused item', () => {
     const services = await openRefusedItem();
     respondToRecords(services);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
   });
@@ -210,7 +225,7 @@ it('downloads a video on mobile data when asked', async () => {
   await renderMyTraining(services, { moduleVersions: [buildModuleVersion({ media })] });
   await screen.findByText('Video waits for Wi-Fi (2 KB)');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Download now' }));
+  await pressButton('Download now');
 
   expect(
     await screen.findByRole('switch', { name: 'Available offline: Working at heights', checked: true }),
@@ -221,7 +236,7 @@ it('shows a dismissed reminder again only after a newer one', async () => {
   const { services } = await renderMyTraining(createPhone(), {
     memberships: [buildMembership({ remindedAt: '2026-03-01T00:00:00.000Z' })],
   });
-  await userEvent.press(await screen.findByRole('button', { name: 'Dismiss' }));
+  await pressButton('Dismiss');
   expect(screen.queryByText(/Reminder from/)).not.toBeOnTheScreen();
 
   await act(async () =>
@@ -260,8 +275,8 @@ it('frees the space that downloads use', async () => {
   });
   await screen.findByText(/1 module uses 51\d KB/);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Free space' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Remove downloads' }));
+  await pressButton('Free space');
+  await pressButton('Remove downloads');
 
   expect(await screen.findByText('Nothing is downloaded')).toBeOnTheScreen();
   await waitFor(async () => expect(await services.files.listFiles('training/user1')).toEqual([]));

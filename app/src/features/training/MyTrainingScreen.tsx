@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
+import { getFirstName } from '../../components/getFirstName';
 import { HeaderScreen } from '../../components/HeaderScreen';
 import { QueryContent } from '../../data/QueryContent';
 import { useIsOnline } from '../../data/useIsOnline';
@@ -17,7 +18,7 @@ import { TrainingList } from './TrainingList';
 
 function useGreeting(training: MyTraining | undefined): string {
   const { t } = useTranslation();
-  const [name] = useSession().profile.displayName.split(' ');
+  const name = getFirstName(useSession().profile.displayName);
   if (!training) return t('training.header.greeting', { name });
   if (training.items.length === 0) return t('training.header.welcome', { name });
   const openItems = training.items.filter((item) => !item.isCompleted);

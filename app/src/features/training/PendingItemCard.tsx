@@ -1,17 +1,21 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ApiError } from '@lanyard/domain/api/callable';
 
 import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { Stack } from '../../components/Stack';
 import { StatusChip } from '../../components/StatusChip';
 import { useErrorMessage } from '../../data/useErrorMessage';
 import { useIsOnline } from '../../data/useIsOnline';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { PendingItem } from '../../sync/outbox/listPendingItems';
 import type { Tone } from '../../theme/colors';
+import { spacing } from '../../theme/spacing';
 import { RemoveItemButton } from './RemoveItemButton';
 import { useModuleText } from './useModuleText';
 
@@ -53,15 +57,15 @@ export function PendingItemCard({ item }: { item: PendingItem }) {
             {cause}
           </AppText>
         )}
-        {state === 'refused' && (
-          <>
-            <AppText variant="caption" color="dangerText">
-              {`${cause} ${t('training.pending.refusedAdvice')}`}
-            </AppText>
-            <RemoveItemButton item={item} title={title} />
-          </>
-        )}
       </ListRow>
+      {state === 'refused' && (
+        <Stack gap="sm" style={styles.refusal}>
+          <Banner tone="danger" message={`${cause} ${t('training.pending.refusedAdvice')}`} />
+          <RemoveItemButton item={item} title={title} />
+        </Stack>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ refusal: { paddingTop: spacing.xs, paddingBottom: spacing.md } });

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -12,8 +11,8 @@ import type { SiteTraining } from '../../sync/training/myTraining';
 
 const RING_SIZE = 56;
 
-/** The chip moves under the text when less than this, times the font scale, is left beside it. */
-const MIN_TEXT_WIDTH = 140;
+/** Keeps the header from filling the screen. */
+const MAX_TEXT_FONT_SCALE = 1.5;
 
 function ClearanceChip({ remainingCount, hasPendingSync }: SiteTraining) {
   const { t } = useTranslation();
@@ -31,7 +30,6 @@ function ClearanceChip({ remainingCount, hasPendingSync }: SiteTraining) {
 export function SiteStatusCard({ training }: { training: SiteTraining }) {
   const { t } = useTranslation();
   const { site, organisationName, crewName, jobRoleName, requiredCount, remainingCount } = training;
-  const { fontScale } = useWindowDimensions();
   const completedCount = requiredCount - remainingCount;
 
   return (
@@ -50,18 +48,18 @@ export function SiteStatusCard({ training }: { training: SiteTraining }) {
             })}
           />
         )}
-        <Row wrap fill gap="xs">
-          <Stack gap="none" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-            <AppText variant="bodyStrong">{site.name}</AppText>
-            <AppText variant="caption" color="textMuted">
-              {[crewName, jobRoleName].filter(Boolean).join(' · ') || organisationName}
+        <Stack fill gap="xs">
+          <Row wrap gap="xs" justify="space-between">
+            <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_TEXT_FONT_SCALE}>
+              {site.name}
             </AppText>
-          </Stack>
-          <ClearanceChip {...training} />
-        </Row>
+            <ClearanceChip {...training} />
+          </Row>
+          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_TEXT_FONT_SCALE}>
+            {[crewName, jobRoleName].filter(Boolean).join(' · ') || organisationName}
+          </AppText>
+        </Stack>
       </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1 } });

@@ -113,7 +113,7 @@ export const TrainingCard = memo(function TrainingCard({ item, isNext, siteNames
       {isNext && (
         <Button
           label={actionLabel}
-          icon={item.status === 'readyToSign' ? 'draw' : 'play'}
+          icon={item.status === 'readyToSign' ? 'draw-pen' : 'play'}
           onPress={openModule}
         />
       )}

@@ -8,7 +8,7 @@ import type { Tone } from '../../theme/colors';
 const STATUS_STYLES: Record<TrainingStatus, { tone: Tone; icon: IconName }> = {
   notStarted: { tone: 'neutral', icon: 'circle-outline' },
   inProgress: { tone: 'info', icon: 'progress-clock' },
-  readyToSign: { tone: 'primary', icon: 'draw' },
+  readyToSign: { tone: 'primary', icon: 'draw-pen' },
   pendingSync: { tone: 'warning', icon: 'cloud-upload-outline' },
   verified: { tone: 'success', icon: 'check-decagram' },
   overdue: { tone: 'danger', icon: 'clock-alert-outline' },
