@@ -1,5 +1,5 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType } from 'react';
+import { type ComponentType, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingTabBar } from '../components/FloatingTabBar';
 import { Icon, type IconName } from '../components/Icon';
@@ -18,7 +18,8 @@ function renderTabBar(props: BottomTabBarProps) {
   return <FloatingTabBar {...props} />;
 }
 
-export function TabNavigator({ tabs }: { tabs: TabDefinition[] }) {
+/** Memoised, because its parents run background work that renders often. */
+export const TabNavigator = memo(function TabNavigator({ tabs }: { tabs: TabDefinition[] }) {
   const { t } = useTranslation();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
@@ -37,4 +38,4 @@ export function TabNavigator({ tabs }: { tabs: TabDefinition[] }) {
       ))}
     </Tab.Navigator>
   );
-}
+});

@@ -2,6 +2,7 @@ import { hashKey, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { QueryResult } from '../../data/queryResult';
+import { subscribeWithRestart } from '../../data/subscribeWithRestart';
 import { useSavedQuery } from '../../data/useSavedQuery';
 import { useServices } from '../../services/ServicesContext';
 import { useSession } from '../../session/SessionContext';
@@ -27,7 +28,7 @@ export function useTrainingPlan(): QueryResult<Employer[]> {
   const subscribe = useEffectEvent(() => {
     const refresh = () => void queryClient.invalidateQueries({ queryKey: QUERY_KEY });
     const unsubscribeFunctions = assignmentQueries.map((query) =>
-      database.subscribeToQuery(query, ({ isFromCache }) => !isFromCache && refresh(), refresh),
+      subscribeWithRestart(database, query, ({ isFromCache }) => !isFromCache && refresh(), refresh),
     );
     return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   });

@@ -43,16 +43,14 @@ function checkStoredAttempt(context: UserContext, attempt: Attempt, version: Mod
 }
 
 /** The query is outside the transaction, because its range lock would cover other workers. */
-async function hasEarlierAttempt({ context, attempts }: SubmissionScope, version: ModuleVersion) {
-  const isInScope = [...attempts.values()].some(({ moduleVersionId }) => moduleVersionId === version.id);
-  if (isInScope) return true;
+async function readAttemptedVersionIds({ context, versions }: SubmissionScope): Promise<Set<string>> {
   const snapshot = await getRecordCollections(context)
     .attempts.where('userId', '==', context.userId)
-    .where('moduleVersionId', '==', version.id)
-    .select()
-    .limit(1)
+    .where('moduleVersionId', 'in', [...versions.keys()])
+    .where('isFirstAttempt', '==', true)
+    .select('moduleVersionId')
     .get();
-  return !snapshot.empty;
+  return new Set(snapshot.docs.map((document) => document.get('moduleVersionId') as string));
 }
 
 async function createAttempt(
@@ -61,6 +59,9 @@ async function createAttempt(
   version: ModuleVersion,
 ): Promise<Attempt> {
   const { context } = scope;
+  scope.attemptedVersionIds ??= await readAttemptedVersionIds(scope);
+  const isFirstAttempt = !scope.attemptedVersionIds.has(version.id);
+  scope.attemptedVersionIds.add(version.id);
   const personalFields = { userId: context.userId, salt: createToken() };
   return {
     id: submission.id,
@@ -75,7 +76,7 @@ async function createAttempt(
     deviceOffline: submission.deviceOffline,
     answers: submission.answers,
     ...gradeAnswers(version, submission.answers),
-    isFirstAttempt: !(await hasEarlierAttempt(scope, version)),
+    isFirstAttempt,
     ...personalFields,
     personalHash: hashAttemptPersonalFields(personalFields),
   };

@@ -24,6 +24,8 @@ export interface SubmissionScope {
   attempts: Map<string, Attempt>;
   /** The attempts that existed before the transaction. */
   storedAttemptIds: ReadonlySet<string>;
+  /** Those of `versions` that the caller has attempted. Null until first use. */
+  attemptedVersionIds: Set<string> | null;
   completions: Map<string, Completion>;
   versions: Map<string, ModuleVersion>;
   organisations: Map<string, Organisation>;
@@ -77,6 +79,7 @@ async function readScope(
     membershipsByOrgId: new Map(own.memberships.map((membership) => [membership.orgId, membership])),
     attempts: indexById(own.attempts),
     storedAttemptIds: new Set(own.attempts.map(({ id }) => id)),
+    attemptedVersionIds: null,
     completions: indexById(own.completions),
     versions: indexById(shared.versions),
     organisations: indexById(shared.organisations),
