@@ -8,6 +8,8 @@ import { previewOrigin } from './addresses';
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 export const baseConfig = defineConfig({
+  // Applies its path mappings to the files outside e2e/ too.
+  tsconfig: `${ROOT_DIRECTORY}/e2e/tsconfig.json`,
   outputDir: `${ROOT_DIRECTORY}/test-results`,
   globalTeardown: `${ROOT_DIRECTORY}/e2e/support/globalTeardown.ts`,
   // The fault switches apply to the whole stack, so tests run one at a time.
