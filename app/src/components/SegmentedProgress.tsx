@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../theme/colors';
 import { radii } from '../theme/radii';
@@ -10,6 +11,11 @@ interface SegmentedProgressProps {
   accessibilityLabel: string;
 }
 
+/** Memoised, because a step changes one of up to 60 segments. */
+const Segment = memo(function Segment({ isFilled }: { isFilled: boolean }) {
+  return <View style={[styles.segment, isFilled && styles.filled]} />;
+});
+
 export function SegmentedProgress({ segmentCount, filledCount, accessibilityLabel }: SegmentedProgressProps) {
   return (
     <Row
@@ -18,7 +24,7 @@ export function SegmentedProgress({ segmentCount, filledCount, accessibilityLabe
       style={segmentCount > 12 && styles.dense}
     >
       {Array.from({ length: segmentCount }, (_, index) => (
-        <View key={index} style={[styles.segment, index < filledCount && styles.filled]} />
+        <Segment key={index} isFilled={index < filledCount} />
       ))}
     </Row>
   );

@@ -198,6 +198,16 @@ describe('a refused item', () => {
     expect(await services.storage.listKeys('users/user1/outbox/')).toEqual([]);
   });
 
+  it('does not count as sent after its removal', async () => {
+    await openRefusedItem();
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Remove' }));
+    await userEvent.press(await screen.findByRole('button', { name: 'Remove for good' }));
+
+    await screen.findByText('Item removed');
+    expect(screen.queryByText('Everything is sent')).not.toBeOnTheScreen();
+  });
+
   it('is sent again on Retry', async () => {
     const services = await openRefusedItem();
     respondToRecords(services);

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,8 +10,15 @@ import { useOutbox } from '../../sync/useOutbox';
 /** Discards a refused item, after a confirmation that says what is lost. */
 export function RemoveItemButton({ item, title }: { item: PendingItem; title: string }) {
   const { t } = useTranslation();
-  const { removeRefusedItem } = useOutbox();
+  const navigation = useNavigation();
+  const { pendingCount, removeRefusedItem } = useOutbox();
   const [isConfirming, setIsConfirming] = useState(false);
+
+  async function removeItem(): Promise<void> {
+    await removeRefusedItem(item.key);
+    // The empty list says that everything was sent, which is not true of this item.
+    if (pendingCount === 1) navigation.goBack();
+  }
 
   return (
     <>
@@ -28,7 +36,7 @@ export function RemoveItemButton({ item, title }: { item: PendingItem; title: st
           confirmLabel={t('training.pending.remove.confirm')}
           successMessage={t('training.pending.remove.done')}
           errorNamespace="training.pending"
-          action={() => removeRefusedItem(item.key)}
+          action={removeItem}
           onClose={() => setIsConfirming(false)}
         />
       )}

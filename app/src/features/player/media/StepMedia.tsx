@@ -1,5 +1,5 @@
 import type { Step } from '@lanyard/domain/entities/moduleVersion';
-import { useDeferredValue } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsShortScreen } from '../../../components/useIsShortScreen';
 import { colors } from '../../../theme/colors';
@@ -13,11 +13,22 @@ import { StepVideo } from './StepVideo';
 const FRAME_ASPECT_RATIO = 1.06;
 const MAX_SCREEN_HEIGHT_FRACTIONS = { regular: 0.39, short: 0.31 };
 
+/** Long enough for the shown step to be painted first, and far shorter than reading it. */
+const PRELOAD_DELAY_MS = 150;
+
+function usePreloadedStep(nextStep: Step | undefined): Step | undefined {
+  const [preloadedStep, setPreloadedStep] = useState<Step>();
+  useEffect(() => {
+    const timer = setTimeout(() => setPreloadedStep(nextStep), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [nextStep]);
+  return preloadedStep;
+}
+
 /** Mounts the next step's media unseen, under the key that it will keep, so that it is loaded when shown. */
 export function StepMedia({ step, nextStep }: { step: Step; nextStep?: Step }) {
   const { content, getText } = usePlayer();
-  // Deferred, so that preloading does not delay the paint of `step`.
-  const preloadedStep = useDeferredValue(nextStep);
+  const preloadedStep = usePreloadedStep(nextStep);
   const mountedSteps = preloadedStep && preloadedStep !== step ? [preloadedStep, step] : [step];
   const { width, height } = useWindowDimensions();
   const isShortScreen = useIsShortScreen();
