@@ -201,8 +201,8 @@ describe('a refused item', () => {
   it('does not count as sent after its removal', async () => {
     await openRefusedItem();
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Remove' }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Remove for good' }));
+    await pressButton('Remove');
+    await pressButton('Remove for good');
 
     await screen.findByText('Item removed');
     expect(screen.queryByText('Everything is sent')).not.toBeOnTheScreen();
