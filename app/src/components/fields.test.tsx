@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { pressButton } from '@lanyard/dev/testing/app/pressButton';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import '../i18n/i18n';
+import { createZodResolver } from './createZodResolver';
 import { Button } from './Button';
 import { DateField } from './DateField';
 import { DesignProvider } from './DesignProvider';
@@ -63,7 +63,10 @@ describe('FormTextField', () => {
   const schema = z.object({ name: z.string().min(1, 'common.errorMessage') });
 
   function NameForm() {
-    const { control, trigger } = useForm({ resolver: zodResolver(schema), defaultValues: { name: '' } });
+    const { control, trigger } = useForm({
+      resolver: createZodResolver(schema),
+      defaultValues: { name: '' },
+    });
     return (
       <>
         <FormTextField control={control} name="name" label="Name" />

@@ -54,7 +54,7 @@ export async function renderScreen(component: ScreenComponent, options: ScreenOp
   );
 
   const { unmountAsync } = await renderAsync(
-    <AppProviders services={services} signedOut={navigator}>
+    <AppProviders services={services} signedOut={services.auth.getUserId() === null ? navigator : null}>
       {navigator}
     </AppProviders>,
   );

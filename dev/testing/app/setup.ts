@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 // Each factory runs only when a test imports the library.
 jest.mock('@expo/vector-icons/build/createIconSet', () => jest.requireActual('./mocks/iconSet'));
@@ -22,5 +23,8 @@ jest.mock(
 );
 jest.mock('react-native-sortables', () => jest.requireActual('./mocks/sortables'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+// Each animation then ends at once, instead of setting state on later frames outside `act`.
+jest.spyOn(Platform, 'isDisableAnimations', 'get').mockReturnValue(true);
 
 configure({ asyncUtilTimeout: 5000 });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { createAssignment, updateAssignment } from '@lanyard/domain/api/assignments';
 import { getCounts, getWorkerCount } from '@lanyard/domain/dashboard/figures';
 import { targetTypeSchema, type Assignment } from '@lanyard/domain/entities/assignment';
@@ -7,6 +6,7 @@ import { getModuleVersionId } from '@lanyard/domain/entities/moduleVersion';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { createZodResolver } from '../../components/createZodResolver';
 import { useCallable } from '../../data/useCallable';
 import { useRequestIdGetter } from '../../data/useRequestId';
 import { useManagedOrganisation } from '../../session/SessionContext';
@@ -52,7 +52,7 @@ export function useAssignmentForm(defaults: AssignmentFormDefaults) {
   const figures = useTrainingFigures().figures.data;
   const getRequestId = useRequestIdGetter();
   const [defaultValues] = useState(() => getDefaultValues(defaults));
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues });
+  const form = useForm({ resolver: createZodResolver(formSchema), defaultValues });
   const values = { ...defaultValues, ...useWatch({ control: form.control }) };
   const create = useCallable(createAssignment);
   const update = useCallable(updateAssignment);

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { signInCodeSchema } from '@lanyard/domain/api/auth';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { createZodResolver } from '../../components/createZodResolver';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
@@ -20,7 +20,7 @@ const formSchema = z.object({ code: signInCodeSchema });
 export function CodeScreen({ signIn, request }: { signIn: SignIn; request: NonNullable<SignIn['request']> }) {
   const { t } = useTranslation();
   const { runStep, pendingStep, cancelRequest } = signIn;
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { code: '' } });
+  const form = useForm({ resolver: createZodResolver(formSchema), defaultValues: { code: '' } });
   const submit = form.handleSubmit(({ code }) =>
     runStep({ type: 'redeemCode', requestToken: request.requestToken, code }),
   );

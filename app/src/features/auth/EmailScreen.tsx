@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { emailSchema } from '@lanyard/domain/fields';
 import { getLanguage } from '@lanyard/domain/languages';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { createZodResolver } from '../../components/createZodResolver';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -31,7 +31,10 @@ export function EmailScreen({ signIn, language, onChangeLanguage }: EmailScreenP
   const openPrivacyNotice = useOpenPrivacyNotice();
   const { joinCode } = usePendingLinks();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { email: signIn.previousEmail } });
+  const form = useForm({
+    resolver: createZodResolver(formSchema),
+    defaultValues: { email: signIn.previousEmail },
+  });
   const submit = form.handleSubmit(({ email }) => signIn.runStep({ type: 'sendEmail', email }));
   const submitSso = form.handleSubmit(({ email }) => signIn.runStep({ type: 'sso', email }));
   const { nativeName } = getLanguage(language);

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { createSite, siteFieldsSchema, updateSite } from '@lanyard/domain/api/organisation';
 import { SITE_TIME_ZONES, toSiteTimeZone } from '@lanyard/domain/organisation/timeZones';
 import { getCalendars } from 'expo-localization';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { createZodResolver } from '../../components/createZodResolver';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
 import { SelectField } from '../../components/SelectField';
@@ -26,7 +26,7 @@ export function SiteFormScreen({ navigation, route }: RootScreenProps<'SiteForm'
   const creation = useCallable(createSite);
   const update = useCallable(updateSite);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(siteFieldsSchema),
+    resolver: createZodResolver(siteFieldsSchema),
     values: {
       name: site?.name ?? '',
       timeZone: toSiteTimeZone(site?.timeZone ?? getCalendars()[0]?.timeZone),

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { updateProfile } from '@lanyard/domain/api/profile';
 import { nameSchema } from '@lanyard/domain/fields';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { createZodResolver } from '../../components/createZodResolver';
 import { useCallable } from '../../data/useCallable';
 import { useErrorMessage } from '../../data/useErrorMessage';
 import { useSession } from '../../session/SessionContext';
@@ -14,7 +14,7 @@ export function useNameForm() {
   const { displayName } = useSession().profile;
   const { mutate, error, isPending, isSuccess } = useCallable(updateProfile);
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createZodResolver(formSchema),
     defaultValues: { displayName },
   });
   const submit = () => void handleSubmit((values) => mutate(values))();

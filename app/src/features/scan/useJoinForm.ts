@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { companyNameSchema, joinSite } from '@lanyard/domain/api/organisation';
 import { selectRequiredModules } from '@lanyard/domain/organisation/siteModules';
 
+import { createZodResolver } from '../../components/createZodResolver';
 import { useCallable } from '../../data/useCallable';
 import { useServices } from '../../services/ServicesContext';
 import { useSync } from '../../sync/SyncContext';
@@ -39,7 +39,7 @@ export function useJoinForm(code: string, lookup: SiteLookup, onJoined: () => vo
   const asksForJobRole = !isJoined && lookup.jobRoles.length > 0 && choices.jobRoleId === null;
 
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(joinFormSchema),
+    resolver: createZodResolver(joinFormSchema),
     defaultValues: {
       crewId: choices.crewId ?? (asksForCrew ? null : NOT_SURE),
       jobRoleId: choices.jobRoleId ?? (asksForJobRole ? null : NOT_SURE),

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { saveSsoSettings, ssoFieldsSchema, type SsoSettings } from '@lanyard/domain/api/sso';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { createZodResolver } from '../../components/createZodResolver';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FormTextField } from '../../components/FormTextField';
@@ -29,7 +29,7 @@ export function SsoForm({ settings, onSaved, onBack }: SsoFormProps) {
   const save = useCallable(saveSsoSettings);
   const { domain = '', issuer = '', clientId = '' } = settings ?? {};
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(ssoFieldsSchema),
+    resolver: createZodResolver(ssoFieldsSchema),
     defaultValues: { domain, issuer, clientId, clientSecret: '' },
   });
   const submit = handleSubmit((values) => save.mutate({ ...values, orgId }, { onSuccess: onSaved }));

@@ -37,8 +37,8 @@ const ERROR_CODES: Record<string, CommonErrorCode> = {
   unavailable: 'network',
 };
 
-/** The callable client reports a failed fetch (HTTP status 0) and a truncated body as `internal`. */
-const TRANSPORT_FAILURE_PATTERN = /^internal \[0\]$|^Response is not valid JSON/;
+/** The callable client reports a failed fetch and a truncated body with the code `internal` and these messages. */
+const TRANSPORT_FAILURE_PATTERN = /^internal$|^Response is not valid JSON/;
 
 export function mapFirebaseError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { createCrew, createJobRole, renameCrew, renameJobRole } from '@lanyard/domain/api/organisation';
 import { nameSchema } from '@lanyard/domain/fields';
 import { useMutation } from '@tanstack/react-query';
@@ -6,6 +5,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { createZodResolver } from '../../../components/createZodResolver';
 import { DiscardDialog } from '../../../components/DiscardDialog';
 import { FormTextField } from '../../../components/FormTextField';
 import { Sheet } from '../../../components/Sheet';
@@ -52,7 +52,7 @@ export function GroupNameSheet(props: GroupNameSheetProps) {
   const { t } = useTranslation();
   const mutation = useSaveName(props);
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createZodResolver(formSchema),
     defaultValues: { name: group?.name ?? '' },
   });
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { organisationFieldsSchema } from '@lanyard/domain/api/organisation';
 import { LANGUAGES } from '@lanyard/domain/languages';
 import { useNavigation } from '@react-navigation/native';
@@ -7,6 +6,7 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { createZodResolver } from '../../../components/createZodResolver';
 import { Banner } from '../../../components/Banner';
 import { FormTextField } from '../../../components/FormTextField';
 import { Screen } from '../../../components/Screen';
@@ -43,7 +43,7 @@ export function OrganisationForm({
   const navigation = useNavigation();
   const mutation = useMutation({ mutationFn: onSave });
   const { control, handleSubmit, setFocus, formState } = useForm({
-    resolver: zodResolver(organisationFieldsSchema),
+    resolver: createZodResolver(organisationFieldsSchema),
     defaultValues,
   });
   const submit = () => void handleSubmit((fields) => mutation.mutate(fields))();

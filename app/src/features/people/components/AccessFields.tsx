@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { accessSchema } from '@lanyard/domain/api/people';
 import type { Role } from '@lanyard/domain/entities/membership';
 import type { Site } from '@lanyard/domain/entities/site';
@@ -6,6 +5,7 @@ import type { ParseKeys } from 'i18next';
 import { useController, useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { createZodResolver } from '../../../components/createZodResolver';
 import { Field } from '../../../components/Field';
 import { MultiSelectField } from '../../../components/MultiSelectField';
 import { OptionRow } from '../../../components/OptionRow';
@@ -24,7 +24,7 @@ interface AccessFieldsProps {
 const ROLES: Role[] = ['worker', 'supervisor', 'admin'];
 
 export function useAccessForm(defaultValues: Access) {
-  return useForm({ resolver: zodResolver(accessSchema), defaultValues });
+  return useForm({ resolver: createZodResolver(accessSchema), defaultValues });
 }
 
 export function AccessFields({ control, sites, hasWorkSites }: AccessFieldsProps) {

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_REVOCATION_REASON_LENGTH, revokeCompletion } from '@lanyard/domain/api/records';
 import type { Completion } from '@lanyard/domain/entities/completion';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { createZodResolver } from '../../../components/createZodResolver';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -21,7 +21,7 @@ export function RevokeButton({ completion }: { completion: Completion }) {
   const getErrorMessage = useErrorMessage('records');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const revoke = useCallable(revokeCompletion);
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { reason: '' } });
+  const form = useForm({ resolver: createZodResolver(formSchema), defaultValues: { reason: '' } });
 
   // A success unmounts this component before `mutate`'s own callbacks would run, so the promise is used.
   const submit = form.handleSubmit(({ reason }) =>
