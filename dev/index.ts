@@ -4,6 +4,7 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { createElement } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 
+import { keepCoveredScreenLayout } from './preview/coveredScreenLayout';
 import { DesktopPreview } from './preview/DesktopPreview';
 import { DevApp } from './preview/DevApp';
 import { reportFontScaleInDimensions, setFontScale } from './preview/fontScale';
@@ -46,6 +47,7 @@ function startBrowserPreview() {
   }
   reportFontScaleInDimensions();
   enableTextAreaGrowth();
+  keepCoveredScreenLayout();
   startApp();
 }
 

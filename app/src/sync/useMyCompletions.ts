@@ -5,7 +5,7 @@ import { type Completion, completionSchema } from '@lanyard/domain/entities/comp
 
 import { type QueryResult, withData } from '../data/queryResult';
 import { useDocuments } from '../data/useDocuments';
-import { useUserId } from '../session/UserScope';
+import { useSession } from '../session/SessionContext';
 import { useSync } from './SyncContext';
 
 /**
@@ -13,14 +13,13 @@ import { useSync } from './SyncContext';
  * use. Unsent ones are `useOutbox().pendingCompletions`; each moves here in the same render that it leaves there.
  */
 export function useMyCompletions(): QueryResult<Completion[]> {
-  const userId = useUserId();
+  const { userId, workspace } = useSession();
   const acknowledged = useStore(useSync().outbox.store, (state) => state.acknowledgedCompletions);
   const result = useDocuments(
     { collection: 'completions', where: [['userId', '==', userId]] },
     completionSchema,
-    {
-      isLive: true,
-    },
+    // No admin screen shows the user's own records.
+    { isLive: workspace.type !== 'admin' },
   );
   const listed = result.data;
 
