@@ -3,7 +3,7 @@ import { invitePeople } from '@lanyard/domain/api/people';
 import { submitCompletion } from '@lanyard/domain/api/records';
 import { buildCompletionSubmission } from '@lanyard/domain/testing/recordBuilders';
 
-import { captureScreen, expect, signInAs, test } from '../support';
+import { captureScreen, expect, goOffline, signInAs, test } from '../support';
 import { backend } from '../support/backend';
 import { captureWhenVisible, openScreen, pressButton } from './adminNavigation';
 
@@ -117,6 +117,16 @@ test('sites, crews and job roles', async ({ page }) => {
   await pressButton(page, /^Archive$/);
   await expect(page.getByText('This site is archived')).toBeVisible();
   await captureScreen(page, 'organisation/site-archived');
+});
+
+test('a site offline', async ({ page }) => {
+  await signInAs(page, (await backend.fixtures.createOrganisation()).adminId);
+  await page.getByRole('tab', { name: 'Organisation' }).click();
+  await expect(page.getByRole('button', { name: /^Harbour Tower.*Code/ })).toBeVisible();
+  await goOffline(page);
+  await pressButton(page, /^Harbour Tower/);
+  await pressButton(page, 'Print gate poster');
+  await captureWhenVisible(page, 'No signal', 'organisation/site-offline');
 });
 
 test('people', async ({ page }) => {

@@ -105,17 +105,16 @@ export function AssignmentForm({ title, defaults, modules, groups }: AssignmentF
       <SelectField
         label={t(`dashboard.groups.${targetType}`)}
         hideLabel={!isEditing}
-        hint={
-          targetType !== 'site' && targets.length === 0
-            ? t(`assignments.form.noGroups.${targetType}`)
-            : undefined
-        }
+
         options={targets.map((group) => ({ value: group.id, label: getGroupLabel(group) }))}
         value={values.targetId || null}
         onChange={(targetId) => changeValues({ targetId })}
         disabled={isEditing}
         error={errors.targetId && t('assignments.form.targetRequired')}
       />
+      {targetType !== 'site' && targets.length === 0 && (
+        <Banner tone="info" message={t(`assignments.form.noGroups.${targetType}`)} />
+      )}
       {reachedWorkerCount !== undefined && (
         <Banner
           tone="info"

@@ -5,14 +5,11 @@ import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '../../components/ActionMenu';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { showToast } from '../../components/showToast';
 import { useCallable } from '../../data/useCallable';
 import { useErrorMessage } from '../../data/useErrorMessage';
 import { useDraftSessionGetter } from './draft/useDraftSession';
-
-/** `retained` answers a request to delete a published module by offering to archive it. */
-type DialogName = 'archive' | 'delete' | 'retained';
+import { ModuleActionDialog, type ModuleDialogName } from './ModuleActionDialog';
 
 /** Returns a module's menu, and the dialog that confirms its destructive actions. */
 export function useModuleActions(module: Module, title: string, onDeleted?: () => void) {
@@ -20,7 +17,7 @@ export function useModuleActions(module: Module, title: string, onDeleted?: () =
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage('modules');
   const session = useDraftSessionGetter()(module.id);
-  const [dialogName, setDialogName] = useState<DialogName | null>(null);
+  const [dialogName, setDialogName] = useState<ModuleDialogName | null>(null);
   const duplicateId = useRef<string>(null);
   const duplication = useCallable(duplicateModule);
   const archiving = useCallable(archiveModule);
@@ -83,41 +80,21 @@ export function useModuleActions(module: Module, title: string, onDeleted?: () =
     },
   ];
 
-  function renderDialog(name: DialogName) {
-    const closeDialog = () => setDialogName(null);
-    const texts = {
-      title: t(`modules.actions.${name}Title`, { title }),
-      message: t(`modules.actions.${name}Message`),
-    };
-    if (name === 'retained' && isArchived) {
-      return (
-        <ConfirmDialog
-          visible
-          {...texts}
-          message={t('modules.actions.retainedArchivedMessage')}
-          confirmLabel={t('common.ok')}
-          onConfirm={closeDialog}
-          onCancel={closeDialog}
-        />
-      );
-    }
-    const isDeleting = name === 'delete';
-    return (
-      <ConfirmDialog
-        visible
-        {...texts}
-        destructive={isDeleting}
-        confirmLabel={t(isDeleting ? 'common.delete' : 'common.archive')}
-        loading={archiving.isPending || deletion.isPending}
-        onConfirm={() => runAction(isDeleting ? deleteDraft : moveToArchive)}
-        onCancel={closeDialog}
-      />
-    );
-  }
+  const dialog = dialogName && (
+    <ModuleActionDialog
+      name={dialogName}
+      moduleTitle={title}
+      isArchived={isArchived}
+      isPending={archiving.isPending || deletion.isPending}
+      onArchive={() => runAction(moveToArchive)}
+      onDelete={() => runAction(deleteDraft)}
+      onClose={() => setDialogName(null)}
+    />
+  );
 
   return {
     actions,
-    dialog: dialogName && renderDialog(dialogName),
+    dialog,
     restore: () => runAction(restoreFromArchive),
     isRestoring: restoration.isPending,
     isDuplicating: duplication.isPending,

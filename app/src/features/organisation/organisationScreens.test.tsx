@@ -141,10 +141,16 @@ describe('SiteDetailScreen', () => {
     expect(services.api.getRequests(api.regenerateSiteCode)).toEqual([]);
   });
 
-  it('shows a supervisor the code without the means to change it', async () => {
+  it('shows a supervisor the code', async () => {
     await renderSite({ role: 'supervisor', supervisedSiteIds: ['site1'] });
 
     expect(await screen.findByRole('img', { name: 'Site code K 7 M 4 X P' })).toBeVisible();
+  });
+
+  it('offers a supervisor no way to change the site', async () => {
+    await renderSite({ role: 'supervisor', supervisedSiteIds: ['site1'] });
+    await screen.findByText('Print gate poster');
+
     expect(screen.queryByRole('button', { name: /Regenerate code|Add crew/ })).toBeNull();
   });
 

@@ -13,6 +13,7 @@ import { BulkChangeButton } from './components/BulkChangeButton';
 import { InvitationsLink } from './components/InvitationsLink';
 import { MemberRow } from './components/MemberRow';
 import { PeopleFilters } from './components/PeopleFilters';
+import { SelectButton } from './components/SelectButton';
 import { usePeople, type PeopleFilter } from './hooks/usePeople';
 import { useSelection } from './hooks/useSelection';
 
@@ -36,29 +37,6 @@ export function PeopleScreen({ navigation, route }: RootScreenProps<'People'>) {
     : [];
   const isFiltered = filter.query !== '' || filter.category !== 'active';
   const canSelect = filter.category !== 'removed' && visibleEntries.length > 0;
-
-  function renderSelectButton() {
-    if (!canSelect) return null;
-    const visibleIds = visibleEntries.map(({ member }) => member.userId);
-    if (selectedIds && !visibleIds.every((id) => selectedIds.has(id))) {
-      return (
-        <Button
-          variant="text"
-          compact
-          label={t('people.list.selectAll')}
-          onPress={() => selectIds([...selectedIds, ...visibleIds])}
-        />
-      );
-    }
-    return (
-      <Button
-        variant="text"
-        compact
-        label={t(selectedIds ? 'people.list.selectNone' : 'people.list.select')}
-        onPress={() => selectIds([])}
-      />
-    );
-  }
 
   function renderFooter() {
     if (selectedIds && result.data) {
@@ -89,7 +67,15 @@ export function PeopleScreen({ navigation, route }: RootScreenProps<'People'>) {
       }
       onBack={selectedIds ? undefined : navigation.goBack}
       onClose={selectedIds ? endSelection : undefined}
-      trailing={renderSelectButton()}
+      trailing={
+        canSelect && (
+          <SelectButton
+            visibleIds={visibleEntries.map(({ member }) => member.userId)}
+            selectedIds={selectedIds}
+            onSelect={selectIds}
+          />
+        )
+      }
       subheader={
         result.data && (
           <PeopleFilters

@@ -52,10 +52,16 @@ it('explains an empty log', async () => {
   expect(await screen.findByText('Nothing recorded yet')).toBeOnTheScreen();
 });
 
-it("shows a supervisor only their site's events, without the integrity check", async () => {
+it("shows a supervisor only their site's events", async () => {
   await renderLog([signedEvent, siteEvent], { role: 'supervisor', supervisedSiteIds: ['site1'] });
 
   expect(await screen.findByText('Minh Nguyễn signed')).toBeOnTheScreen();
   expect(screen.queryByText('Minh Nguyễn added a site')).toBeNull();
+});
+
+it('offers a supervisor no integrity check', async () => {
+  await renderLog([signedEvent], { role: 'supervisor', supervisedSiteIds: ['site1'] });
+  await screen.findByText('Minh Nguyễn signed');
+
   expect(screen.queryByRole('button', { name: 'Check integrity' })).toBeNull();
 });

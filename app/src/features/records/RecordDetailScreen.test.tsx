@@ -38,12 +38,22 @@ async function pressButton(name: string | RegExp) {
   await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
-it('shows the signature, the retention date and the integrity status', async () => {
+it('shows the signature', async () => {
   await renderRecord();
 
   expect(await screen.findByRole('img', { name: 'Signature of Minh Nguyễn' })).toBeOnTheScreen();
-  expect(screen.getByText('2 Mar 2033')).toBeOnTheScreen();
-  expect(screen.getByText('Unaltered since signing')).toBeOnTheScreen();
+});
+
+it('shows the retention date', async () => {
+  await renderRecord();
+
+  expect(await screen.findByText('2 Mar 2033')).toBeOnTheScreen();
+});
+
+it('shows a record without findings as unaltered', async () => {
+  await renderRecord();
+
+  expect(await screen.findByText('Unaltered since signing')).toBeOnTheScreen();
 });
 
 it("shows the site's date for a signing at 7 am in Sydney", async () => {

@@ -5,12 +5,21 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { StatusChip } from '../../components/StatusChip';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useFormatters } from '../../i18n/useFormatters';
+
+function ResultChip({ row }: { row: ReportRow }) {
+  const { t } = useTranslation();
+  if (row.status === 'revoked')
+    return <StatusChip tone="danger" icon="cancel" label={t('reports.revoked')} />;
+  return <StatusChip tone="success" icon="check" label={`${row.scorePct}%`} />;
+}
 
 export function ReportRows({ rows, rowCount }: { rows: ReportRow[]; rowCount: number }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <>
@@ -21,15 +30,11 @@ export function ReportRows({ rows, rowCount }: { rows: ReportRow[]; rowCount: nu
             pictureId={row.pictureId}
             title={row.workerName ?? t('records.erasedPerson')}
             subtitle={t('reports.rowDetail', { title: row.moduleTitle, date: formatDate(row.completedDate) })}
-            trailing={
-              row.status === 'revoked' ? (
-                <StatusChip tone="danger" icon="cancel" label={t('reports.revoked')} />
-              ) : (
-                <StatusChip tone="success" icon="check" label={`${row.scorePct}%`} />
-              )
-            }
+            trailing={isNarrow ? undefined : <ResultChip row={row} />}
             onPress={() => navigation.navigate('RecordDetail', { completionId: row.id })}
-          />
+          >
+            {isNarrow && <ResultChip row={row} />}
+          </ListRow>
         ))}
       </Card>
       {rowCount > rows.length && (

@@ -18,7 +18,7 @@ const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 interface SsoFormProps {
   settings: SsoSettings | null;
-  onSaved: () => void;
+  onSaved?: () => void;
   onBack: () => void;
 }
 

@@ -1,30 +1,14 @@
-import { getSsoSettings } from '@lanyard/domain/api/sso';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { QueryContent } from '../../data/QueryContent';
-import { useSavedQuery } from '../../data/useSavedQuery';
 import type { RootScreenProps } from '../../navigation/types';
-import { useServices } from '../../services/ServicesContext';
-import { useManagedOrganisation } from '../../session/SessionContext';
 import { SsoForm } from './SsoForm';
 import { SsoStatus } from './SsoStatus';
-
-function useSsoSettings() {
-  const { api } = useServices();
-  const { orgId } = useManagedOrganisation();
-  return useSavedQuery({
-    queryKey: ['ssoSettings', orgId],
-    schema: getSsoSettings.response,
-    queryFn: () => api.call(getSsoSettings, { orgId }),
-    isSaved: false,
-  });
-}
+import { useSsoSettings } from './useSsoSettings';
 
 export function SsoSettingsScreen({ navigation }: RootScreenProps<'SsoSettings'>) {
   const { t } = useTranslation();
   const result = useSsoSettings();
-  const [isEditing, setIsEditing] = useState(false);
 
   if (result.status !== 'success') {
     return (
@@ -34,7 +18,12 @@ export function SsoSettingsScreen({ navigation }: RootScreenProps<'SsoSettings'>
     );
   }
   const { settings } = result.data;
-  if (!settings || isEditing)
-    return <SsoForm settings={settings} onSaved={() => setIsEditing(false)} onBack={navigation.goBack} />;
-  return <SsoStatus settings={settings} onEdit={() => setIsEditing(true)} onBack={navigation.goBack} />;
+  if (!settings) return <SsoForm settings={null} onBack={navigation.goBack} />;
+  return (
+    <SsoStatus
+      settings={settings}
+      onEdit={() => navigation.navigate('EditSsoSettings', { settings })}
+      onBack={navigation.goBack}
+    />
+  );
 }

@@ -5,6 +5,7 @@ import { IconTile } from '../../../components/IconTile';
 import { PictureTile } from '../../../components/PictureTile';
 import { colors } from '../../../theme/colors';
 import { radii } from '../../../theme/radii';
+import { useUpload } from '../../media/UploadQueueProvider';
 import { useMediaUri } from '../../media/useMediaUri';
 import type { Visual } from './Visual';
 
@@ -33,6 +34,9 @@ export function VisualTile({ visual: { media, pictureId }, size }: { visual: Vis
 
 export function VideoPreview({ mediaKey }: { mediaKey: string }) {
   const player = useVideoPlayer(useMediaUri(mediaKey));
+  const upload = useUpload(mediaKey);
+  if (upload?.refusal) return null;
+
   return (
     <View style={styles.videoFrame}>
       <VideoView player={player} contentFit="contain" style={styles.video} />

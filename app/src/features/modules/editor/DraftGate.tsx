@@ -35,7 +35,7 @@ export function DraftGate({ session, children }: { session: DraftSession; childr
       return (
         <ErrorState
           offline={isOffline}
-          message={getErrorMessage(loadError)}
+          message={isOffline ? undefined : getErrorMessage(loadError)}
           onRetry={() => void session.sync()}
         />
       );

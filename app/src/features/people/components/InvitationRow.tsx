@@ -7,6 +7,7 @@ import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { showToast } from '../../../components/showToast';
 import { StatusChip } from '../../../components/StatusChip';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import { useCallable } from '../../../data/useCallable';
 import { useErrorMessage } from '../../../data/useErrorMessage';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -41,13 +42,14 @@ function useResend({ orgId, email, role, siteIds }: Invitation): () => void {
 export function InvitationRow({ invitation, isValid, onWithdraw }: InvitationRowProps) {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
+  const isNarrow = useIsNarrowScreen();
   const resend = useResend(invitation);
   const role = t(`people.roles.${invitation.role}`);
 
   return (
     <Card padding="list" style={styles.card}>
       <ListRow
-        pictureId="envelope"
+        pictureId={isNarrow ? undefined : 'envelope'}
         title={invitation.email}
         subtitle={
           isValid

@@ -14,7 +14,7 @@ export function CheckProgress({ check: { checkedCount, totalCount, error } }: { 
   const progress = totalCount ? checkedCount / totalCount : 0;
   const progressText =
     totalCount === null
-      ? t('records.integrity.preparing')
+      ? t(error ? 'records.integrity.notStarted' : 'records.integrity.preparing')
       : t('records.integrity.progress', {
           checkedCount: formatNumber(checkedCount),
           totalCount: formatNumber(totalCount),
