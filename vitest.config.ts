@@ -14,13 +14,7 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['domain/**/*.test.ts', 'dev/**/*.test.ts'],
-          // Jest runs the tests of dev/services/, which imports React Native.
-          exclude: [
-            '**/node_modules/**',
-            'dev/.data/**',
-            'dev/{rules,smoke,services}/**',
-            'dev/testing/app/**',
-          ],
+          exclude: ['**/node_modules/**', 'dev/.data/**', 'dev/{rules,smoke}/**'],
           testTimeout: 60_000,
         },
       },

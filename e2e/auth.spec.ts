@@ -1,4 +1,4 @@
-import { redeemMagicLink } from '@lanyard/domain/api/auth';
+import { redeemMagicLink, requestMagicLink } from '@lanyard/domain/api/auth';
 import { createEmail, enterName, requestSignIn, signUp } from './authActions';
 import { expect, openApp, test, toAppLink } from './support';
 
@@ -31,4 +31,17 @@ test('a join link survives sign-in', async ({ page, backend }) => {
   await signUp(page, 'Sione');
 
   await expect(page.getByText('Harbour Tower').first()).toBeVisible();
+});
+
+test('the sign-in page hands the token of an emailed link to the app', async ({ page, backend }) => {
+  const { email } = await backend.fixtures.createUser();
+  await backend.callAs(null, requestMagicLink, { email: email!, language: 'en' });
+  const link = (await backend.waitForMessage(email!)).links[0]!;
+
+  await page.goto(link);
+
+  await expect(page.getByRole('link', { name: 'Open Lanyard' })).toHaveAttribute(
+    'href',
+    new RegExp(`/sign-in${new URL(link).hash}$`),
+  );
 });

@@ -6,12 +6,15 @@ export function createEmail(): string {
   return `${createUniqueId('person')}@example.com`;
 }
 
-/** Starts at the language screen of a fresh device, and resolves with the emailed link and code. */
-export async function requestSignIn(page: Page, email: string) {
+/**
+ * Starts at the language screen of a fresh device, and resolves with the emailed link and code.
+ * `messageCount` includes the messages that `email` received earlier.
+ */
+export async function requestSignIn(page: Page, email: string, messageCount = 1) {
   await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByRole('textbox', { name: 'Email address' }).fill(email);
   await page.getByRole('button', { name: 'Email me a link' }).click();
-  const message = await backend.waitForMessage(email);
+  const message = await backend.waitForMessage(email, messageCount);
   return { link: message.links[0]!, code: /^\w{4} \w{4}$/m.exec(message.text)![0] };
 }
 

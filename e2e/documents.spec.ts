@@ -5,10 +5,10 @@ import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { expect, signInAs, test } from './support';
-import type { backend as Backend } from './support/backend';
+import { backend } from './support/backend';
 import { chooseDocument, openDocumentImport, uploadDocument } from './support/documents';
 
-async function openImportForExistingDraft(page: Page, backend: typeof Backend) {
+async function openImportForExistingDraft(page: Page) {
   const { orgId, adminId } = await backend.fixtures.createOrganisation();
   await backend.callAs(adminId, createModule, {
     orgId,
@@ -21,11 +21,8 @@ async function openImportForExistingDraft(page: Page, backend: typeof Backend) {
   await page.getByRole('button', { name: /from a document/i }).click();
 }
 
-test('acceptance 2: a 30 MB PDF is refused with its size, and nothing is uploaded', async ({
-  page,
-  backend,
-}) => {
-  await openImportForExistingDraft(page, backend);
+test('acceptance 2: a 30 MB PDF is refused with its size, and nothing is uploaded', async ({ page }) => {
+  await openImportForExistingDraft(page);
   const uploadUrls: string[] = [];
   page.on(
     'request',
@@ -41,10 +38,7 @@ test('acceptance 2: a 30 MB PDF is refused with its size, and nothing is uploade
   expect(uploadUrls).toEqual([]);
 });
 
-test('acceptance 4: when the AI service fails, a blank step can still be added', async ({
-  page,
-  backend,
-}) => {
+test('acceptance 4: when the AI service fails, a blank step can still be added', async ({ page }) => {
   const { adminId } = await backend.fixtures.createOrganisation();
   await backend.setFault('ai', 'fail');
   await openDocumentImport(page, adminId);
@@ -58,7 +52,7 @@ test('acceptance 4: when the AI service fails, a blank step can still be added',
   await expect(page.getByRole('textbox', { name: 'Step title' })).toHaveValue('');
 });
 
-test('an upload to an unreachable store stays queued across a restart', async ({ page, backend }) => {
+test('an upload to an unreachable store stays queued across a restart', async ({ page }) => {
   const { adminId } = await backend.fixtures.createOrganisation();
   await backend.setFault('objectStore', 'down');
   await openDocumentImport(page, adminId);
@@ -74,8 +68,8 @@ test('an upload to an unreachable store stays queued across a restart', async ({
   await expect(page.getByText('2 of 2 included')).toBeVisible();
 });
 
-test("generating replaces a draft's steps only after the admin agrees", async ({ page, backend }) => {
-  await openImportForExistingDraft(page, backend);
+test("generating replaces a draft's steps only after the admin agrees", async ({ page }) => {
+  await openImportForExistingDraft(page);
   await uploadDocument(page, 'Roofing SWMS.pdf', await buildSwmsPdf());
 
   await page.getByRole('button', { name: 'Generate draft' }).click();

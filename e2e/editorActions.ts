@@ -1,18 +1,11 @@
 import { buildPhoto } from '@lanyard/dev/testing/documents/buildImage';
 import type { Page } from '@playwright/test';
+import { getButton } from './locators';
 import { signInAs } from './support';
 
 export async function openModules(page: Page, adminId: string): Promise<void> {
   await signInAs(page, adminId);
   await page.getByRole('tab', { name: 'Modules' }).click();
-}
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
 }
 
 export async function openModule(page: Page, title: string): Promise<void> {

@@ -1,7 +1,8 @@
 import { buildSwmsPdf } from '@lanyard/dev/testing/documents/buildPdf';
 import { moduleVersionSchema } from '@lanyard/domain/entities/moduleVersion';
 import { signUp } from './authActions';
-import { getButton, getField, openStage } from './editorActions';
+import { getButton, getField } from './locators';
+import { openStage } from './editorActions';
 import { completeModule } from './playerActions';
 import { expect, openApp, test } from './support';
 import { backend } from './support/backend';

@@ -5,15 +5,8 @@ import { moduleDraftSchema } from '@lanyard/domain/entities/moduleDraft';
 import { getModuleVersionId } from '@lanyard/domain/entities/moduleVersion';
 import { buildModuleVersion } from '@lanyard/domain/testing/builders';
 import type { Page } from '@playwright/test';
-import {
-  buildPhotoFile,
-  chooseFile,
-  getButton,
-  getField,
-  openModule,
-  openModules,
-  openStage,
-} from './editorActions';
+import { getButton, getField } from './locators';
+import { buildPhotoFile, chooseFile, openModule, openModules, openStage } from './editorActions';
 import { dropResponses, expect, goOffline, goOnline, test } from './support';
 
 const SOP_PARAGRAPHS = [

@@ -4,7 +4,8 @@ import { workingAtHeightsModule } from '@lanyard/dev/demo/modules';
 import { submitCompletion } from '@lanyard/domain/api/records';
 import { buildQuestions } from '@lanyard/domain/testing/builders';
 
-import { completeModule, getButton } from './playerActions';
+import { getButton } from './locators';
+import { completeModule } from './playerActions';
 import { createDemoTraining } from './playerSetup';
 import { dropResponses, expect, goOffline, goOnline, signInAs, test } from './support';
 import { backend } from './support/backend';

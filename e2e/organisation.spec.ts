@@ -1,23 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import { createUniqueId } from '@lanyard/dev/testing/backend/fixtures';
 import { createSite } from '@lanyard/domain/api/organisation';
 import { invitePeople, removeMember } from '@lanyard/domain/api/people';
 import type { Page } from '@playwright/test';
 
+import { createEmail, enterName, requestSignIn, signUp } from './authActions';
 import { dropResponses, expect, openApp, signInAs, test, toAppLink } from './support';
-import type { backend as testBackend } from './support/backend';
-
-/** Goes through the first launch as a person with no account. */
-async function signUp(page: Page, backend: typeof testBackend, email: string, mailCount: number) {
-  await openApp(page);
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByLabel('Email address').fill(email);
-  await page.getByRole('button', { name: 'Email me a link' }).click();
-  const { links } = await backend.waitForMessage(email, mailCount);
-  await openApp(page, toAppLink(links[0]!));
-  await page.getByLabel('Full name').fill('Dana Reid');
-  await page.getByRole('button', { name: 'Continue' }).click();
-}
 
 async function readSiteCode(page: Page): Promise<string> {
   return (await page.getByRole('img', { name: /^Site code/ }).textContent()) ?? '';
@@ -30,9 +17,9 @@ async function openOrganisationTab(page: Page, adminId: string) {
 
 test('acceptance 1: a new account creates an organisation and a site with a code and a QR code', async ({
   page,
-  backend,
 }) => {
-  await signUp(page, backend, `${createUniqueId('owner')}@example.com`, 1);
+  await openApp(page);
+  await signUp(page, 'Dana Reid');
 
   await page.getByRole('button', { name: /Create organisation/ }).click();
   await page.getByLabel('Organisation name').fill('Ridge Civil');
@@ -99,7 +86,7 @@ test('the gate poster reaches the share sheet as a PDF', async ({ page, backend 
 
 test('an invited supervisor signs in and manages the site', async ({ page, backend, openDevice }) => {
   const { adminId } = await backend.fixtures.createOrganisation();
-  const email = `${createUniqueId('invitee')}@example.com`;
+  const email = createEmail();
   await openOrganisationTab(page, adminId);
   await page.getByRole('button', { name: /^People/ }).click();
   await page.getByRole('button', { name: 'Invite people' }).click();
@@ -112,7 +99,10 @@ test('an invited supervisor signs in and manages the site', async ({ page, backe
   await expect(page.getByText(email, { exact: true })).toBeVisible();
 
   const inviteePage = await openDevice();
-  await signUp(inviteePage, backend, email, 2);
+  await openApp(inviteePage);
+  const { link } = await requestSignIn(inviteePage, email, 2);
+  await openApp(inviteePage, toAppLink(link));
+  await enterName(inviteePage, 'Dana Reid');
 
   await expect(inviteePage.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
   await expect(inviteePage.getByRole('tab', { name: 'Organisation' })).toBeHidden();

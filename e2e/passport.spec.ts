@@ -1,14 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { createPassportFixtures } from '@lanyard/dev/testing/backend/passportFixtures';
-import { requestMagicLink } from '@lanyard/domain/api/auth';
 import { createPassportShare } from '@lanyard/domain/api/passport';
 import type { Page } from '@playwright/test';
 
+import { getButton } from './locators';
 import { dropResponses, expect, goOffline, signInAs, test } from './support';
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openTab(page: Page, userId: string, name: string) {
   await signInAs(page, userId);
@@ -27,9 +23,9 @@ test('acceptance 9: a shared Passport lists both organisations until the link is
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
 
   await openTab(page, user.id, 'Passport');
-  await clickButton(page, 'Share');
-  await clickButton(page, 'Create link');
-  await clickButton(page, 'Copy link');
+  await getButton(page, 'Share').click();
+  await getButton(page, 'Create link').click();
+  await getButton(page, 'Copy link').click();
   await expect(page.getByText('Link copied')).toBeVisible();
 
   const verifier = await openDevice();
@@ -45,7 +41,7 @@ test('acceptance 9: a shared Passport lists both organisations until the link is
   await expect(verifier.getByRole('img', { name: 'Verified' })).toHaveCount(2);
   expect(requestedUrls).toEqual([link]);
 
-  await clickButton(page, 'Revoke link');
+  await getButton(page, 'Revoke link').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Revoke link' }).click();
   await expect(page.getByText('Link revoked')).toBeVisible();
 
@@ -54,38 +50,46 @@ test('acceptance 9: a shared Passport lists both organisations until the link is
   await expect(verifier.locator('body')).not.toContainText(/Minh|Southbank|Riverina/);
 });
 
-test('a link whose response was lost is made once, and its QR code shows offline', async ({
-  page,
-  backend,
-}) => {
+test('a link whose response was lost is made once', async ({ page, backend }) => {
   const { user } = await createPassportFixtures(backend).createTrainedWorker();
   await openTab(page, user.id, 'Passport');
-  await clickButton(page, 'Share');
+  await getButton(page, 'Share').click();
 
-  const restore = await dropResponses(page, createPassportShare);
-  await clickButton(page, 'Create link');
+  const restoreResponses = await dropResponses(page, createPassportShare);
+  await getButton(page, 'Create link').click();
   await expect(page.getByRole('alert')).toBeVisible();
-  await restore();
-  await clickButton(page, 'Create link');
+  await restoreResponses();
+  await getButton(page, 'Create link').click();
+
+  await expect(page.getByRole('heading', { name: 'Show this code' })).toBeVisible();
+  const shares = await backend.firestore.collection('passportShares').where('userId', '==', user.id).get();
+  expect(shares.size).toBe(1);
+});
+
+test("a link's QR code shows offline after a restart", async ({ page, backend }) => {
+  const { user } = await createPassportFixtures(backend).createTrainedWorker();
+  await openTab(page, user.id, 'Passport');
+  await getButton(page, 'Share').click();
+  await getButton(page, 'Create link').click();
   await expect(page.getByRole('heading', { name: 'Show this code' })).toBeVisible();
 
   await goOffline(page);
   await page.reload();
   await page.getByRole('tab', { name: 'Passport' }).click();
   await expect(page.getByRole('button', { name: /Working at heights.*Verified/ })).toBeVisible();
-  await clickButton(page, 'Active links');
-  await clickButton(page, /^1 induction/);
+  await getButton(page, 'Active links').click();
+  await getButton(page, /^1 induction/).click();
   await expect(page.getByRole('img', { name: 'QR code of your Passport link' })).toBeVisible();
 });
 
 test('an entry gives a PDF certificate', async ({ page, backend }) => {
   const { user } = await createPassportFixtures(backend).createTrainedWorker();
   await openTab(page, user.id, 'Passport');
-  await clickButton(page, /^Working at heights.*Verified$/);
+  await getButton(page, /^Working at heights.*Verified$/).click();
   await expect(page.getByRole('img', { name: /Minh Nguyễn/ })).toBeVisible();
 
   const downloadPromise = page.waitForEvent('download');
-  await clickButton(page, 'PDF certificate');
+  await getButton(page, 'PDF certificate').click();
 
   expect(await readFile(await (await downloadPromise).path(), 'latin1')).toMatch(/^%PDF-/);
 });
@@ -100,25 +104,12 @@ test('a deletion signs the worker out and leaves nothing of theirs on the phone'
   await openTab(page, user.id, 'Profile');
   await expect.poll(listUserKeys).not.toEqual([]);
 
-  await clickButton(page, 'Request data deletion');
+  await getButton(page, 'Request data deletion').click();
   await expect(page.getByText(/^1 signed induction, until/)).toBeVisible();
-  await clickButton(page, 'Delete my data');
-  await clickButton(page, 'Delete for good');
+  await getButton(page, 'Delete my data').click();
+  await getButton(page, 'Delete for good').click();
 
   await expect(page.getByText('Your data was deleted')).toBeVisible();
   await expect.poll(listUserKeys).toEqual([]);
   expect((await backend.firestore.doc(`users/${user.id}`).get()).exists).toBe(false);
-});
-
-test('the sign-in page hands the token of an emailed link to the app', async ({ page, backend }) => {
-  const { email } = await backend.fixtures.createUser();
-  await backend.callAs(null, requestMagicLink, { email: email!, language: 'en' });
-  const link = (await backend.waitForMessage(email!)).links[0]!;
-
-  await page.goto(link);
-
-  await expect(page.getByRole('link', { name: 'Open Lanyard' })).toHaveAttribute(
-    'href',
-    new RegExp(`/sign-in${new URL(link).hash}$`),
-  );
 });

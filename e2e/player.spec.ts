@@ -1,6 +1,7 @@
-import { siteInductionModule, workingAtHeightsModule } from '@lanyard/dev/demo/modules/index';
+import { siteInductionModule, workingAtHeightsModule } from '@lanyard/dev/demo/modules';
 import type { Page } from '@playwright/test';
-import { answerQuiz, getButton, readSteps, signModule } from './playerActions';
+import { getButton } from './locators';
+import { answerQuiz, readSteps, signModule } from './playerActions';
 import { createDemoTraining, openModule, switchLanguage } from './playerSetup';
 import { expect, goOffline, signInAs, test } from './support';
 

@@ -1,14 +1,11 @@
 import type { ModuleVersion } from '@lanyard/domain/entities/moduleVersion';
 import type { Page } from '@playwright/test';
+import { getButton } from './locators';
 import { expect } from './support';
 
 // These actions expect the English interface, with the player open.
 
 type Quiz = Pick<ModuleVersion, 'questions'>;
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Presses Next from the current step to the last, and starts the quiz. */
 export async function readSteps(page: Page): Promise<void> {

@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { openAsBlob } from 'node:fs';
 import type { DemoModule } from '@lanyard/dev/demo/demoModule';
 import { uploadMedia } from '@lanyard/dev/stack/uploadMedia';
-import { createModule, publishModule } from '@lanyard/domain/api/modules';
-import { moduleVersionSchema } from '@lanyard/domain/entities/moduleVersion';
 import { createMediaKey } from '@lanyard/domain/media/mediaKey';
 import type { Page } from '@playwright/test';
+import { publishVersion } from './recordsSetup';
 import { backend } from './support/backend';
 
 /** Creates an organisation that has published `demoModule` through the real handlers, for its site. */
@@ -17,16 +16,7 @@ export async function createDemoTraining(demoModule: DemoModule) {
     await uploadMedia(backend.callAs, adminId, key, await openAsBlob(filePath, { type: mime }));
     return key;
   });
-  const moduleId = randomUUID();
-  const { draftHash } = await backend.callAs(adminId, createModule, { orgId, moduleId, content });
-  const { moduleVersionId } = await backend.callAs(adminId, publishModule, {
-    orgId,
-    moduleId,
-    draftHash,
-    assignmentPolicy: 'keep',
-  });
-  const snapshot = await backend.firestore.doc(`moduleVersions/${moduleVersionId}`).get();
-  const moduleVersion = moduleVersionSchema.parse({ id: snapshot.id, ...snapshot.data() });
+  const moduleVersion = await publishVersion(fixture, content);
   await backend.fixtures.assignModule(moduleVersion, siteId);
   return { ...fixture, moduleVersion };
 }

@@ -1,9 +1,9 @@
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { CHROMIUM_ARGUMENTS, findChromium } from '@lanyard/dev/stack/chromium';
 import { createJoinLink } from '@lanyard/domain/links';
 
-import { CHROMIUM_ARGUMENTS, findChromium } from '../dev/stack/chromium';
 import { expect, signInAs, test } from './support';
 import { ports } from './support/addresses';
 import { writeQrVideo } from './support/qrCamera';

@@ -6,7 +6,7 @@ import { execa } from 'execa';
 import { ROOT_DIRECTORY } from '../stack/paths';
 
 interface Lockfile {
-  packages: Record<string, { version?: string; dependencies?: Record<string, string> }>;
+  packages: Record<string, { version?: string; link?: boolean; dependencies?: Record<string, string> }>;
 }
 
 /**
@@ -15,7 +15,9 @@ interface Lockfile {
  */
 export async function buildFunctions(outputDirectory: string): Promise<Metafile> {
   const lockfilePath = path.join(ROOT_DIRECTORY, 'package-lock.json');
-  const dependencies = getPinnedDependencies(JSON.parse(await readFile(lockfilePath, 'utf8')));
+  const lockfile: Lockfile = JSON.parse(await readFile(lockfilePath, 'utf8'));
+  const packages = flattenWorkspaces(lockfile);
+  const dependencies = getPinnedDependencies(lockfile, packages);
 
   await rm(outputDirectory, { recursive: true, force: true });
   const { metafile } = await build({
@@ -50,7 +52,7 @@ export async function buildFunctions(outputDirectory: string): Promise<Metafile>
   };
   await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest, null, 2));
   // npm prunes the repository's lockfile to these dependencies, so deployment installs the tested versions.
-  await cp(lockfilePath, path.join(outputDirectory, 'package-lock.json'));
+  await writeFile(path.join(outputDirectory, 'package-lock.json'), JSON.stringify({ ...lockfile, packages }));
   await execa('npm', [
     'install',
     '--package-lock-only',
@@ -62,14 +64,20 @@ export async function buildFunctions(outputDirectory: string): Promise<Metafile>
   return metafile;
 }
 
-function getPinnedDependencies({ packages }: Lockfile): Record<string, string> {
-  const names = Object.keys({ ...packages.domain?.dependencies, ...packages.functions?.dependencies });
+/** Returns the locked packages without the workspaces, which some npm versions would not prune. */
+function flattenWorkspaces({ packages }: Lockfile): Lockfile['packages'] {
+  const listPackages = (prefix: string) =>
+    Object.entries(packages)
+      .filter(([packagePath, { link }]) => packagePath.startsWith(`${prefix}node_modules/`) && !link)
+      .map(([packagePath, entry]) => [packagePath.slice(prefix.length), entry]);
+  return Object.fromEntries([...listPackages(''), ...listPackages('functions/')]);
+}
+
+function getPinnedDependencies(lockfile: Lockfile, packages: Lockfile['packages']): Record<string, string> {
+  const { domain, functions } = lockfile.packages;
   return Object.fromEntries(
-    names
+    Object.keys({ ...domain?.dependencies, ...functions?.dependencies })
       .filter((name) => !name.startsWith('@lanyard/'))
-      .map((name) => [
-        name,
-        (packages[`functions/node_modules/${name}`] ?? packages[`node_modules/${name}`])!.version!,
-      ]),
+      .map((name) => [name, packages[`node_modules/${name}`]!.version!]),
   );
 }

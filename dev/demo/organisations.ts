@@ -7,7 +7,6 @@ export interface DemoPerson {
 
 export interface DemoOrganisation {
   name: string;
-
   emailDomain: string;
   admin: DemoPerson;
   /** Supervises the first site. */
@@ -18,7 +17,6 @@ export interface DemoOrganisation {
 
 export const BUILDER: DemoOrganisation = {
   name: 'Southbank Constructions',
-
   emailDomain: 'southbank.example',
   admin: { name: 'Alex Carter', language: 'en' },
   supervisor: { name: 'Sam Okafor', language: 'en' },
@@ -36,7 +34,6 @@ export const BUILDER: DemoOrganisation = {
 
 export const LOGISTICS_COMPANY: DemoOrganisation = {
   name: 'Redgum Logistics',
-
   emailDomain: 'redgum.example',
   admin: { name: 'Jordan Blake', language: 'en' },
   supervisor: { name: 'Tash Williams', language: 'en' },

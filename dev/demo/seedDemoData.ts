@@ -7,7 +7,7 @@ import type { Completion } from '@lanyard/domain/entities/completion';
 import type { TestLogin } from '../servers/control/controlClient';
 import { getPastInstant, type DemoApi } from './demoApi';
 import { BUILDER, LOGISTICS_COMPANY, type DemoOrganisation } from './organisations';
-import { seedPassportShare } from './passport';
+import { seedPassportShare } from './seedPassportShare';
 import { seedOrganisation, type SeededOrganisation } from './seedOrganisation';
 import { seedTraining } from './seedTraining';
 import { getJoinInstant, seedWorker } from './seedWorker';

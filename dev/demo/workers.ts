@@ -12,7 +12,7 @@ export interface DemoWorker extends DemoPerson {
 
 type WorkerRow = [name: string, language: string, siteIndex: number, progress: Progress, daysAgo: number];
 
-function toWorkers(rows: WorkerRow[]): DemoWorker[] {
+function buildWorkers(rows: WorkerRow[]): DemoWorker[] {
   return rows.map(([name, language, siteIndex, progress, daysAgo]) => ({
     name,
     language,
@@ -25,7 +25,7 @@ function toWorkers(rows: WorkerRow[]): DemoWorker[] {
 /** The worker of the test login, who has records from both organisations. */
 export const TEST_WORKER: DemoPerson = { name: 'Minh Nguyễn', language: 'en' };
 
-export const BUILDER_WORKERS = toWorkers([
+export const BUILDER_WORKERS = buildWorkers([
   ['张伟', 'zh-Hans', 0, 'complete', 41],
   ['Liam O’Brien', 'en', 0, 'complete', 350],
   ['Priya Sharma', 'hi', 0, 'complete', 28],
@@ -56,7 +56,7 @@ export const BUILDER_WORKERS = toWorkers([
   ['Ramon dela Cruz', 'fil', 2, 'notStarted', 0],
 ]);
 
-export const LOGISTICS_WORKERS = toWorkers([
+export const LOGISTICS_WORKERS = buildWorkers([
   ['Aisha Rahman', 'en', 0, 'complete', 90],
   ['Phạm Quốc Bảo', 'vi', 0, 'complete', 37],
   ['Lachlan Murphy', 'en', 0, 'partial', 16],

@@ -1,4 +1,4 @@
-import { SetupError } from '../stack/prerequisites';
+import { SetupError } from '../stack/SetupError';
 
 /** Runs a script's main function. A `SetupError` is printed as one line. */
 export async function runScript(main: () => Promise<void>): Promise<void> {

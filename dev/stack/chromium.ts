@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 
-import { findExecutable, SetupError } from './prerequisites';
+import { findExecutable } from './prerequisites';
+import { SetupError } from './SetupError';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 

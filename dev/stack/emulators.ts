@@ -7,7 +7,8 @@ import { LOOPBACK_HOST, PROJECT_ID } from './constants';
 import { NO_METADATA_ENVIRONMENT } from './environment';
 import { DATA_DIRECTORY, ROOT_DIRECTORY } from './paths';
 import type { Ports } from './derivePorts';
-import { assertEmulatorPrerequisites, assertPortsFree, SetupError } from './prerequisites';
+import { assertEmulatorPrerequisites, assertPortsFree } from './prerequisites';
+import { SetupError } from './SetupError';
 import { waitUntil } from './waitUntil';
 
 const DEFAULT_JAVA_OPTIONS = '-Xmx768m -XX:+UseSerialGC -XX:TieredStopAtLevel=1';

@@ -1,5 +1,5 @@
 import { derivePorts, type Ports } from './derivePorts';
-import { SetupError } from './prerequisites';
+import { SetupError } from './SetupError';
 
 const DEFAULT_PORT_BASE = 8100;
 

@@ -4,8 +4,7 @@ import path from 'node:path';
 import { existsSync } from 'node:fs';
 import { execa } from 'execa';
 
-/** A problem that the developer can fix. Scripts print its message without a stack trace. */
-export class SetupError extends Error {}
+import { SetupError } from './SetupError';
 
 export function findExecutable(name: string): string | undefined {
   const directories = (process.env.PATH ?? '').split(path.delimiter);

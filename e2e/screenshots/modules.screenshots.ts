@@ -11,15 +11,8 @@ import { addTranslation } from '@lanyard/domain/testing/draftBuilders';
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import {
-  buildPhotoFile,
-  chooseFile,
-  getButton,
-  getField,
-  openModule,
-  openModules,
-  openStage,
-} from '../editorActions';
+import { getButton, getField } from '../locators';
+import { buildPhotoFile, chooseFile, openModule, openModules, openStage } from '../editorActions';
 import { expect, failRequests, goOffline, goOnline, holdRequests, test } from '../support';
 import { backend } from '../support/backend';
 import { captureWhenVisible } from './adminNavigation';

@@ -1,7 +1,8 @@
 import path from 'node:path';
 import { siteInductionModule, workingAtHeightsModule } from '@lanyard/dev/demo/modules/index';
 import { ROOT_DIRECTORY } from '@lanyard/dev/stack/paths';
-import { answerQuiz, drawSignature, getButton, readSteps } from '../playerActions';
+import { getButton } from '../locators';
+import { answerQuiz, drawSignature, readSteps } from '../playerActions';
 import { createDemoTraining, openModule, switchLanguage } from '../playerSetup';
 import { captureScreen, expect, goOffline, goOnline, signInAs, test } from '../support';
 

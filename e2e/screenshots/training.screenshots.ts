@@ -7,7 +7,8 @@ import type { ModuleVersion } from '@lanyard/domain/entities/moduleVersion';
 import { buildQuestions, buildSteps } from '@lanyard/domain/testing/builders';
 import { buildCompletionSubmission } from '@lanyard/domain/testing/recordBuilders';
 
-import { answerQuiz, completeModule, getButton, readSteps } from '../playerActions';
+import { getButton } from '../locators';
+import { answerQuiz, completeModule, readSteps } from '../playerActions';
 import { createDemoTraining } from '../playerSetup';
 import {
   captureScreen,

@@ -9,7 +9,7 @@ const MAX_TITLE_LENGTH = 70;
 const MAX_HAZARD_LENGTH = 120;
 const MAX_INSTRUCTION_COUNT = 3;
 
-const WRONG_OPTIONS = [
+const DISTRACTORS = [
   'Carry on if the job will only take a minute.',
   'Leave it for the next shift to sort out.',
   'Work faster so you are at risk for less time.',
@@ -18,7 +18,7 @@ const WRONG_OPTIONS = [
 ];
 
 /** Shortens `text` at its last clause or word boundary within `maxLength`. */
-function shorten(text: string, maxLength: number): string {
+function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   const head = text.slice(0, maxLength + 1);
   const clause = /^(.{15,})(?:,| (?:\(|and |or |with |using |while |when |to |for |from |by |due ))/.exec(
@@ -27,20 +27,20 @@ function shorten(text: string, maxLength: number): string {
   return (clause ?? /^(.+) /.exec(head)?.[1] ?? head.slice(0, -1)).replace(/[ ,;:–—-]+$/, '');
 }
 
-function toSentence(text: string): string {
+function formatSentence(text: string): string {
   const sentence = text.charAt(0).toUpperCase() + text.slice(1);
   return /[.!?。]$/.test(sentence) ? sentence : `${sentence}.`;
 }
 
-function toTitle(text: string): string {
+function formatTitle(text: string): string {
   const label = text.replace(/^\d+[.)]\s*/, '');
-  const title = shorten(label === label.toUpperCase() ? label.toLowerCase() : label, MAX_TITLE_LENGTH);
-  return toSentence(title).replace(/\.$/, '');
+  const title = truncateText(label === label.toUpperCase() ? label.toLowerCase() : label, MAX_TITLE_LENGTH);
+  return formatSentence(title).replace(/\.$/, '');
 }
 
 /** Drops the consequence, which a SWMS adds to each hazard in the same words. */
 function getShortHazard(hazard: string): string {
-  return shorten(hazard.split(/,? (?:resulting in|causing injury)|;/)[0] ?? hazard, MAX_HAZARD_LENGTH);
+  return truncateText(hazard.split(/,? (?:resulting in|causing injury)|;/)[0] ?? hazard, MAX_HAZARD_LENGTH);
 }
 
 function selectEvenly<T>(items: T[], maxCount: number): T[] {
@@ -49,7 +49,7 @@ function selectEvenly<T>(items: T[], maxCount: number): T[] {
 }
 
 /** Keeps the first occurrence of each instruction, and the topics that still have one. */
-function removeRepeats(topics: Topic[]): Topic[] {
+function removeDuplicateInstructions(topics: Topic[]): Topic[] {
   const usedKeys = new Set<string>();
   return topics.flatMap((topic) => {
     const instructions = topic.instructions.filter((text) => !usedKeys.has(text) && usedKeys.add(text));
@@ -60,17 +60,17 @@ function removeRepeats(topics: Topic[]): Topic[] {
 function buildStep({ pageNumber, heading, hazard, instructions }: Topic): DraftOutput['steps'][number] {
   const quotations = hazard === null ? [] : [getShortHazard(hazard)];
   const isHazardInTitle = quotations[0] === heading && heading.length <= MAX_TITLE_LENGTH;
-  let body = quotations[0] && !isHazardInTitle ? `Danger: ${toSentence(quotations[0])}` : '';
+  let body = quotations[0] && !isHazardInTitle ? `Danger: ${formatSentence(quotations[0])}` : '';
   for (const [index, instruction] of instructions.slice(0, MAX_INSTRUCTION_COUNT).entries()) {
-    const room = TEXT_LIMITS.stepBody - body.length - 2;
-    if (index > 0 && instruction.length > room) break;
-    quotations.push(shorten(instruction, room));
-    body = `${body} ${toSentence(shorten(instruction, room))}`.trim();
+    const remainingLength = TEXT_LIMITS.stepBody - body.length - 2;
+    if (index > 0 && instruction.length > remainingLength) break;
+    quotations.push(truncateText(instruction, remainingLength));
+    body = `${body} ${formatSentence(truncateText(instruction, remainingLength))}`.trim();
   }
   // A title's numbers must be in the passage too.
   if (/\d/.test(heading) && !hazard?.startsWith(heading))
     quotations.unshift(heading.slice(0, MAX_HAZARD_LENGTH));
-  const title = toTitle(heading || body);
+  const title = formatTitle(heading || body);
   // "Danger" would select the warning sign for every step.
   const subject = `${title} ${hazard ?? ''}`.replace(/danger|risk/gi, '');
   const pictureId = suggestPictureId(subject) ?? suggestPictureId(instructions.join(' '));
@@ -82,13 +82,17 @@ function buildQuestion(
   stepIndex: number,
   questionIndex: number,
 ): DraftOutput['questions'][number] {
-  const texts = [0, 2].map((offset) => WRONG_OPTIONS[(questionIndex + offset) % WRONG_OPTIONS.length]!);
+  const texts = [0, 2].map((offset) => DISTRACTORS[(questionIndex + offset) % DISTRACTORS.length]!);
   const correctOptionIndex = questionIndex % 3;
-  texts.splice(correctOptionIndex, 0, toSentence(shorten(topic.instructions[0]!, TEXT_LIMITS.option - 1)));
+  texts.splice(
+    correctOptionIndex,
+    0,
+    formatSentence(truncateText(topic.instructions[0]!, TEXT_LIMITS.option - 1)),
+  );
   const prompt =
     topic.hazard === null
       ? `Which of these is right for "${buildStep(topic).title}"?`
-      : `Danger: ${toSentence(getShortHazard(topic.hazard))} What keeps you safe?`;
+      : `Danger: ${formatSentence(getShortHazard(topic.hazard))} What keeps you safe?`;
   return { prompt, stepIndex, correctOptionIndex, options: texts.map((text) => ({ text, pictureId: null })) };
 }
 
@@ -100,7 +104,7 @@ function findTitle(blocks: PageBlock[]): string {
   );
   const isSpecific = (text: string) =>
     !/safe work method statement|^fact sheet|pty ltd|^safework/i.test(text);
-  return toTitle(
+  return formatTitle(
     [...headings, ...texts].find((text) => isSpecific(text) && !text.includes(':') && text.length > 12) ??
       'Safety induction',
   );
@@ -110,7 +114,9 @@ function findTitle(blocks: PageBlock[]): string {
 export function buildFakeDraft({ pages }: DraftInput): DraftOutput {
   const blocks = readBlocks(pages);
   const tableTopics = findTableTopics(blocks);
-  const found = removeRepeats(tableTopics.length > 0 ? tableTopics : findProseTopics(blocks));
+  const foundTopics = removeDuplicateInstructions(
+    tableTopics.length > 0 ? tableTopics : findProseTopics(blocks),
+  );
   const [{ pageNumber, text }] = pages as [DraftInput['pages'][number]];
   const firstLine: Topic = {
     pageNumber,
@@ -119,7 +125,7 @@ export function buildFakeDraft({ pages }: DraftInput): DraftOutput {
     instructions: [text.split('\n')[0] ?? text],
   };
 
-  const topics = selectEvenly(found.length > 0 ? found : [firstLine], MAX_STEP_COUNT).map(
+  const topics = selectEvenly(foundTopics.length > 0 ? foundTopics : [firstLine], MAX_STEP_COUNT).map(
     (topic, index, all) =>
       // Several hazards of one task would otherwise share a title.
       topic.hazard !== null && all[index - 1]?.heading === topic.heading

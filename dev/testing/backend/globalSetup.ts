@@ -1,7 +1,7 @@
 import { LOOPBACK_HOST } from '../../stack/constants';
 import { startEmulators } from '../../stack/emulators';
 import { getTestPorts, isUsingDevStack } from '../../stack/ports';
-import { SetupError } from '../../stack/prerequisites';
+import { SetupError } from '../../stack/SetupError';
 import { isResponding } from '../../stack/waitUntil';
 
 /** Vitest global setup: provides the Auth and Firestore emulators for one run. */

@@ -9,11 +9,7 @@ export class FakeMediaPlayer {
 
   play = jest.fn(() => void (this.playing = true));
   pause = jest.fn(() => void (this.playing = false));
-  replay = jest.fn();
-  seekBy = jest.fn();
   seekTo = jest.fn(async () => undefined);
-  replace = jest.fn((source: unknown) => void (this.source = source));
-  replaceAsync = jest.fn(async (source: unknown) => void (this.source = source));
   release = jest.fn();
   remove = jest.fn();
 
