@@ -47,7 +47,6 @@ async function readAttemptedVersionIds({ context, versions }: SubmissionScope): 
   const snapshot = await getRecordCollections(context)
     .attempts.where('userId', '==', context.userId)
     .where('moduleVersionId', 'in', [...versions.keys()])
-    .where('isFirstAttempt', '==', true)
     .select('moduleVersionId')
     .get();
   return new Set(snapshot.docs.map((document) => document.get('moduleVersionId') as string));
