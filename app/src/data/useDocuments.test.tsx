@@ -1,8 +1,9 @@
 import { renderScreen } from '@lanyard/dev/testing/app/renderScreen';
 import { siteSchema } from '@lanyard/domain/entities/site';
 import { buildSite } from '@lanyard/domain/testing/builders';
-import { act, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Button, Text } from 'react-native';
 import { useDocuments } from './useDocuments';
 
 const documents = { sites: [buildSite({ name: 'Depot' })] };
@@ -25,6 +26,26 @@ it('listens again after its listener fails', async () => {
   await act(() => jest.advanceTimersByTimeAsync(30_000));
 
   expect(await screen.findByText('Site: Wharf')).toBeOnTheScreen();
+});
+
+it('keeps listening when another component with the same query unmounts', async () => {
+  function SiteNames() {
+    const [isFirstMounted, setIsFirstMounted] = useState(true);
+    return (
+      <>
+        {isFirstMounted && <SiteName label="First" />}
+        <SiteName label="Second" />
+        <Button title="Unmount" onPress={() => setIsFirstMounted(false)} />
+      </>
+    );
+  }
+  const { services } = await renderScreen(SiteNames, { documents });
+  await screen.findByText('Second: Depot');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Unmount' }));
+  await act(async () => services.database.setDocuments({ sites: [buildSite({ name: 'Wharf' })] }));
+
+  expect(await screen.findByText('Second: Wharf')).toBeOnTheScreen();
 });
 
 it('returns no cached result while it is disabled', async () => {
