@@ -9,7 +9,7 @@ import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Stack } from '../../components/Stack';
 import { useSession } from '../../session/SessionContext';
-import { StorageUsage } from '../../sync/StorageUsage';
+import { StorageUsage } from './StorageUsage';
 import { DataExportRow } from './DataExportRow';
 import { LanguageRow } from './LanguageRow';
 import { SignOutButton } from './SignOutButton';

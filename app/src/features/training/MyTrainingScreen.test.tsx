@@ -12,7 +12,7 @@ import {
 } from '@lanyard/domain/testing/builders';
 import { buildCompletionSubmission } from '@lanyard/domain/testing/recordBuilders';
 
-import { StorageUsage } from '../../sync/StorageUsage';
+import { StorageUsage } from '../profile/StorageUsage';
 import {
   buildProgress,
   createPhone,

@@ -6,11 +6,7 @@ import {
   buildOrganisation,
   buildSite,
 } from '@lanyard/domain/testing/builders';
-import {
-  buildAttemptSubmission,
-  buildCompletion,
-  buildCompletionSubmission,
-} from '@lanyard/domain/testing/recordBuilders';
+import { buildCompletion, buildCompletionSubmission } from '@lanyard/domain/testing/recordBuilders';
 
 import type { CompletionItem } from '../outbox/outboxItem';
 import { toStartedModule } from '../progress/moduleProgress';

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../components/Button';
-import { Card } from '../components/Card';
-import { ConfirmDialog } from '../components/ConfirmDialog';
-import { ListRow } from '../components/ListRow';
-import { showToast } from '../components/showToast';
-import { useErrorMessage } from '../data/useErrorMessage';
-import { useFormatters } from '../i18n/useFormatters';
-import { useStorageUsage } from './useStorageUsage';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ListRow } from '../../components/ListRow';
+import { showToast } from '../../components/showToast';
+import { useErrorMessage } from '../../data/useErrorMessage';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useStorageUsage } from '../../sync/useStorageUsage';
 
 /** Shows the space that downloads take, and frees it: completed modules first, then the rest. */
 export function StorageUsage() {
