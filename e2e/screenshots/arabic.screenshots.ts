@@ -1,12 +1,13 @@
 import arabic from '@lanyard/app/src/locales/ar.json' with { type: 'json' };
-import { siteInductionModule } from '@lanyard/dev/demo/modules/index';
+import { siteInductionModule, workingAtHeightsModule } from '@lanyard/dev/demo/modules/index';
+import { updateProfile } from '@lanyard/domain/api/profile';
 import type { ModuleVersion } from '@lanyard/domain/entities/moduleVersion';
 import type { Page } from '@playwright/test';
 import { createEmail } from '../authActions';
 import { getButton } from '../locators';
 import { drawSignature } from '../playerActions';
 import { createDemoTraining } from '../playerSetup';
-import { captureScreen, expect, goOffline, goOnline, openApp, test } from '../support';
+import { captureScreen, expect, goOffline, goOnline, openApp, signInAs, test } from '../support';
 import { backend } from '../support/backend';
 
 const { auth, common, onboarding, passport, player, profile, scan, training } = arabic;
@@ -97,11 +98,21 @@ async function capturePassport(page: Page, version: ModuleVersion) {
   await expect(page.getByText(passport.link.hint)).toBeVisible();
   await captureScreen(page, 'arabic/link');
   await getButton(page, common.back).click();
+  await getButton(page, passport.links.title).click();
+  await expect(getButton(page, passport.links.new)).toBeVisible();
+  await captureScreen(page, 'arabic/links');
+  await getButton(page, common.back).click();
 }
 
 async function captureProfile(page: Page) {
   await page.getByRole('tab').nth(3).click();
   await captureScreen(page, 'arabic/profile', { height: 1050 });
+  await page.getByRole('button', { name: WORKER_NAME }).click();
+  await captureScreen(page, 'arabic/edit-name');
+  await getButton(page, common.back).click();
+  await getButton(page, profile.signOut.title).click();
+  await captureScreen(page, 'arabic/sign-out');
+  await getButton(page, profile.signOut.stay).click();
   await getButton(page, profile.privacy.title).click();
   await captureScreen(page, 'arabic/privacy');
   await getButton(page, common.back).click();
@@ -119,4 +130,30 @@ test('a new worker from first launch to Profile, in Arabic', async ({ page }) =>
   await captureModule(page, moduleVersion);
   await capturePassport(page, moduleVersion);
   await captureProfile(page);
+});
+
+test('the camera and a video, in Arabic', async ({ page, context }) => {
+  const { workerId, moduleVersion } = await createDemoTraining({
+    async buildContent(uploadFile) {
+      const content = await siteInductionModule.buildContent(uploadFile);
+      const { media } = (await workingAtHeightsModule.buildContent(uploadFile)).steps[1]!;
+      return { ...content, steps: content.steps.with(1, { ...content.steps[1]!, media }) };
+    },
+  });
+  await backend.callAs(workerId, updateProfile, { displayName: WORKER_NAME, preferredLanguage: 'ar' });
+  await context.grantPermissions(['camera']);
+  await signInAs(page, workerId);
+  await page.getByRole('tab').nth(1).click();
+  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+  await captureScreen(page, 'arabic/camera');
+
+  await page.getByRole('tab').first().click();
+  await page.getByRole('button', { name: moduleVersion.title.ar }).click();
+  await getButton(page, common.next).click();
+  await getButton(page, player.video.play).click();
+  await getButton(page, player.video.pause).click();
+  await page.getByRole('slider').click();
+  await captureScreen(page, 'arabic/video');
+  await getButton(page, player.video.fullScreen).click();
+  await captureScreen(page, 'arabic/video-full-screen');
 });

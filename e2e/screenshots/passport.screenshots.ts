@@ -1,5 +1,5 @@
 import { createPassportFixtures } from '@lanyard/dev/testing/backend/passportFixtures';
-import { checkPassport } from '@lanyard/domain/api/passport';
+import { checkPassport, createPassportShare, verifyPassport } from '@lanyard/domain/api/passport';
 import { updateProfile } from '@lanyard/domain/api/profile';
 import { revokeCompletion } from '@lanyard/domain/api/records';
 import type { Completion } from '@lanyard/domain/entities/completion';
@@ -11,6 +11,7 @@ import type { Page } from '@playwright/test';
 import {
   captureScreen,
   expect,
+  failRequests,
   goOffline,
   holdRequests,
   openApp,
@@ -60,7 +61,7 @@ async function captureVerification(page: Page, name: string, token: string, heig
   const link = createVerifyLink(backend.origin, token);
   await openApp(page, toAppLink(link));
   await expect(page.getByText(/^Checked|link doesn't work/)).toBeVisible();
-  await captureScreen(page, `passport/${name}-app`, { height });
+  await captureScreen(page, `passport/${name}-app`, { variants: true, height });
   await page.goto(link);
   await captureScreen(page, `passport/${name}-page`, { variants: true, height });
 }
@@ -83,11 +84,19 @@ test('Passport, entry and sharing', async ({ page }) => {
   await page.getByRole('radio', { name: 'Let me pick' }).click();
   await page.getByRole('checkbox').first().click();
   await captureScreen(page, 'passport/share-pick');
+  const restoreRequests = await failRequests(page, createPassportShare);
+  await clickButton(page, 'Create link');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'passport/share-error');
+  await restoreRequests();
   await clickButton(page, 'Create link');
   await expect(page.getByRole('heading', { name: 'Show this code' })).toBeVisible();
   await captureScreen(page, 'passport/link', { variants: true });
+  await clickButton(page, 'Revoke link');
+  await captureScreen(page, 'passport/link-revoke', { variants: true });
+  await clickButton(page, 'Cancel');
   await clickButton(page, 'Back');
-  await captureScreen(page, 'passport/links');
+  await captureScreen(page, 'passport/links', { variants: true });
 
   await captureVerification(page, 'verify', (await createShare(...completions)).token);
   await page.emulateMedia({ media: 'print' });
@@ -154,6 +163,45 @@ test('one completion: loading, loaded and offline', async ({ page }) => {
   await captureScreen(page, 'passport/passport-offline');
   await clickButton(page, 'Share');
   await captureScreen(page, 'passport/share-offline');
+});
+
+test('a Passport that does not load', async ({ page }) => {
+  const { user } = await createTrainedWorker();
+  await failRequests(page, checkPassport);
+  await openPassport(page, user.id);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'passport/passport-error');
+});
+
+test('a link that stops working while it is open', async ({ page }) => {
+  const { user, completion } = await createTrainedWorker();
+  const share = await createShare(completion);
+  await openPassport(page, user.id);
+  await clickButton(page, 'Active links');
+  await clickButton(page, /^1 induction/);
+  await backend.firestore.doc(`passportShares/${share.id}`).update({ revoked: true });
+  await expect(page.getByRole('button', { name: 'Send link' })).toBeHidden();
+  await captureScreen(page, 'passport/link-inactive');
+});
+
+test('a scanned Passport: loading, error and offline', async ({ page }) => {
+  const { workerId } = await backend.fixtures.createOrganisation();
+  const link = toAppLink(createVerifyLink(backend.origin, 'UNKNOWN'));
+  await signInAs(page, workerId);
+  await holdRequests(page, verifyPassport);
+  await openApp(page, link);
+  await expect(page.getByRole('heading', { name: 'Check a Passport' })).toBeVisible();
+  await captureScreen(page, 'passport/verify-loading');
+
+  await failRequests(page, verifyPassport);
+  await openApp(page, link);
+  await expect(page.getByText("That didn't load")).toBeVisible();
+  await captureScreen(page, 'passport/verify-error');
+
+  await goOffline(page);
+  await openApp(page, link);
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await captureScreen(page, 'passport/verify-offline');
 });
 
 test('60 completions', async ({ page }) => {

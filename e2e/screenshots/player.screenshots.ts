@@ -4,7 +4,7 @@ import { ROOT_DIRECTORY } from '@lanyard/dev/stack/paths';
 import { getButton } from '../locators';
 import { answerQuiz, drawSignature, readSteps } from '../playerActions';
 import { createDemoTraining, openModule, switchLanguage } from '../playerSetup';
-import { captureScreen, expect, goOffline, goOnline, signInAs, test } from '../support';
+import { captureScreen, expect, goOffline, goOnline, holdRequests, signInAs, test } from '../support';
 
 test('steps, quiz and signing', async ({ page, backend }) => {
   const { workerId, orgId, siteId, moduleVersion } = await createDemoTraining(siteInductionModule);
@@ -30,7 +30,7 @@ test('steps, quiz and signing', async ({ page, backend }) => {
   await getButton(page, 'Back to result').click();
   await getButton(page, 'Retry').click();
   await answerQuiz(page, moduleVersion);
-  await captureScreen(page, 'player/result-passed');
+  await captureScreen(page, 'player/result-passed', { variants: true });
 
   await backend.fixtures.assignModule(await backend.fixtures.publishModule(orgId), siteId);
   await getButton(page, 'Sign').click();
@@ -38,9 +38,15 @@ test('steps, quiz and signing', async ({ page, backend }) => {
   await captureScreen(page, 'player/sign-empty');
   await getButton(page, 'Type my name instead').click();
   await captureScreen(page, 'player/sign-typed');
+  await getButton(page, 'Add location').click();
+  await expect(page.getByText(/^Location is off/)).toBeVisible();
+  await captureScreen(page, 'player/sign-location-denied');
   await getButton(page, 'Draw my signature instead').click();
   await drawSignature(page);
   await captureScreen(page, 'player/sign', { variants: true });
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'player/sign-discard');
+  await getButton(page, 'Keep editing').click();
   await goOffline(page);
   await getButton(page, 'Sign and finish').click();
   await expect(page.getByText(/It is sent when you have signal/)).toBeVisible();
@@ -99,6 +105,9 @@ test('video and photo', async ({ page }) => {
   await captureScreen(page, 'player/video-failed', { variants: true });
   await getButton(page, 'Next').click();
   await captureScreen(page, 'player/photo');
+  await getButton(page, 'Make the picture bigger').click();
+  await captureScreen(page, 'player/photo-full-screen');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await readSteps(page);
   await page.getByRole('radio', { name: '1 metre' }).click();
   await captureScreen(page, 'player/question-text');
@@ -137,7 +146,12 @@ test('a module that is not downloaded, a refused completion and a review', async
   await expect(page.getByText('Not on this phone yet')).toBeVisible();
   await captureScreen(page, 'player/not-downloaded');
 
+  const releaseRequests = await holdRequests(page, 'firestore');
   await goOnline(page);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'player/loading');
+
+  await releaseRequests();
   await readSteps(page);
   await answerQuiz(page, moduleVersion);
   const storedVersion = backend.firestore.doc(`moduleVersions/${moduleVersion.id}`);

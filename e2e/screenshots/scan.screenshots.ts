@@ -1,10 +1,11 @@
-import { lookUpSiteCode } from '@lanyard/domain/api/organisation';
+import { joinSite, lookUpSiteCode } from '@lanyard/domain/api/organisation';
 import { createJoinLink } from '@lanyard/domain/links';
 import { buildSteps } from '@lanyard/domain/testing/builders';
 
 import {
   captureScreen,
   expect,
+  failRequests,
   goOffline,
   holdRequests,
   openApp,
@@ -85,6 +86,12 @@ test('Join', async ({ page, backend }) => {
   await expect(page.getByText('Code not recognised')).toBeVisible();
   await captureScreen(page, 'scan/join-not-recognised');
 
+  const restoreLookup = await failRequests(page, lookUpSiteCode);
+  await openJoinLink(siteCode);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'scan/join-lookup-error');
+  await restoreLookup();
+
   const releaseRequests = await holdRequests(page, lookUpSiteCode);
   await openJoinLink(siteCode);
   await expect(page.getByRole('heading', { name: 'Join a site' })).toBeVisible();
@@ -97,8 +104,15 @@ test('Join', async ({ page, backend }) => {
   await captureScreen(page, 'scan/join-invalid', { height: 1050 });
 
   await page.getByRole('radio', { name: 'Carpenter' }).click();
+  const restoreJoin = await failRequests(page, joinSite);
+  await page.getByRole('button', { name: 'Join', exact: true }).click();
+  await expect(page.getByText(/^Something went wrong/)).toBeVisible();
+  await captureScreen(page, 'scan/join-error');
+
+  await restoreJoin();
   await page.getByRole('button', { name: 'Join', exact: true }).click();
   await expect(page.getByRole('heading', { name: /2 to finish/ })).toBeVisible();
+  await captureScreen(page, 'scan/joined');
   await openJoinLink(siteCode);
   await expect(page.getByText('You have already joined this site.')).toBeVisible();
   await captureScreen(page, 'scan/join-already-joined');

@@ -104,7 +104,7 @@ test('the crash screen', async ({ page }) => {
   });
   await page.getByRole('tab', { name: 'Passport' }).click();
   await expect(getButton(page, 'Restart Lanyard')).toBeVisible();
-  await captureScreen(page, 'training/crash');
+  await captureScreen(page, 'training/crash', { variants: true });
 });
 
 test('My Training with every status that the server sets', async ({ page }) => {
@@ -179,6 +179,10 @@ test('My Training with work on the phone, and Pending items', async ({ page }) =
   await expect(page.getByText('Ready to sign')).toBeVisible();
   await captureScreen(page, 'training/local-statuses', { height: 1250 });
 
+  await page.getByRole('tab', { name: 'Passport' }).click();
+  await captureScreen(page, 'passport/passport-pending');
+  await page.getByRole('tab', { name: 'My Training' }).click();
+
   await getButton(page, 'View').click();
   await captureScreen(page, 'training/pending-items-offline', { variants: true });
 
@@ -191,7 +195,7 @@ test('My Training with work on the phone, and Pending items', async ({ page }) =
   await storedVersion.update({ contentHash: '0'.repeat(64) });
   await restoreRequests();
   await getButton(page, 'Retry').click();
-  await expect(page.getByText('Not accepted', { exact: true })).toBeVisible();
+  await expect(getButton(page, 'Remove')).toBeVisible();
   await captureScreen(page, 'training/pending-items-refused', { variants: true });
   await getButton(page, 'Remove').click();
   await captureScreen(page, 'training/pending-item-remove', { variants: true });

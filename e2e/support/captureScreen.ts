@@ -5,6 +5,8 @@ import type { Page } from '@playwright/test';
 
 import { expectAccessible } from './accessibility';
 
+export const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 /** React Native animations run in JavaScript, so the browser cannot report their end. */
 const ANIMATION_DURATION_MS = 400;
@@ -45,5 +47,5 @@ async function setFontScale(page: Page, fontScale: number): Promise<void> {
 async function saveScreenshot(page: Page, name: string) {
   await page.evaluate(() => document.fonts.ready);
   await page.waitForTimeout(ANIMATION_DURATION_MS);
-  await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}.png`) });
+  await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, `${name}.png`) });
 }

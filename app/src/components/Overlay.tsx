@@ -1,8 +1,7 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
-  BackHandler,
   Keyboard,
   KeyboardAvoidingView,
   Pressable,
@@ -12,6 +11,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHardwareBack } from '../navigation/useHardwareBack';
 import { colors } from '../theme/colors';
 import { spacing } from '../theme/spacing';
 import { Portal } from './Portal';
@@ -48,15 +48,7 @@ function OverlayPanel({ accessibilityLabel, position, onClose, fullHeight, style
 
   // A tap outside a field is how people hide the keyboard, so it must not discard what they typed.
   const dismissKeyboardOrClose = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
-
-  const handleBackPress = useEffectEvent(dismissKeyboardOrClose);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBackPress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useHardwareBack(dismissKeyboardOrClose);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>

@@ -1,27 +1,21 @@
 import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { create } from 'zustand';
+import { createMapStore } from './createMapStore';
 
 /** The content of each mounted portal by id, topmost last. */
-const usePortalStore = create<{ contents: Map<string, ReactNode> }>(() => ({ contents: new Map() }));
-
-function updateContents(update: (contents: Map<string, ReactNode>) => void) {
-  const contents = new Map(usePortalStore.getState().contents);
-  update(contents);
-  usePortalStore.setState({ contents });
-}
+const { useStore, setValue, deleteValue } = createMapStore<ReactNode>();
 
 /** Renders `children` in `PortalHost`, so they see only the contexts that are provided above the host. */
 export function Portal({ children }: { children: ReactNode }) {
   const id = useId();
-  useLayoutEffect(() => updateContents((contents) => contents.set(id, children)), [id, children]);
-  useLayoutEffect(() => () => updateContents((contents) => contents.delete(id)), [id]);
+  useLayoutEffect(() => setValue(id, children), [id, children]);
+  useLayoutEffect(() => () => deleteValue(id), [id]);
   return null;
 }
 
 /** Stacks the portals above `children`. Screen readers reach only the topmost layer. */
 export function PortalHost({ children }: { children: ReactNode }) {
-  const { contents } = usePortalStore();
+  const contents = useStore((state) => state.valuesById);
 
   return (
     <>

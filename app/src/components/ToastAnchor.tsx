@@ -1,20 +1,14 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useEffect, useId, useState, useSyncExternalStore } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { create } from 'zustand';
+import { createMapStore } from './createMapStore';
 
 /** The heights of the visible anchors by id. A sheet's anchor is added after its screen's, so it is last. */
-const useAnchorStore = create(() => ({ heightsById: new Map<string, number>() }));
-
-function updateHeights(update: (heightsById: Map<string, number>) => void): void {
-  const heightsById = new Map(useAnchorStore.getState().heightsById);
-  update(heightsById);
-  useAnchorStore.setState({ heightsById });
-}
+const { useStore, setValue, deleteValue } = createMapStore<number>();
 
 /** Returns the height of the topmost anchor. */
 export function useToastOffset(): number {
-  return useAnchorStore(({ heightsById }) => [...heightsById.values()].at(-1) ?? 0);
+  return useStore(({ valuesById }) => [...valuesById.values()].at(-1) ?? 0);
 }
 
 /** Unlike `useIsFocused`, it also works outside a navigator, where it returns true. */
@@ -41,11 +35,11 @@ export function ToastAnchor(viewProps: Omit<ViewProps, 'onLayout'>) {
 
   useEffect(() => {
     if (!isFocused) return;
-    return () => updateHeights((heightsById) => heightsById.delete(id));
+    return () => deleteValue(id);
   }, [id, isFocused]);
 
   useEffect(() => {
-    if (isFocused) updateHeights((heightsById) => heightsById.set(id, height));
+    if (isFocused) setValue(id, height);
   }, [id, isFocused, height]);
 
   return <View {...viewProps} onLayout={(event) => setHeight(event.nativeEvent.layout.height)} />;

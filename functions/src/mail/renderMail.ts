@@ -25,8 +25,10 @@ function renderText({ paragraphs, listItems = [], action, code, footer }: MailCo
 }
 
 function renderHtml({ language, subject, paragraphs, listItems, action, code, footer }: MailContent): string {
+  // On an inner element, because webmail clients drop the attributes of `html` and `body`.
+  const direction = getTextDirection(language);
   return html`<!doctype html>
-    <html lang="${language}" dir="${getTextDirection(language)}">
+    <html lang="${language}">
       <head>
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${subject}</title>
@@ -34,7 +36,10 @@ function renderHtml({ language, subject, paragraphs, listItems, action, code, fo
       <body
         style="margin:0;padding:24px 12px;background:#F9FAFB;font:17px/1.5 Arial,sans-serif;color:#111827"
       >
-        <div style="max-width:480px;margin:auto;border-radius:16px;overflow:hidden;background:#FFFFFF">
+        <div
+          dir="${direction}"
+          style="max-width:480px;margin:auto;border:1px solid #E5E7EB;border-radius:16px;overflow:hidden;background:#FFFFFF"
+        >
           <div style="padding:20px 24px;background:#FF8A37;font-size:22px;font-weight:bold">Lanyard</div>
           <div style="padding:8px 24px 24px">
             <h1 style="font-size:22px">${subject}</h1>

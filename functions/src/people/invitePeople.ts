@@ -3,6 +3,7 @@ import { DAY_MS, DEFAULT_TIME_ZONE } from '@lanyard/domain/dates';
 import type { Invitation } from '@lanyard/domain/entities/invitation';
 import type { Organisation } from '@lanyard/domain/entities/organisation';
 import { SCHEMA_VERSION } from '@lanyard/domain/fields';
+import { formatInstant } from '@lanyard/domain/format';
 import { hashText } from '@lanyard/domain/hash';
 import { PEOPLE_LIMITS } from '@lanyard/domain/people/limits';
 import type { ParsedRequestOf } from '@lanyard/domain/api/callable';
@@ -84,10 +85,7 @@ function createInvitationMail(context: Context, organisation: Organisation, invi
   const translate = getTranslator(language);
   const values = {
     organisationName: organisation.name,
-    date: new Date(invitation.expiresAt).toLocaleDateString(`${language}-AU`, {
-      dateStyle: 'long',
-      timeZone: DEFAULT_TIME_ZONE,
-    }),
+    date: formatInstant(invitation.expiresAt, language, 'long', DEFAULT_TIME_ZONE),
   };
   return {
     to: invitation.email,

@@ -11,6 +11,7 @@ import { Button } from '../../components/Button';
 import { ChoiceChip } from '../../components/ChoiceChip';
 import { FormTextField } from '../../components/FormTextField';
 import { HeaderScreen } from '../../components/HeaderScreen';
+import { Row } from '../../components/Row';
 import { LanguageSheet } from '../../i18n/LanguageSheet';
 import { usePendingLinks } from '../../navigation/PendingLinkProvider';
 import { BrandHeader } from '../onboarding/BrandHeader';
@@ -80,15 +81,16 @@ export function EmailScreen({ signIn, language, onChangeLanguage }: EmailScreenP
         onSubmitEditing={() => void submit()}
       />
       <SignInBanner error={signIn.error} />
-      <Button
-        compact
-        variant="secondary"
-        icon="domain"
-        label={t('auth.useSso')}
-        loading={signIn.pendingStep === 'sso'}
-        onPress={() => void submitSso()}
-      />
-      <Button variant="text" label={t('auth.privacy')} onPress={openPrivacyNotice} />
+      <Row gap="none" justify="space-around" wrap>
+        <Button
+          variant="text"
+          icon="domain"
+          label={t('auth.useSso')}
+          loading={signIn.pendingStep === 'sso'}
+          onPress={() => void submitSso()}
+        />
+        <Button variant="text" label={t('auth.privacy')} onPress={openPrivacyNotice} />
+      </Row>
       {isSheetOpen && (
         <LanguageSheet
           language={language}

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ChoiceChip } from '../../components/ChoiceChip';
 import { Field } from '../../components/Field';
 import { toOptions } from '../../components/OptionSheet';
 import { Row } from '../../components/Row';
 import { SelectField } from '../../components/SelectField';
-import { spacing } from '../../theme/spacing';
 
 /** Not a valid id, so it cannot clash with one. */
 export const NOT_SURE = '?';
@@ -31,7 +29,7 @@ export function ChoiceField({ label, choices, value, error, onChange }: ChoiceFi
   }
   return (
     <Field label={label} error={error}>
-      <Row wrap gap="none" role="radiogroup" aria-label={label} style={styles.chips}>
+      <Row wrap gap="sm" rowGap="none" role="radiogroup" aria-label={label}>
         {options.map((option) => (
           <ChoiceChip
             key={option.value}
@@ -44,5 +42,3 @@ export function ChoiceField({ label, choices, value, error, onChange }: ChoiceFi
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });

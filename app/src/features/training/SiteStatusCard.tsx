@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -9,7 +10,10 @@ import { Stack } from '../../components/Stack';
 import { StatusChip } from '../../components/StatusChip';
 import type { SiteTraining } from '../../sync/training/myTraining';
 
-const RING_SIZE = 56;
+const RING_SIZE = 52;
+
+/** The chip moves under the text when less than this, times the font scale, is left beside it. */
+const MIN_TEXT_WIDTH = 140;
 
 /** Keeps the header from filling the screen. */
 const MAX_TEXT_FONT_SCALE = 1.5;
@@ -30,6 +34,7 @@ function ClearanceChip({ remainingCount, hasPendingSync }: SiteTraining) {
 export function SiteStatusCard({ training }: { training: SiteTraining }) {
   const { t } = useTranslation();
   const { site, organisationName, crewName, jobRoleName, requiredCount, remainingCount } = training;
+  const { fontScale } = useWindowDimensions();
   const completedCount = requiredCount - remainingCount;
 
   return (
@@ -48,18 +53,20 @@ export function SiteStatusCard({ training }: { training: SiteTraining }) {
             })}
           />
         )}
-        <Stack fill gap="xs">
-          <Row wrap gap="xs" justify="space-between">
+        <Row wrap fill gap="sm" rowGap="xs">
+          <Stack gap="none" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_TEXT_FONT_SCALE}>
               {site.name}
             </AppText>
-            <ClearanceChip {...training} />
-          </Row>
-          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_TEXT_FONT_SCALE}>
-            {[crewName, jobRoleName].filter(Boolean).join(' · ') || organisationName}
-          </AppText>
-        </Stack>
+            <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_TEXT_FONT_SCALE}>
+              {[crewName, jobRoleName].filter(Boolean).join(' · ') || organisationName}
+            </AppText>
+          </Stack>
+          <ClearanceChip {...training} />
+        </Row>
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1 } });

@@ -93,7 +93,7 @@ export const TrainingCard = memo(function TrainingCard({ item, isNext, siteNames
       {item.status === 'revoked' && <Banner tone="danger" message={t('training.card.revoked')} />}
       {item.isRefused && <Banner tone="danger" message={t('training.card.refused')} />}
 
-      <Row wrap gap="none" justify="space-between" style={styles.statusRow}>
+      <Row wrap gap="sm" rowGap="none" justify="space-between">
         <TrainingStatusChip item={item} />
         <Toggle
           compact
@@ -125,5 +125,4 @@ const styles = StyleSheet.create({
   endsWithToggle: { paddingBottom: spacing.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   progress: { marginTop: spacing.xs },
-  statusRow: { columnGap: spacing.sm },
 });

@@ -63,6 +63,11 @@ export function PassportLinkScreen({ navigation, route }: RootScreenProps<'Passp
           pictureId="link"
           title={t('passport.link.inactiveTitle')}
           message={t('passport.link.inactiveMessage')}
+          action={{
+            label: t('passport.links.new'),
+            icon: 'plus',
+            onPress: () => navigation.replace('SharePassport'),
+          }}
         />
       </Screen>
     );

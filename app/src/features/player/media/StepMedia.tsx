@@ -11,7 +11,7 @@ import { StepPhoto } from './StepPhoto';
 import { StepVideo } from './StepVideo';
 
 const FRAME_ASPECT_RATIO = 1.06;
-const MAX_SCREEN_HEIGHT_FRACTIONS = { regular: 0.39, short: 0.31 };
+const MAX_SCREEN_HEIGHT_FRACTIONS = { regular: 0.39, compact: 0.31 };
 
 /** Long enough for the shown step to be painted first, and far shorter than reading it. */
 const PRELOAD_DELAY_MS = 150;
@@ -31,10 +31,11 @@ export function StepMedia({ step, nextStep }: { step: Step; nextStep?: Step }) {
   const preloadedStep = usePreloadedStep(nextStep);
   const mountedSteps = preloadedStep && preloadedStep !== step ? [preloadedStep, step] : [step];
   const { width, height } = useWindowDimensions();
-  const isShortScreen = useIsShortScreen();
+  // A photo or a video has detail to show, so only a library picture gives its space to the text.
+  const isCompact = useIsShortScreen() && !step.mediaKey;
   const frameHeight = Math.min(
     (width - 2 * spacing.screen) / FRAME_ASPECT_RATIO,
-    height * MAX_SCREEN_HEIGHT_FRACTIONS[isShortScreen ? 'short' : 'regular'],
+    height * MAX_SCREEN_HEIGHT_FRACTIONS[isCompact ? 'compact' : 'regular'],
   );
 
   function renderMedia({ mediaKey, mediaType, pictureId, title, body }: Step, isActive: boolean) {

@@ -63,7 +63,7 @@ export function ResultView({ answers, onOpenStep, onRetry, onSign }: ResultViewP
       >
         <View>
           <ProgressRing
-            size={isShortScreen ? 112 : 150}
+            size={isShortScreen && !passed ? 112 : 150}
             progress={scorePct / 100}
             label={`${scorePct}%`}
             accessibilityLabel={t('player.result.score')}
