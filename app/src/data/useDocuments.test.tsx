@@ -2,7 +2,7 @@ import { renderScreen } from '@lanyard/dev/testing/app/renderScreen';
 import { siteSchema } from '@lanyard/domain/entities/site';
 import { buildSite } from '@lanyard/domain/testing/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Button, Text } from 'react-native';
 import { useDocuments } from './useDocuments';
 
@@ -42,10 +42,34 @@ it('keeps listening when another component with the same query unmounts', async 
   const { services } = await renderScreen(SiteNames, { documents });
   await screen.findByText('Second: Depot');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Unmount' }));
+  fireEvent.press(screen.getByRole('button', { name: /unmount/i }));
   await act(async () => services.database.setDocuments({ sites: [buildSite({ name: 'Wharf' })] }));
 
   expect(await screen.findByText('Second: Wharf')).toBeOnTheScreen();
+});
+
+it('listens to the new query when that of a memoised component changes', async () => {
+  const SiteCount = memo(function SiteCount({ name }: { name: string }) {
+    const where = [['name', '==', name] as const];
+    const { data } = useDocuments({ collection: 'sites', where }, siteSchema, { isLive: true });
+    return <Text>{`${name}: ${data?.length}`}</Text>;
+  });
+  function SiteSearch() {
+    const [name, setName] = useState('Depot');
+    return (
+      <>
+        <SiteCount name={name} />
+        <Button title="Search" onPress={() => setName('Wharf')} />
+      </>
+    );
+  }
+  const { services } = await renderScreen(SiteSearch, { documents });
+  fireEvent.press(screen.getByRole('button', { name: /search/i }));
+  await screen.findByText('Wharf: 0');
+
+  await act(async () => services.database.setDocuments({ sites: [buildSite({ name: 'Wharf' })] }));
+
+  expect(await screen.findByText('Wharf: 1')).toBeOnTheScreen();
 });
 
 it('returns no cached result while it is disabled', async () => {

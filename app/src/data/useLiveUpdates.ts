@@ -1,5 +1,5 @@
 import { hashKey, useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import type { z } from 'zod';
 import type { DatabaseQuery } from '../services/database/Database';
 import { useServices } from '../services/ServicesContext';
@@ -41,8 +41,9 @@ export function useLiveUpdates({ query, queryKey, listSchema, isEnabled }: LiveU
   const queryClient = useQueryClient();
   const queryHash = hashKey(queryKey);
 
-  const subscribe = useEffectEvent(() =>
-    subscribeWithRestart(
+  // Not `useEffectEvent`: inside `memo`, React 19.2 keeps its first closure, and with it the first `query`.
+  function subscribe() {
+    return subscribeWithRestart(
       database,
       query,
       ({ documents, isFromCache }) => {
@@ -51,9 +52,10 @@ export function useLiveUpdates({ query, queryKey, listSchema, isEnabled }: LiveU
         if (result?.success) queryClient.setQueryData(queryKey, result.data);
       },
       () => void queryClient.invalidateQueries({ queryKey }),
-    ),
-  );
+    );
+  }
+
   useEffect(() => {
-    if (isEnabled) return retainListener(queryClient, queryHash, () => subscribe());
+    if (isEnabled) return retainListener(queryClient, queryHash, subscribe);
   }, [isEnabled, queryClient, queryHash]);
 }

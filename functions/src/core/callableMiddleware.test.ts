@@ -59,6 +59,12 @@ it('passes 32 levels to the handler', async () => {
   expect(await postData('updateProfile', nestArrays(32))).toEqual({ status: 200, result: {} });
 });
 
+it('does not inspect the parts of a body that the SDK never decodes', async () => {
+  const response = await postData('updateProfile', '{},"other":{"@type":"unknown"}');
+
+  expect(response).toMatchObject({ status: 400, error: { message: 'Bad Request' } });
+});
+
 it('compresses a large response', async () => {
   expect((await sendRequest('exportMyData', '{}')).headers.get('content-encoding')).toBe('gzip');
 });

@@ -5,9 +5,9 @@ import type { RequestHandler } from 'express';
 import type { HttpsFunction } from 'firebase-functions/https';
 import { toHttpsError } from './errors';
 
-/** Returns why the SDK could fail to decode `body`, or null. */
-function findDecodingProblem(body: unknown): string | null {
-  const pendingValues: [value: unknown, depth: number][] = [[body, 0]];
+/** Returns why the SDK could fail to decode `data`, or null. */
+function findDecodingProblem(data: unknown): string | null {
+  const pendingValues: [value: unknown, depth: number][] = [[data, 1]];
   for (let entry = pendingValues.pop(); entry; entry = pendingValues.pop()) {
     const [value, depth] = entry;
     if (typeof value !== 'object' || value === null) continue;
@@ -23,7 +23,8 @@ function findDecodingProblem(body: unknown): string | null {
 
 /** The SDK decodes a request before any handler runs. When that fails, it logs the data and answers HTTP 500. */
 const refuseUndecodableRequest: RequestHandler = (request, response, next) => {
-  const problem = findDecodingProblem(request.body);
+  // Only `data`: a body that is not JSON arrives as a Buffer, and listing its bytes could exhaust the memory.
+  const problem = findDecodingProblem(request.body?.data);
   if (problem === null) return next();
   const error = toHttpsError(new ApiError('invalid-request', `invalid request: ${problem}`));
   response.status(error.httpErrorCode.status).json({ error });

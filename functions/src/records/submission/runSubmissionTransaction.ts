@@ -1,5 +1,6 @@
 import { ApiError } from '@lanyard/domain/api/callable';
 import type { RecordSubmission } from '@lanyard/domain/api/records';
+import { indexById } from '@lanyard/domain/collections';
 import type { Attempt } from '@lanyard/domain/entities/attempt';
 import type { Completion } from '@lanyard/domain/entities/completion';
 import type { Membership } from '@lanyard/domain/entities/membership';
@@ -31,10 +32,6 @@ export interface SubmissionScope {
   organisations: Map<string, Organisation>;
   /** Filled on first use. The key holds the membership id and the submitted `siteId`. */
   workplaces: Map<string, Workplace>;
-}
-
-function indexById<Document extends { id: string }>(documents: Document[]) {
-  return new Map(documents.map((document) => [document.id, document]));
 }
 
 function listDistinct(ids: string[]): string[] {
