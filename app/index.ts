@@ -11,6 +11,9 @@ import { createSignedUrlMediaStore } from './src/services/media/createSignedUrlM
 import { uploadFileBlob } from './src/services/media/uploadFileBlob';
 import type { Services } from './src/services/Services';
 import { parseEnvironment } from './src/services/settings/parseEnvironment';
+import { holdSplashScreen } from './src/session/splashScreen';
+
+holdSplashScreen();
 
 // Expo inlines a variable only where it is written out as `process.env.NAME`.
 const { settings, firebaseOptions } = parseEnvironment({

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import { holdSplashScreen } from '@lanyard/app/src/session/splashScreen';
 import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { createElement } from 'react';
@@ -18,6 +19,7 @@ import { createTestToken } from './stack/testToken';
 const MIN_DESKTOP_WIDTH = 800;
 
 function startApp() {
+  holdSplashScreen();
   const switches = createDevSwitches();
   const services = createDevServices({
     projectId: PROJECT_ID,

@@ -6,14 +6,12 @@ import { useInvitationAcceptance } from './features/people/useInvitationAcceptan
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/Services';
 import { useSession } from './session/SessionContext';
-import { hideSplashScreen, holdSplashScreen, useSplashScreenDismissal } from './session/splashScreen';
+import { hideSplashScreen, useSplashScreenDismissal } from './session/splashScreen';
 import { useAuthUserId } from './session/useAuthUserId';
 import { useAppFonts } from './theme/useAppFonts';
 
 /** After this long without a first screen, the session's loading or error state replaces the splash screen. */
 const SPLASH_SCREEN_TIMEOUT_MS = 1000;
-
-holdSplashScreen();
 
 function SignedOutApp() {
   useSplashScreenDismissal();

@@ -4,7 +4,10 @@ import { create } from 'zustand';
 
 export const useIsSplashScreenVisible = create(() => false);
 
-/** Keeps the splash screen over the launch, so that reading the saved session shows no loading state. */
+/**
+ * Keeps the splash screen over the launch, so that reading the saved session shows no loading state.
+ * The entry point calls it: any other module first runs during a render, which can be too late.
+ */
 export function holdSplashScreen(): void {
   useIsSplashScreenVisible.setState(true, true);
   void SplashScreen.preventAutoHideAsync();

@@ -16,20 +16,20 @@ const MAX_SCREEN_HEIGHT_FRACTIONS = { regular: 0.39, compact: 0.31 };
 /** Long enough for the shown step to be painted first, and far shorter than reading it. */
 const PRELOAD_DELAY_MS = 150;
 
-function usePreloadedStep(nextStep: Step | undefined): Step | undefined {
-  const [preloadedStep, setPreloadedStep] = useState<Step>();
+/** Lags behind `step`, so that neither unmounting the previous step nor mounting the next delays its paint. */
+function useMountedSteps(step: Step, nextStep: Step | undefined): Step[] {
+  const [delayedSteps, setDelayedSteps] = useState<Step[]>([]);
   useEffect(() => {
-    const timer = setTimeout(() => setPreloadedStep(nextStep), PRELOAD_DELAY_MS);
+    const timer = setTimeout(() => setDelayedSteps(nextStep ? [nextStep, step] : [step]), PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [nextStep]);
-  return preloadedStep;
+  }, [step, nextStep]);
+  return delayedSteps.includes(step) ? delayedSteps : [step];
 }
 
 /** Mounts the next step's media unseen, under the key that it will keep, so that it is loaded when shown. */
 export function StepMedia({ step, nextStep }: { step: Step; nextStep?: Step }) {
   const { content, getText } = usePlayer();
-  const preloadedStep = usePreloadedStep(nextStep);
-  const mountedSteps = preloadedStep && preloadedStep !== step ? [preloadedStep, step] : [step];
+  const mountedSteps = useMountedSteps(step, nextStep);
   const { width, height } = useWindowDimensions();
   // A photo or a video has detail to show, so only a library picture gives its space to the text.
   const isCompact = useIsShortScreen() && !step.mediaKey;
