@@ -8,6 +8,7 @@ import { createVerifyLink } from '@lanyard/domain/links';
 import { PICTURES } from '@lanyard/domain/pictures/pictureLibrary';
 import type { Page } from '@playwright/test';
 
+import { getButton } from '../locators';
 import {
   captureScreen,
   expect,
@@ -54,7 +55,7 @@ async function openPassport(page: Page, userId: string) {
 }
 
 function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).first().click();
+  return getButton(page, name).first().click();
 }
 
 async function captureVerification(page: Page, name: string, token: string, height?: number) {
@@ -161,6 +162,11 @@ test('one completion: loading, loaded and offline', async ({ page }) => {
   await captureScreen(page, 'passport/passport-1');
   await goOffline(page);
   await captureScreen(page, 'passport/passport-offline');
+  await clickButton(page, /^Working at heights.*Verified$/);
+  await clickButton(page, 'PDF certificate');
+  await expect(page.getByText(/^No signal/)).toBeVisible();
+  await captureScreen(page, 'passport/entry-offline');
+  await clickButton(page, 'Back');
   await clickButton(page, 'Share');
   await captureScreen(page, 'passport/share-offline');
 });

@@ -103,11 +103,17 @@ test('video and photo', async ({ page }) => {
   await captureScreen(page, 'player/video-rotated');
   await page.locator('video').dispatchEvent('error');
   await captureScreen(page, 'player/video-failed', { variants: true });
+  await goOffline(page);
+  await captureScreen(page, 'player/video-offline');
+  await goOnline(page);
   await getButton(page, 'Next').click();
   await captureScreen(page, 'player/photo');
   await getButton(page, 'Make the picture bigger').click();
   await captureScreen(page, 'player/photo-full-screen');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('img', { name: 'Keep three points of contact' }).dispatchEvent('error');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'player/photo-failed');
   await readSteps(page);
   await page.getByRole('radio', { name: '1 metre' }).click();
   await captureScreen(page, 'player/question-text');

@@ -90,11 +90,13 @@ test('My Training after a failure, and while loading', async ({ page }) => {
   await captureScreen(page, 'training/loading');
 });
 
-test('the crash screen', async ({ page }) => {
+test('My Training when all is done, and the crash screen', async ({ page }) => {
   const { userId, assign, complete } = await createWorker();
   await complete(await assign('Site induction', 'hard-hat'));
   await signInAs(page, userId);
   await expect(page.getByText('Read again')).toBeVisible();
+  await captureScreen(page, 'training/all-done');
+
   // The pass card calls toLocaleString while it renders.
   await page.evaluate(() => {
     // eslint-disable-next-line no-extend-native -- Causes a render error with no test code in the app.

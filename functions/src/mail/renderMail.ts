@@ -47,7 +47,7 @@ function renderHtml({ language, subject, paragraphs, listItems, action, code, fo
             ${
               listItems &&
               html`<ul>
-                ${listItems.map((item) => html`<li><bdi>${item}</bdi></li>`)}
+                ${listItems.map((item) => html`<li>${item}</li>`)}
               </ul>`
             }
             ${action && html`<a href="${action.url}" style="display:block;padding:16px;border-radius:14px;background:#FF6B35;color:#111827;font-weight:bold;text-align:center;text-decoration:none">${action.label}</a>`}

@@ -140,6 +140,17 @@ describe('Scan', () => {
     expect(services.scanner.viewProps?.isTorchOn).toBe(true);
   });
 
+  it('has the torch off after a return from Join', async () => {
+    await renderScan();
+    await pressButton('Turn torch on');
+    await enterCode('K7M4XP');
+    await screen.findByRole('heading', { name: 'Harbour Tower' });
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Turn torch on' })).toBeOnTheScreen();
+  });
+
   it('offers the settings instead of the camera when it is denied', async () => {
     const services = createServices();
     Object.assign(services.scanner, { permission: 'undetermined', promptAnswer: 'denied' });

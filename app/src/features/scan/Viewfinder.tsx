@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -27,6 +27,9 @@ export function Viewfinder({ hasPermission, isChecking, onScan }: ViewfinderProp
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
+
+  // The tab stays mounted, and the torch must not light by itself on the next visit.
+  useFocusEffect(useCallback(() => () => setIsTorchOn(false), []));
 
   if (hasFailed) {
     return (

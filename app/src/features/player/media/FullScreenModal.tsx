@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DirectionProvider, useDirection } from '../../../components/DirectionProvider';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { colors } from '../../../theme/colors';
@@ -18,6 +19,7 @@ interface FullScreenModalProps {
 
 export function FullScreenModal({ accessibilityLabel, onClose, trailing, children }: FullScreenModalProps) {
   const { t } = useTranslation();
+  const direction = useDirection();
   const { top, bottom } = useSafeAreaInsets();
 
   return (
@@ -28,18 +30,20 @@ export function FullScreenModal({ accessibilityLabel, onClose, trailing, childre
       onRequestClose={onClose}
     >
       <StatusBar style="light" />
-      {/* On Android a modal is its own window, outside the app's gesture root. */}
+      {/* On Android a modal is its own window, outside the app's gesture root and layout direction. */}
       <GestureHandlerRootView style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
-        <Row justify="space-between" style={styles.topBar}>
-          <IconButton
-            icon="close"
-            color="textInverse"
-            accessibilityLabel={t('common.close')}
-            onPress={onClose}
-          />
-          {trailing}
-        </Row>
-        {children}
+        <DirectionProvider direction={direction} style={styles.content}>
+          <Row justify="space-between" style={styles.topBar}>
+            <IconButton
+              icon="close"
+              color="textInverse"
+              accessibilityLabel={t('common.close')}
+              onPress={onClose}
+            />
+            {trailing}
+          </Row>
+          {children}
+        </DirectionProvider>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -47,5 +51,6 @@ export function FullScreenModal({ accessibilityLabel, onClose, trailing, childre
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.secondaryDark },
+  content: { flex: 1 },
   topBar: { padding: spacing.sm },
 });
