@@ -2,11 +2,10 @@ import { availableParallelism } from 'node:os';
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
 
-/** Packages that are published only as ES modules, JSX or Flow, or that hold assets. */
+/** Packages that are published only as ES modules, JSX or Flow. */
 const TRANSFORMED_PACKAGES = [
   '@expo',
   '@firebase',
-  '@mdi/font',
   '@noble',
   '@react-native',
   '@react-navigation',

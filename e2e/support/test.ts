@@ -9,10 +9,14 @@ interface TestFixtures {
 }
 
 export const test = baseTest.extend<TestFixtures>({
-  backend: async ({}, use) => {
-    await use(backend);
-    await backend.clearFaults();
-  },
+  backend: [
+    async ({}, use) => {
+      await use(backend);
+      await backend.clearFaults();
+    },
+    // A helper can set a fault in a test that does not name this fixture.
+    { auto: true },
+  ],
 
   page: async ({ page }, use, testInfo) => {
     const errors: string[] = [];

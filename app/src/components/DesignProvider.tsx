@@ -1,12 +1,14 @@
 import type { TextDirection } from '@lanyard/domain/languages';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
 import { colors } from '../theme/colors';
+import { paperTheme } from '../theme/paperTheme';
 import { subscribeToReducedMotion } from '../theme/useReducedMotion';
 import { DirectionProvider } from './DirectionProvider';
-import { PortalHost } from './Portal';
+import { useHasOpenOverlay } from './Overlay';
 import { ToastHost } from './ToastHost';
 
 /**
@@ -14,13 +16,18 @@ import { ToastHost } from './ToastHost';
  * that are provided above `DesignProvider`.
  */
 export function DesignProvider({ direction, children }: { direction: TextDirection; children: ReactNode }) {
+  const hasOpenOverlay = useHasOpenOverlay();
   useEffect(() => subscribeToReducedMotion(), []);
 
   return (
     <GestureHandlerRootView style={styles.root}>
       <DirectionProvider direction={direction} style={styles.root}>
         <StatusBar style="dark" />
-        <PortalHost>{children}</PortalHost>
+        <PaperProvider theme={paperTheme}>
+          <View aria-hidden={hasOpenOverlay} collapsable={false} style={styles.root}>
+            {children}
+          </View>
+        </PaperProvider>
         <ToastHost />
       </DirectionProvider>
     </GestureHandlerRootView>

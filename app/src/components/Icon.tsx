@@ -1,9 +1,10 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, type ColorName } from '../theme/colors';
-import { IconSet, type IconName } from '../theme/IconSet';
 import { useDirection } from './DirectionProvider';
 
-export type { IconName };
+export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
 
 const DIRECTIONAL_ICON_PATTERN = /^(arrow|chevron)-(left|right)|^(send|login|logout|undo|redo|open-in-new)/;
 
@@ -22,7 +23,7 @@ export function Icon({ name, size = 24, color = 'text', inline = false }: IconPr
   const isMirrored = useDirection() === 'rtl' && DIRECTIONAL_ICON_PATTERN.test(name);
   return (
     <View aria-hidden style={isMirrored && styles.mirrored}>
-      <IconSet
+      <MaterialCommunityIcons
         name={name}
         size={size}
         color={colors[color]}

@@ -24,7 +24,7 @@ it('sends a completion that was queued before a render error', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const { services } = await renderScreen(SigningScreen, { services: createPhone() });
   await act(async () => services.network.disconnect());
-  await userEvent.press(screen.getByRole('button', { name: 'Sign' }));
+  await userEvent.press(screen.getByRole('button', { name: /^sign$/i }));
   await act(async () => useShouldThrow.setState(true, true));
   useShouldThrow.setState(false, true);
 

@@ -1,8 +1,8 @@
 import { Lexend_400Regular } from '@expo-google-fonts/lexend/400Regular';
 import { Lexend_500Medium } from '@expo-google-fonts/lexend/500Medium';
 import { Lexend_600SemiBold } from '@expo-google-fonts/lexend/600SemiBold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
-import { IconSet } from './IconSet';
 
 /** Returns true once loading has settled. After a failure, text renders in the system font. */
 export function useAppFonts(): boolean {
@@ -10,7 +10,7 @@ export function useAppFonts(): boolean {
     Lexend_400Regular,
     Lexend_500Medium,
     Lexend_600SemiBold,
-    ...IconSet.font,
+    ...MaterialCommunityIcons.font,
   });
   return isLoaded || error !== null;
 }

@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -26,5 +27,8 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 
 // Each animation then ends at once, instead of setting state on later frames outside `act`.
 jest.spyOn(Platform, 'isDisableAnimations', 'get').mockReturnValue(true);
+
+// By default TanStack Query notifies from a timer, which fires after `act` has ended.
+notifyManager.setScheduler(queueMicrotask);
 
 configure({ asyncUtilTimeout: 5000 });

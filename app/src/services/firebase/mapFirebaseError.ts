@@ -37,7 +37,10 @@ const ERROR_CODES: Record<string, CommonErrorCode> = {
   unavailable: 'network',
 };
 
-/** The callable client reports a failed fetch and a truncated body with the code `internal` and these messages. */
+/**
+ * The callable client's messages for a failed fetch and a truncated body. A crashed function, whose
+ * status 500 has no body, gets the same message as a failed fetch, and is retried like one.
+ */
 const TRANSPORT_FAILURE_PATTERN = /^internal$|^Response is not valid JSON/;
 
 export function mapFirebaseError(error: unknown): ApiError {

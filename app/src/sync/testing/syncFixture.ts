@@ -16,7 +16,7 @@ import { buildCompletion } from '@lanyard/domain/testing/recordBuilders';
 import { createSync } from '../createSync';
 import type { ModuleProgress } from '../progress/moduleProgress';
 
-export function acceptCompletion(request: CompletionSubmission): { completion: Completion } {
+function acceptCompletion(request: CompletionSubmission): { completion: Completion } {
   const [moduleId, version] = request.attempt.moduleVersionId.split('_v');
   const { id, signedAt, attempt } = request;
   return {
