@@ -109,6 +109,7 @@ export default defineConfig(
     ignores: ['**/*.test.*', '**/testing/**', 'domain/src/{records/seals,reports/verifyArchive}.ts'],
     rules: hermesRules,
   },
+  { files: ['dev/metro.config.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   restrictImports('domain', ['app', 'functions']),
   restrictImports('app', ['functions']),
   restrictImports('functions', ['app']),
