@@ -32,3 +32,8 @@ export async function captureWhenVisible(
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible({ timeout: 60_000 });
   await captureScreen(page, name, options);
 }
+
+/** Chromium denies every permission that is not in the granted list. */
+export function denyCamera(page: Page): Promise<void> {
+  return page.context().grantPermissions([]);
+}

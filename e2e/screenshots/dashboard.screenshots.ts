@@ -3,6 +3,7 @@ import { submitAttempt, submitCompletion } from '@lanyard/domain/api/records';
 import { buildAttemptSubmission, buildCompletionSubmission } from '@lanyard/domain/testing/recordBuilders';
 import { captureScreen, expect, goOffline, holdRequests, signInAs, test } from '../support';
 import { backend } from '../support/backend';
+import { captureWhenVisible } from './adminNavigation';
 
 const NAMES = [
   'Priya Sharma',
@@ -56,7 +57,7 @@ test('dashboard and worker lists', async ({ page }) => {
   await captureScreen(page, 'dashboard/remind-all');
   await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('textbox').fill('nobody');
-  await captureScreen(page, 'dashboard/workers-empty');
+  await captureWhenVisible(page, 'Nothing matches', 'dashboard/workers-no-match');
   await page.getByRole('button', { name: 'Back' }).click();
 
   await page.getByRole('button', { name: /^Working at heights.*Version 1/ }).click();
@@ -67,6 +68,12 @@ test('dashboard and worker lists', async ({ page }) => {
   await page.reload();
   await expect(page.getByText(/Figures from/)).toBeVisible();
   await captureScreen(page, 'dashboard/offline', { variants: true });
+});
+
+test('dashboard breakdown', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 1400 });
+  await signInAs(page, (await createWorkforce()).adminId);
+  await captureWhenVisible(page, 'Parramatta Depot', 'dashboard/breakdown', { variants: true });
 });
 
 test('supervisor', async ({ page }) => {

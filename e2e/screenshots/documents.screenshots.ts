@@ -6,7 +6,7 @@ import { finaliseMediaUpload } from '@lanyard/domain/api/media';
 
 import { failRequests, goOffline, goOnline, holdRequests, test } from '../support';
 import { chooseDocument, openDocumentImport, uploadDocument } from '../support/documents';
-import { captureWhenVisible } from './adminNavigation';
+import { captureWhenVisible, denyCamera, pressButton } from './adminNavigation';
 
 test.beforeEach(async ({ page, backend }) => {
   await openDocumentImport(page, (await backend.fixtures.createOrganisation()).adminId);
@@ -35,6 +35,12 @@ test('choosing a file', async ({ page }) => {
     await chooseDocument(page, 'SWMS.pdf', bytes);
     await captureWhenVisible(page, title, `documents/refused-${name}`);
   }
+});
+
+test('camera denied for a document', async ({ page }) => {
+  await denyCamera(page);
+  await pressButton(page, 'Photograph a page');
+  await captureWhenVisible(page, 'Lanyard needs the camera', 'documents/camera-denied', { variants: true });
 });
 
 test('from upload to draft', async ({ page, backend }) => {

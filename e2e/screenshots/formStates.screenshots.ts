@@ -67,25 +67,36 @@ const FORMS: Form[] = [
   },
 ];
 
+async function captureSaveStates(page: Page, name: string, submit: Form['submit']): Promise<void> {
+  // The route that is added last runs first: a request is held, and fails once it is released.
+  await failRequests(page, 'callables');
+  const release = await holdRequests(page, 'callables');
+  await submit(page);
+  await captureScreen(page, `${name}-saving`);
+
+  await release();
+  await expect(page.getByText(/Something went wrong/)).toBeVisible();
+  await captureScreen(page, `${name}-save-error`, { variants: true });
+
+  await goOffline(page);
+  await submit(page);
+  await expect(page.getByText(/No signal/)).toBeVisible();
+  await captureScreen(page, `${name}-save-offline`);
+}
+
 for (const { name, submit, ...path } of FORMS) {
   test(`saving ${name}`, async ({ page }) => {
     await signInAs(page, (await backend.fixtures.createOrganisationWithTraining()).adminId);
     await openScreen(page, path);
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-
-    // The route that is added last runs first: a request is held, and fails once it is released.
-    await failRequests(page, 'callables');
-    const release = await holdRequests(page, 'callables');
-    await submit(page);
-    await captureScreen(page, `${name}-saving`);
-
-    await release();
-    await expect(page.getByText(/Something went wrong/)).toBeVisible();
-    await captureScreen(page, `${name}-save-error`, { variants: true });
-
-    await goOffline(page);
-    await submit(page);
-    await expect(page.getByText(/No signal/)).toBeVisible();
-    await captureScreen(page, `${name}-save-offline`);
+    await captureSaveStates(page, name, submit);
   });
 }
+
+test('saving organisation/create', async ({ page }) => {
+  await signInAs(page, (await backend.fixtures.createUser()).id);
+  await pressButton(page, /Create organisation/);
+  await page.getByLabel('ABN').fill('51 824 753 556');
+  const submit = fillAndSubmit('Organisation name', 'Ridge Civil', 'Create organisation');
+  await captureSaveStates(page, 'organisation/create', submit);
+});

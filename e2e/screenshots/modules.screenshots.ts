@@ -15,7 +15,7 @@ import { getButton, getField } from '../locators';
 import { buildPhotoFile, chooseFile, openModule, openModules, openStage } from '../editorActions';
 import { expect, failRequests, goOffline, goOnline, holdRequests, test } from '../support';
 import { backend } from '../support/backend';
-import { captureWhenVisible } from './adminNavigation';
+import { captureWhenVisible, denyCamera } from './adminNavigation';
 import { addVietnamese, HEIGHTS_CONTENT } from './modulesContent';
 
 async function openEditor(page: Page, content: DraftContent) {
@@ -163,6 +163,24 @@ test('video and narration', async ({ page, context }) => {
   });
 
   await captureWhenVisible(page, 'Remove', 'modules/steps-refused', { variants: true });
+});
+
+test('camera denied for a step', async ({ page }) => {
+  await denyCamera(page);
+  await openEditor(page, HEIGHTS_CONTENT);
+  await getButton(page, /^Step 2:/).click();
+  await getButton(page, 'Photo or video').click();
+  await getButton(page, 'Take a photo').click();
+  await captureWhenVisible(page, 'Allow camera access', 'modules/camera-denied', { variants: true });
+});
+
+test('translation review offline', async ({ page }) => {
+  await openEditor(page, addVietnamese(HEIGHTS_CONTENT));
+  await openStage(page, 'Translate');
+  await goOffline(page);
+  await getButton(page, 'Review: Vietnamese').click();
+  await page.getByRole('textbox').first().fill('An toàn trên cao');
+  await captureWhenVisible(page, /No signal. Keep working/, 'modules/review-offline');
 });
 
 test('translate and publish', async ({ page }) => {

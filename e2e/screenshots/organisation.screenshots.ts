@@ -52,7 +52,7 @@ async function createWorkforce() {
   });
   await callAs(adminId, invitePeople, {
     orgId,
-    emails: ['dana.reid@example.com', 'tom.walker@example.com'],
+    emails: ['dana.reid@example.com', 'thomas.walker@southbankconstructions.example'],
     role: 'supervisor',
     siteIds: [siteId],
   });
@@ -167,7 +167,12 @@ test('invitations', async ({ page }) => {
   await pressButton(page, /^People/);
   await pressButton(page, /pending invitations/);
   await captureScreen(page, 'people/invitations', { variants: true });
-  for (const email of ['dana.reid@example.com', 'tom.walker@example.com']) {
+  await pressButton(page, /^More actions for thomas/);
+  await captureScreen(page, 'people/invitation-actions', { variants: true });
+  await pressButton(page, 'Withdraw');
+  await captureScreen(page, 'people/invitation-withdraw', { variants: true });
+  await pressButton(page, 'Cancel');
+  for (const email of ['dana.reid@example.com', 'thomas.walker@southbankconstructions.example']) {
     await pressButton(page, `More actions for ${email}`);
     await pressButton(page, 'Withdraw');
     await pressButton(page, 'Withdraw');

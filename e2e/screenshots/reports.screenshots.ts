@@ -31,6 +31,10 @@ test('reports and exports', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Share' })).toBeVisible();
   await page.waitForTimeout(2000);
   await captureScreen(page, 'reports/pdf-preview');
+
+  // The viewer page posts a message when it cannot render the file.
+  await page.frames().at(-1)!.evaluate("ReactNativeWebView.postMessage('Rendering failed')");
+  await captureWhenVisible(page, "can't show the preview", 'reports/pdf-preview-failed', { variants: true });
 });
 
 test('reports with no records', async ({ page, backend }) => {

@@ -11,6 +11,6 @@ export function createFakeScanner(): Scanner {
   prepareZXingModule({ overrides: { locateFile: () => BARCODE_DECODER_PATH } });
   return {
     ...cameraScanner,
-    openSettings: () => showMessageDialog('Settings', "Allow the camera in the browser's site settings."),
+    openSettings: () => showMessageDialog('Settings', "Grant the permission in the browser's site settings."),
   };
 }

@@ -1,3 +1,4 @@
+import { PermissionDeniedError } from '@lanyard/app/src/services/pickers/PermissionDeniedError';
 import type { PickedFile, Pickers } from '@lanyard/app/src/services/pickers/Pickers';
 
 const ACCEPTED_MIMES = { photo: 'image/jpeg,image/png', video: 'video/mp4' };
@@ -6,7 +7,11 @@ export const fakePickers: Pickers = {
   pickDocument: (mimes = []) => pickFile(mimes.join(',')),
   pickPhotoOrVideo: (mediaTypes = ['photo', 'video']) =>
     pickFile(mediaTypes.map((mediaType) => ACCEPTED_MIMES[mediaType]).join(',')),
-  takePhoto: () => pickFile(ACCEPTED_MIMES.photo),
+  async takePhoto() {
+    const { state } = await navigator.permissions.query({ name: 'camera' });
+    if (state === 'denied') throw new PermissionDeniedError();
+    return pickFile(ACCEPTED_MIMES.photo);
+  },
 };
 
 async function pickFile(accept: string): Promise<PickedFile | null> {

@@ -3,7 +3,7 @@ import { targetTypeSchema, type TargetType } from '@lanyard/domain/entities/assi
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ExpandableList } from '../../components/ExpandableList';
@@ -14,6 +14,9 @@ import { Touchable } from '../../components/Touchable';
 import { sizes, spacing } from '../../theme/spacing';
 import { getCompletionTone } from './getCompletionTone';
 import { getGroupLabel, type Groups } from './useGroups';
+
+/** Above this font scale, the overdue link leaves too little width for the name and moves below the bar. */
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 interface GroupRowProps {
   name: string;
@@ -30,24 +33,27 @@ const GroupRow = memo(function GroupRow({ name, type, id, percent, overdueCount 
   const scope = { type, id };
   const label = t('dashboard.groupLabel', { name, percent });
   const openAll = () => navigation.navigate('WorkerList', { scope, filter: 'all' });
+  const hasLargeText = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+
+  const overdueLink = overdueCount > 0 && (
+    <Touchable
+      aria-label={t('dashboard.overdueLabel', { name, value: overdueCount })}
+      onPress={() => navigation.navigate('WorkerList', { scope, filter: 'overdue' })}
+      style={hasLargeText ? styles.linkBelowBar : styles.target}
+    >
+      <AppText variant="caption" color="dangerText">
+        {t('dashboard.overdueCount', { value: overdueCount })}
+      </AppText>
+    </Touchable>
+  );
 
   return (
     <View style={styles.row}>
-      <Row gap="sm" justify="flex-end" wrap style={styles.labels}>
+      <Row gap="sm" align="flex-end">
         <Touchable aria-label={label} onPress={openAll} style={[styles.target, styles.name]}>
           <AppText variant="bodyStrong">{name}</AppText>
         </Touchable>
-        {overdueCount > 0 && (
-          <Touchable
-            aria-label={t('dashboard.overdueLabel', { name, value: overdueCount })}
-            onPress={() => navigation.navigate('WorkerList', { scope, filter: 'overdue' })}
-            style={styles.target}
-          >
-            <AppText variant="caption" color="dangerText">
-              {t('dashboard.overdueCount', { value: overdueCount })}
-            </AppText>
-          </Touchable>
-        )}
+        {!hasLargeText && overdueLink}
         <Touchable aria-hidden tabIndex={-1} onPress={openAll} style={styles.target}>
           <AppText variant="bodyStrong">{percent}%</AppText>
         </Touchable>
@@ -55,6 +61,7 @@ const GroupRow = memo(function GroupRow({ name, type, id, percent, overdueCount 
       <View style={styles.bar}>
         <ProgressBar progress={percent / 100} tone={getCompletionTone(percent)} accessibilityLabel={label} />
       </View>
+      {hasLargeText && overdueLink}
     </View>
   );
 });
@@ -96,7 +103,7 @@ const styles = StyleSheet.create({
   card: { paddingBottom: spacing.lg },
   row: { paddingBottom: spacing.xs },
   target: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.sm },
-  labels: { rowGap: 0 },
+  linkBelowBar: { alignSelf: 'flex-start', paddingTop: spacing.xs },
   name: { flexGrow: 1, flexShrink: 1 },
   // The bar lies inside the 48 pt touch targets above it.
   bar: { marginTop: -spacing.sm, pointerEvents: 'none' },

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { PermissionDeniedError } from '../../services/pickers/PermissionDeniedError';
+import { useServices } from '../../services/ServicesContext';
 import { useRefusalText } from './useRefusalText';
 
 export function PickerErrorBanner({ error }: { error: Error }) {
   const { t } = useTranslation();
+  const { scanner } = useServices();
   const refusalText = useRefusalText(error);
 
   if (error instanceof PermissionDeniedError) {
@@ -14,7 +15,7 @@ export function PickerErrorBanner({ error }: { error: Error }) {
         tone="warning"
         icon="camera-off-outline"
         message={t('documents.choose.cameraDenied')}
-        action={{ label: t('common.openSettings'), onPress: () => void Linking.openSettings() }}
+        action={{ label: t('common.openSettings'), onPress: () => void scanner.openSettings() }}
       />
     );
   }

@@ -59,8 +59,9 @@ function ActiveSite({ site, code, crews }: { site: Site; code: string; crews: Cr
 export function SiteDetailScreen({ navigation, route }: RootScreenProps<'SiteDetail'>) {
   const { t } = useTranslation();
   const { siteId } = route.params;
-  const result = combineResults({ sites: useSites(), crews: useCrews(), codes: useSiteCodes(siteId) });
-  const site = result.data?.sites.find(({ id }) => id === siteId);
+  const sites = useSites();
+  const result = combineResults({ sites, crews: useCrews(), codes: useSiteCodes(siteId) });
+  const site = sites.data?.find(({ id }) => id === siteId);
   const code = result.data?.codes.find((siteCode) => siteCode.siteId === siteId)?.id;
 
   function renderSite(crews: Crew[]) {
@@ -70,6 +71,7 @@ export function SiteDetailScreen({ navigation, route }: RootScreenProps<'SiteDet
           pictureId="no-entry"
           title={t('organisation.site.missingTitle')}
           message={t('organisation.site.missingMessage')}
+          action={{ label: t('organisation.site.goBack'), onPress: navigation.goBack }}
         />
       );
     }

@@ -14,6 +14,7 @@ import { useNow } from '../../data/useNow';
 import { useWorkforce } from '../../data/WorkforceProvider';
 import type { RootScreenProps } from '../../navigation/types';
 import { ConfirmActionDialog } from '../../data/ConfirmActionDialog';
+import { addLineBreakOpportunities } from './addLineBreakOpportunities';
 import { InvitationRow } from './components/InvitationRow';
 import { useInvitations } from './hooks/useInvitations';
 
@@ -66,7 +67,9 @@ export function InvitationsScreen({ navigation }: RootScreenProps<'Invitations'>
       {invitationToWithdraw && (
         <ConfirmActionDialog
           title={t('people.invitations.withdrawTitle')}
-          message={t('people.invitations.withdrawMessage', { email: invitationToWithdraw.email })}
+          message={t('people.invitations.withdrawMessage', {
+            email: addLineBreakOpportunities(invitationToWithdraw.email),
+          })}
           confirmLabel={t('people.invitations.withdraw')}
           successMessage={t('people.invitations.withdrawnToast')}
           errorNamespace="people"

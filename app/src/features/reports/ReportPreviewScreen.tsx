@@ -32,7 +32,11 @@ export function ReportPreviewScreen({ route, navigation }: RootScreenProps<'Repo
       }
     >
       {hasPreviewFailed ? (
-        <EmptyState pictureId="document" title={title} message={t('reports.previewFailed')} />
+        <EmptyState
+          pictureId="document"
+          title={t('reports.previewFailedTitle')}
+          message={t('reports.previewFailed')}
+        />
       ) : (
         <PdfView
           path={path}

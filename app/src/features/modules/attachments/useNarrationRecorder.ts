@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/showToast';
 import { useEnqueueMedia } from '../../media/useEnqueueMedia';
 import { useMediaErrorMessage } from '../../media/useMediaErrorMessage';
-import { showPermissionToast } from './showPermissionToast';
+import { usePermissionToast } from './usePermissionToast';
 
 /** Mono AAC, which both platforms play. `MAX_DURATION_MS` of it is well within the narration size limit. */
 const RECORDING_OPTIONS: RecordingOptions = {
@@ -29,13 +29,14 @@ export function useNarrationRecorder(onRecorded: (mediaKey: string) => void) {
   const { durationMillis } = useAudioRecorderState(recorder);
   const enqueueMedia = useEnqueueMedia();
   const getErrorMessage = useMediaErrorMessage();
+  const showPermissionToast = usePermissionToast('microphone');
   const [status, setStatus] = useState<'idle' | 'starting' | 'recording' | 'saving'>('idle');
 
   async function startRecording() {
     setStatus('starting');
     try {
       if (!(await requestRecordingPermissionsAsync()).granted) {
-        showPermissionToast(t, 'microphone');
+        showPermissionToast();
         return setStatus('idle');
       }
       await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });

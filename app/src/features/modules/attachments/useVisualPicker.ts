@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/showToast';
 import { PermissionDeniedError } from '../../../services/pickers/PermissionDeniedError';
 import type { PickedFile } from '../../../services/pickers/Pickers';
@@ -6,7 +5,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { useUploadQueue } from '../../media/UploadQueueProvider';
 import { useEnqueueMedia } from '../../media/useEnqueueMedia';
 import { useMediaErrorMessage } from '../../media/useMediaErrorMessage';
-import { showPermissionToast } from './showPermissionToast';
+import { usePermissionToast } from './usePermissionToast';
 import type { Visual } from './Visual';
 
 export interface VisualPickerOptions {
@@ -16,11 +15,11 @@ export interface VisualPickerOptions {
 }
 
 export function useVisualPicker({ visual, allowsVideo, onChange }: VisualPickerOptions) {
-  const { t } = useTranslation();
   const { pickers } = useServices();
   const uploadQueue = useUploadQueue();
   const enqueueMedia = useEnqueueMedia();
   const getErrorMessage = useMediaErrorMessage();
+  const showPermissionToast = usePermissionToast('camera');
 
   function replaceVisual(newVisual: Visual) {
     onChange(newVisual);
@@ -34,7 +33,7 @@ export function useVisualPicker({ visual, allowsVideo, onChange }: VisualPickerO
       const type = file.mime.startsWith('video/') ? 'video' : 'image';
       replaceVisual({ media: { type, key: await enqueueMedia(file) }, pictureId: visual.pictureId });
     } catch (error) {
-      if (error instanceof PermissionDeniedError) showPermissionToast(t, 'camera');
+      if (error instanceof PermissionDeniedError) showPermissionToast();
       else showToast(getErrorMessage(error), { tone: 'danger' });
     }
   }

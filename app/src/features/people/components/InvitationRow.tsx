@@ -12,6 +12,7 @@ import { useCallable } from '../../../data/useCallable';
 import { useErrorMessage } from '../../../data/useErrorMessage';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme/spacing';
+import { addLineBreakOpportunities } from '../addLineBreakOpportunities';
 
 interface InvitationRowProps {
   invitation: Invitation;
@@ -45,12 +46,13 @@ export function InvitationRow({ invitation, isValid, onWithdraw }: InvitationRow
   const isNarrow = useIsNarrowScreen();
   const resend = useResend(invitation);
   const role = t(`people.roles.${invitation.role}`);
+  const title = addLineBreakOpportunities(invitation.email);
 
   return (
     <Card padding="list" style={styles.card}>
       <ListRow
         pictureId={isNarrow ? undefined : 'envelope'}
-        title={invitation.email}
+        title={title}
         subtitle={
           isValid
             ? t('people.invitations.expires', { role, date: formatInstant(invitation.expiresAt, 'short') })
@@ -58,7 +60,8 @@ export function InvitationRow({ invitation, isValid, onWithdraw }: InvitationRow
         }
         action={
           <ActionMenu
-            title={invitation.email}
+            title={title}
+            accessibilityLabel={t('common.moreActionsFor', { title: invitation.email })}
             actions={[
               { label: t('people.invitations.resend'), icon: 'email-sync-outline', onPress: resend },
               {
