@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/showToast';
 import { useIsOnline } from '../../data/useIsOnline';
@@ -15,6 +16,7 @@ export function PendingItemsScreen({ navigation }: RootScreenProps<'PendingItems
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { items, pendingCount, unreadableCount, retry } = useOutbox();
+  const unreadableMessage = t('training.pending.unreadable', { count: unreadableCount });
 
   function retryNow() {
     if (isOnline) void retry();
@@ -50,9 +52,12 @@ export function PendingItemsScreen({ navigation }: RootScreenProps<'PendingItems
       {items.map((item) => (
         <PendingItemCard key={item.key} item={item} />
       ))}
-      {unreadableCount > 0 && (
-        <Banner tone="danger" message={t('training.pending.unreadable', { count: unreadableCount })} />
-      )}
+      {unreadableCount > 0 &&
+        (items.length > 0 ? (
+          <Banner tone="danger" message={unreadableMessage} />
+        ) : (
+          <ErrorState message={unreadableMessage} />
+        ))}
     </Screen>
   );
 }
