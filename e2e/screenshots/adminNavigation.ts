@@ -33,6 +33,24 @@ export async function captureWhenVisible(
   await captureScreen(page, name, options);
 }
 
+/** Captures each of `screens` once its accessibility tree contains `marker`. */
+export async function captureScreens(
+  page: Page,
+  screens: (ScreenPath & { name: string })[],
+  stateName: string,
+  marker: RegExp,
+): Promise<void> {
+  for (const { name, ...path } of screens) {
+    await openScreen(page, path);
+    await expect
+      .configure({ soft: true })
+      .poll(() => page.locator('body').ariaSnapshot(), name)
+      .toMatch(marker);
+    await captureScreen(page, `${name}-${stateName}`);
+    await closeScreen(page, path);
+  }
+}
+
 /** Chromium denies every permission that is not in the granted list. */
 export function denyCamera(page: Page): Promise<void> {
   return page.context().grantPermissions([]);

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
-import { captureScreen, expect, failRequests, goOffline, holdRequests, signInAs, test } from '../support';
+import { expect, failRequests, goOffline, holdRequests, signInAs, test } from '../support';
 import { ports } from '../support/addresses';
 import { backend } from '../support/backend';
-import { closeScreen, openScreen } from './adminNavigation';
+import { captureScreens } from './adminNavigation';
 
 const SCREENS = [
   { name: 'dashboard/tab', tab: 'Dashboard' },
@@ -30,28 +30,15 @@ async function signInWithHeldQueries(page: Page): Promise<void> {
   await expect(page.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
 }
 
-/** Captures each of `SCREENS` once its accessibility tree contains `marker`. */
-async function captureScreens(page: Page, stateName: string, marker: RegExp): Promise<void> {
-  for (const { name, ...path } of SCREENS) {
-    await openScreen(page, path);
-    await expect
-      .configure({ soft: true })
-      .poll(() => page.locator('body').ariaSnapshot(), name)
-      .toMatch(marker);
-    await captureScreen(page, `${name}-${stateName}`);
-    await closeScreen(page, path);
-  }
-}
-
 test('admin screens while loading', async ({ page }) => {
   await signInWithHeldQueries(page);
-  await captureScreens(page, 'loading', /progressbar "Loading"/);
+  await captureScreens(page, SCREENS, 'loading', /progressbar "Loading"/);
 });
 
 test('admin screens offline, with nothing saved', async ({ page }) => {
   await signInWithHeldQueries(page);
   await goOffline(page);
-  await captureScreens(page, 'offline-unsaved', /You're offline/);
+  await captureScreens(page, SCREENS, 'offline-unsaved', /You're offline/);
 });
 
 test('admin screens after an error', async ({ page }) => {
@@ -64,7 +51,7 @@ test('admin screens after an error', async ({ page }) => {
   await failRequests(page, 'callables');
   await signInAs(page, adminId);
   try {
-    await captureScreens(page, 'error', /Something went wrong/);
+    await captureScreens(page, SCREENS, 'error', /Something went wrong/);
   } finally {
     await Promise.all(documents.map((document) => document.delete()));
   }

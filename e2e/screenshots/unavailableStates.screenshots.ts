@@ -2,7 +2,7 @@ import { endAssignment } from '@lanyard/domain/api/assignments';
 import type { Page } from '@playwright/test';
 import { captureScreen, expect, goOffline, holdRequests, signInAs, test } from '../support';
 import { backend } from '../support/backend';
-import { captureWhenVisible, closeScreen, openScreen, pressButton } from './adminNavigation';
+import { captureScreens, captureWhenVisible, openScreen, pressButton } from './adminNavigation';
 
 const ASSIGNMENT_PATH = { tab: 'Assignments', buttons: [/^Working at heights Harbour/] };
 const SITE_PATH = { tab: 'Organisation', buttons: [/^Harbour Tower/] };
@@ -27,16 +27,7 @@ for (const { stateName, injectFault, marker } of FAULTS) {
     await expect(page.getByText('0 of 1 done')).toBeVisible();
     await injectFault(page);
     await page.reload();
-
-    for (const { name, ...path } of SCREENS) {
-      await openScreen(page, path);
-      await expect
-        .configure({ soft: true })
-        .poll(() => page.locator('body').ariaSnapshot(), name)
-        .toMatch(marker);
-      await captureScreen(page, `${name}-${stateName}`);
-      await closeScreen(page, path);
-    }
+    await captureScreens(page, SCREENS, stateName, marker);
   });
 }
 

@@ -39,9 +39,12 @@ export function Banner({ tone, message, title, icon = defaultIcons[tone], action
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live="polite"
       gap="sm"
+      justify="flex-end"
+      wrap
+      rowGap="none"
       style={[styles.banner, { backgroundColor: colors[surface] }]}
     >
-      <Row fill gap="sm" align="flex-start" style={styles.content}>
+      <Row gap="sm" align="flex-start" style={styles.content}>
         <Icon inline name={icon} size={20} color={text} />
         <Stack fill gap="none">
           {title ? (
@@ -67,8 +70,9 @@ export function Banner({ tone, message, title, icon = defaultIcons[tone], action
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.md, borderRadius: radii.input },
-  content: { paddingVertical: 10 },
+  // An action that does not fit beside `flexBasis` wraps below the message.
+  content: { flexGrow: 1, flexBasis: '65%', paddingVertical: 10 },
   message: { paddingTop: 1 },
-  action: { minWidth: 48, maxWidth: '35%', justifyContent: 'center' },
+  action: { minWidth: 48, maxWidth: '100%', justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -48,7 +48,13 @@ function OpenSheet({
       style={styles.sheet}
     >
       <Row gap="sm" justify="space-between" style={styles.header}>
-        <AppText role="heading" variant="heading" numberOfLines={3} maxFontSizeMultiplier={1.5}>
+        <AppText
+          role="heading"
+          variant="heading"
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
@@ -68,6 +74,7 @@ function OpenSheet({
 const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   header: { paddingStart: spacing.screen, paddingEnd: spacing.sm, paddingTop: spacing.md },
+  title: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
   fixedContent: { flexGrow: 1, flexShrink: 1 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.md },

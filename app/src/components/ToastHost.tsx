@@ -70,12 +70,15 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     marginHorizontal: spacing.screen,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.button,
     backgroundColor: colors.text,
   },
-  message: { flex: 1, paddingVertical: 14 },
-  action: { minWidth: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  // An action that does not fit beside `flexBasis` wraps below the message.
+  message: { flexGrow: 1, flexBasis: '50%', paddingVertical: 14 },
+  action: { minWidth: sizes.touchTarget, maxWidth: '100%', alignItems: 'center', justifyContent: 'center' },
 });

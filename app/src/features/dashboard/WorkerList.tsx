@@ -33,7 +33,7 @@ export function WorkerList({ list, filters, wording, header }: WorkerListProps) 
   const isAssignment = wording === 'assignments';
 
   const listHeader = (
-    <Stack style={styles.header}>
+    <Stack style={[styles.header, !workers && header !== undefined && styles.headerAboveState]}>
       {header}
       {workers && (
         <>
@@ -101,4 +101,5 @@ export function WorkerList({ list, filters, wording, header }: WorkerListProps) 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
   header: { paddingVertical: spacing.xs },
+  headerAboveState: { paddingBottom: spacing.md },
 });
