@@ -32,7 +32,7 @@ export function createAppConfig(options: AppConfigOptions): ExpoConfig {
   const config: ExpoConfig = {
     name: 'Lanyard',
     slug: 'lanyard',
-    version: '1.0.0',
+    version: '1.1.0',
     scheme,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
