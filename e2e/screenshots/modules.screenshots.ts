@@ -186,7 +186,10 @@ test('translation review offline', async ({ page }) => {
 test('translate and publish', async ({ page }) => {
   const translated = addVietnamese(approveTranslation(addTranslation(HEIGHTS_CONTENT, 'ar'), 'ar'));
   const { orgId } = await openEditor(page, translated);
-  await backend.fixtures.createMember(orgId, { preferredLanguage: 'sm' });
+  await backend.fixtures.createMember(orgId, {
+    preferredLanguage: 'sm',
+    updatedAt: new Date().toISOString(),
+  });
   await openStage(page, 'Translate');
   await captureWhenVisible(page, 'Your workers use', 'modules/translate', { variants: true });
   await getButton(page, 'Review: Vietnamese').click();

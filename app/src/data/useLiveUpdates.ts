@@ -57,5 +57,6 @@ export function useLiveUpdates({ query, queryKey, listSchema, isEnabled }: LiveU
 
   useEffect(() => {
     if (isEnabled) return retainListener(queryClient, queryHash, subscribe);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `queryHash` changes whenever `query` does.
   }, [isEnabled, queryClient, queryHash]);
 }
