@@ -1,7 +1,7 @@
 import { joinSite } from '@lanyard/domain/api/organisation';
 import { submitAttempt, submitCompletion } from '@lanyard/domain/api/records';
 import { buildAttemptSubmission, buildCompletionSubmission } from '@lanyard/domain/testing/recordBuilders';
-import { captureScreen, expect, goOffline, holdRequests, signInAs, test } from '../support';
+import { captureScreen, expect, goOffline, signInAs, test } from '../support';
 import { backend } from '../support/backend';
 import { captureWhenVisible } from './adminNavigation';
 
@@ -114,11 +114,7 @@ test('new organisation', async ({ page }) => {
   const { fixtures } = backend;
   const { adminId, orgId, workerId } = await fixtures.createOrganisation();
   await backend.firestore.doc(`memberships/${orgId}_${workerId}`).delete();
-  const release = await holdRequests(page, 'firestore');
   await signInAs(page, adminId);
-  await captureScreen(page, 'dashboard/session-loading');
-
-  await release();
   await expect(page.getByText('Set up Lanyard')).toBeVisible();
   await captureScreen(page, 'dashboard/checklist');
   await page.getByRole('tab', { name: 'Assignments' }).click();
